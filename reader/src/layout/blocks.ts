@@ -1,0 +1,39 @@
+import type { Box } from '@otayori/core/wire/reading';
+import type { Glyph } from '../page';
+
+/** A run of text as its writer meant it: wrapped lines joined, furigana left out, a wide gap kept as one space. */
+export interface Paragraph {
+  type: 'paragraph';
+  page: number;
+  box: Box;
+  text: string;
+  /** One for each UTF-16 unit of `text`; a space that stands for a gap has the gap's box. */
+  glyphs: Glyph[];
+  vertical: boolean;
+  /** The size of its type, where the page's body text is 1. */
+  size: number;
+  /** Blocks of one column or framed box share a region; a heading governs its own region only. */
+  region: number;
+}
+
+export interface Cell {
+  row: number;
+  column: number;
+  rowSpan: number;
+  columnSpan: number;
+  box: Box;
+  paragraphs: Paragraph[];
+}
+
+/** Ruled or merely aligned. A merged cell stands once, at its first row and column. */
+export interface Table {
+  type: 'table';
+  page: number;
+  box: Box;
+  region: number;
+  rows: number;
+  columns: number;
+  cells: Cell[];
+}
+
+export type Block = Paragraph | Table;
