@@ -1,0 +1,76 @@
+import { LIMITS } from '@otayori/core/limits';
+import type { Box } from '@otayori/core/wire/reading';
+import { holdsCentre, overlapX, overlapY } from '../layout/geometry';
+import type { PageText, TextLine } from '../page';
+import { type Character, charactersOf } from './characters';
+import { withPage } from './document';
+import { drawingsOf } from './drawings';
+import type { Pdfium } from './pdfium';
+import { linesOf } from './text-lines';
+import { believable, needsWholeOcr, partsForOcr } from './trust';
+import { type PagePixels, render, viewOf } from './view';
+
+/** Drawn type is crisp at a size at which a scan is not, and drawing and encoding are most of a text page's cost. */
+const TEXT_PAGE_SIDE = 2000;
+
+export interface PdfPage {
+  pixels: PagePixels;
+  /** Null where the page has no layer to trust. Its pixels are then a scan, which may lie sideways or askew. */
+  text: PageText | null;
+  /** The parts of a trusted page that may hold more text, in whole pixels. See `withRecognised`. */
+  ocrParts: Box[];
+}
+
+/** Draws a page, upright by its text, and reads its text layer. Throws a `Refusal` where the file is at fault. */
+export function readPdfPage(pdfium: Pdfium, file: Uint8Array, index: number): PdfPage {
+  return withPage(pdfium, file, index, (page) => {
+    const look = (quarterTurns: number) => {
+      const view = viewOf(pdfium, page, TEXT_PAGE_SIDE, quarterTurns);
+      const drawings = drawingsOf(pdfium, page, view);
+      return { view, drawings, characters: charactersOf(pdfium, page, view, drawings.hiddenText) };
+    };
+    const asSaved = look(0);
+    const turns = turnsToUpright(asSaved.characters);
+    const { view, drawings, characters } = turns === 0 ? asSaved : look(turns);
+    const believed = believable(characters);
+    if (needsWholeOcr(characters, believed)) {
+      return {
+        pixels: render(pdfium, page, viewOf(pdfium, page, LIMITS.cleanPageSide, turns)),
+        text: null,
+        ocrParts: [],
+      };
+    }
+    const kept = new Set(believed);
+    const unread = characters.filter((character) => !kept.has(character));
+    return {
+      pixels: render(pdfium, page, view),
+      text: { width: view.width, height: view.height, source: 'pdf', lines: linesOf(believed), rules: drawings.rules },
+      ocrParts: partsForOcr(drawings, unread, view),
+    };
+  });
+}
+
+function turnsToUpright(characters: Character[]): number {
+  const turned = [1, 2, 3].find(
+    (turns) => characters.filter(({ quarterTurns }) => quarterTurns === turns).length > 0.7 * characters.length,
+  );
+  return turned ? 4 - turned : 0;
+}
+
+/** Adds what OCR found in a page's `ocrParts` (in the page's pixels), less what the layer says itself and clip art. */
+export function withRecognised(layer: PageText, recognised: PageText): PageText {
+  const isNew = (line: TextLine): boolean => {
+    const known = layer.lines.filter(({ box }) => overlapX(box, line.box) > 0 && overlapY(box, line.box) > 0);
+    const repeated = line.glyphs.filter((glyph) => known.some(({ box }) => holdsCentre(box, glyph.box)));
+    return repeated.length < line.glyphs.length / 2 && line.glyphs.some(({ confidence }) => confidence > 0.8);
+  };
+  const added = recognised.lines.filter(isNew);
+  const count = (lines: TextLine[]): number => lines.reduce((sum, { glyphs }) => sum + glyphs.length, 0);
+  const substantial = count(added) > 0.2 * count(layer.lines);
+  return {
+    ...layer,
+    source: substantial ? recognised.source : layer.source,
+    lines: [...layer.lines, ...added],
+    rules: substantial ? [...layer.rules, ...recognised.rules] : layer.rules,
+  };
+}
