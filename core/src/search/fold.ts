@@ -1,0 +1,46 @@
+/** Radicals that PDF fonts put in place of the kanji they look like, where NFKC leaves them or picks an old form. */
+const RADICALS = '⺠⻁⻄⻆⻊⻑⻘⻝⻣⻤⻨⻩⻫⻭⻯⻲戶黑靑';
+const THEIR_KANJI = '民虎西角足長青食骨鬼麦黄斉歯竜亀戸黒青';
+
+const KATAKANA_TO_HIRAGANA = 0x60;
+
+const SAME_AS = new Map<string, string>([
+  ...[...RADICALS].map((radical, at): [string, string] => [radical, THEIR_KANJI.charAt(at)]),
+  ...[...'‐‒–—―−'].map((dash): [string, string] => [dash, '-']),
+  ['〜', '~'],
+  ['’', "'"],
+  ['ς', 'σ'],
+]);
+
+/** White space goes, since Japanese lines break inside words and labels are spaced out (日　時). */
+const UNSEEN = '\\s\\u00ad\\u200b-\\u200d\\ufe00-\\ufe0f';
+const FOLDED = new RegExp(`[ァ-ヶ${[...SAME_AS.keys()].join('')}${UNSEEN}]`, 'g');
+
+function foldCharacter(character: string): string {
+  if (character >= 'ァ' && character <= 'ヶ')
+    return String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA);
+  return SAME_AS.get(character) ?? '';
+}
+
+/** The form in which text is compared: no case, width, kana type or white space. */
+export function foldText(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(FOLDED, foldCharacter);
+}
+
+/** A character with the marks that NFKC joins to it (ｶﾞ). */
+const CLUSTER = /.(?:\p{M}|[\uff9e\uff9f])*/gsu;
+
+/** Unit `i` of `folded` came from `text.slice(starts[i], ends[i])`. */
+export function foldWithOffsets(text: string): { folded: string; starts: number[]; ends: number[] } {
+  const starts: number[] = [];
+  const ends: number[] = [];
+  const folded = text.replace(CLUSTER, (cluster: string, at: number) => {
+    const units = foldText(cluster);
+    for (let unit = 0; unit < units.length; unit++) {
+      starts.push(at);
+      ends.push(at + cluster.length);
+    }
+    return units;
+  });
+  return { folded, starts, ends };
+}
