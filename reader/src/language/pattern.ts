@@ -1,0 +1,34 @@
+/** Joins patterns into one that matches wherever any of them does. Earlier ones win at the same place. */
+export function anyOf(patterns: readonly RegExp[], flags = 'iu'): RegExp {
+  return new RegExp(patterns.map((pattern) => `(?:${pattern.source})`).join('|'), flags);
+}
+
+/** A vocabulary, written as words between spaces or line breaks, as pattern source. `_` stands for a space. */
+export function words(list: string): string {
+  const longestFirst = list
+    .trim()
+    .split(/\s+/)
+    .sort((a, b) => b.length - a.length);
+  return `(?:${longestFirst.join('|').replaceAll('_', ' ')})`;
+}
+
+/** A pattern with other patterns' source set into it. It ignores case. */
+export function pattern(source: TemplateStringsArray, ...parts: (string | RegExp)[]): RegExp {
+  const sources = parts.map((part) => (typeof part === 'string' ? part : `(?:${part.source})`));
+  return new RegExp(String.raw(source, ...sources), 'iu');
+}
+
+/** The same pattern, for `matchAll` and `replace`. */
+export function everywhere(source: RegExp): RegExp {
+  return new RegExp(source, `${source.flags}g`);
+}
+
+/** A stretch of a text, in UTF-16 units. */
+export interface Stretch {
+  start: number;
+  end: number;
+}
+
+export function stretchOf(match: RegExpExecArray): Stretch {
+  return { start: match.index, end: match.index + match[0].length };
+}
