@@ -13,6 +13,8 @@ export interface TextLine {
   glyphs: Glyph[];
   box: Box;
   vertical: boolean;
+  /** Known for pasted text alone: the line ran out of room, and its writer did not end it. */
+  wrapped?: boolean;
 }
 
 /** A printed line of a table or a frame: across the page where `y1 === y2`, down it where `x1 === x2`. */

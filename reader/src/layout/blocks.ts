@@ -14,6 +14,12 @@ export interface Paragraph {
   size: number;
   /** Blocks of one column or framed box share a region; a heading governs its own region only. */
   region: number;
+  /** It stands under the value of a labelled line, and so belongs to that label (持ち物　水筒／帽子). */
+  hanging?: boolean;
+  /** Not the notice's own words: a page number, a chat's time stamp, a web page's navigation. */
+  aside?: boolean;
+  /** Where in `text` it runs on to the next page. `box` holds the part before. */
+  pageTurn?: number;
 }
 
 export interface Cell {
@@ -37,3 +43,7 @@ export interface Table {
 }
 
 export type Block = Paragraph | Table;
+
+export function paragraphsOf(block: Block): Paragraph[] {
+  return block.type === 'paragraph' ? [block] : block.cells.flatMap((cell) => cell.paragraphs);
+}

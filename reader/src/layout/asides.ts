@@ -1,0 +1,46 @@
+import type { PageText } from '../page';
+import type { Block, Paragraph } from './blocks';
+import { bottomOf, overlapY } from './geometry';
+import { plain } from './marks';
+import type { Piece } from './pieces';
+
+/** 既読 2, 19:02, 午後 7:02. */
+const TIME_STAMP = /^(?:既読 ?\d*)? ?(?:(?:午[前後])? ?\d{1,2}[:.]\d\d(?: ?[AP]M)?)?$/;
+const STATUS_BAR = /^(?:\d{1,2}:\d\d|[45]G|LTE|Wi-?Fi|\d{1,3} ?%|[^\p{L}\p{N}]|\s)+$/u;
+/** - 2 -, 1/3, (裏面に続きます). */
+const PAGE_FOOT =
+  /^(?:[-−―ー–—] ?\d{1,2} ?[-−―ー–—]|\d{1,2}|Page \d+(?: of \d+)?|.?(?:裏面?|うら|次の?ページ|次頁)[にへも](?:続|つづ|あり|ご覧).{0,6})$/;
+/** The headings under which a school's site lists its other pages. */
+const SITE_LISTS =
+  /^.?(?:(?:最近|最新|新着|関連|人気|過去)の?(?:記事|投稿|情報|エントリー?)(?:一覧)?|(?:月別)?アーカイブ|カテゴリー?(?:一覧)?|Recent Posts|Archives?|Categories)$/i;
+/** ホーム > お知らせ > 夏休み, « 前の記事, Copyright. */
+const SITE_FURNITURE = /^(?:ホーム|トップ(?:ページ)?|HOME|TOP) ?[>›»]|[前次]の記事|^(?:Copyright|©)/i;
+
+/** Small print that would otherwise be read into the line beside it, as the hour of an event. */
+export function asidePieces(pieces: Piece[], page: PageText, em: number): Set<Piece> {
+  if (page.source === 'pdf' || page.source === 'text' || page.height < 1.5 * page.width) return new Set();
+  const besideLarger = (piece: Piece): boolean =>
+    pieces.some((other) => piece.em < 0.85 * other.em && overlapY(piece.box, other.box) > -other.em);
+  return new Set(
+    pieces.filter((piece) => {
+      const text = plain(piece.text);
+      if (bottomOf(piece.box) < 0.13 * page.width && STATUS_BAR.test(text)) return true;
+      return TIME_STAMP.test(text) && piece.em < 0.85 * em && besideLarger(piece);
+    }),
+  );
+}
+
+export function markAsides(blocks: Block[], pages: PageText[]): Block[] {
+  let siteList: Paragraph | undefined;
+  return blocks.map((block, index) => {
+    if (block.type === 'table') return block;
+    const text = plain(block.text);
+    // Near the top, such a heading is a menu's entry, and the article is still to come.
+    if (SITE_LISTS.test(text) && index > blocks.length / 2) siteList = block;
+    const inSiteList = siteList !== undefined && (block.region === siteList.region || block.page > siteList.page);
+    const atFoot = blocks[index + 1]?.page !== block.page || block.box.y > 0.9 * (pages[block.page]?.height ?? 0);
+    return inSiteList || SITE_FURNITURE.test(text) || (atFoot && PAGE_FOOT.test(text))
+      ? { ...block, aside: true }
+      : block;
+  });
+}

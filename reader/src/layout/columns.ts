@@ -1,0 +1,176 @@
+import type { Box } from '@otayori/core/wire/reading';
+import type { Block } from './blocks';
+import { bottomOf, boxAround, centreY, median, overlapY, rightOf } from './geometry';
+import { rowsOf } from './lines';
+import { BULLET, DATE_IN_SENTENCE, DATE_LED, isProse, LABEL_LED, plain } from './marks';
+import type { Piece } from './pieces';
+
+/** What the flow arranges: a piece of text, or a table or frame that is laid out by itself. Boxes are in the flow's direction. */
+export type Atom = { box: Box; piece: Piece } | { box: Box; piece?: undefined; blocks(region: number): Block[] };
+
+/** A white strip that runs down through `bands[first..last]`. */
+interface Gutter {
+  left: number;
+  right: number;
+  first: number;
+  last: number;
+}
+
+export interface Columns {
+  above: Atom[];
+  left: Atom[];
+  right: Atom[];
+  below: Atom[];
+  /** One list that is set in two columns, under one heading. */
+  oneList: boolean;
+}
+
+/** In ems. */
+const NARROWEST_GUTTER = 0.75;
+
+/** The widest part of a strip that a band leaves white. */
+function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right: number } {
+  let widest = { left, right: left };
+  let start = left;
+  for (const { box } of [...band, { box: { x: right, y: 0, width: 0, height: 0 } }]) {
+    const end = Math.min(right, box.x);
+    if (end - start > widest.right - widest.left) widest = { left: start, right: end };
+    start = Math.max(start, rightOf(box));
+  }
+  return widest;
+}
+
+function guttersOf(bands: Atom[][], em: number): Gutter[] {
+  const gutters: Gutter[] = [];
+  bands.forEach((band, index) => {
+    let edge = Infinity;
+    for (const [position, atom] of band.entries()) {
+      let gutter = { left: edge, right: atom.box.x, first: index, last: index };
+      edge = position === 0 ? rightOf(atom.box) : Math.max(edge, rightOf(atom.box));
+      const least = (atom.piece && band[position - 1]?.piece ? NARROWEST_GUTTER : 0.1) * em;
+      if (gutter.right - gutter.left < least) continue;
+      if (gutters.some(({ left, right, last }) => last >= index && left >= gutter.left && right <= gutter.right))
+        continue;
+      for (const [end, step] of [
+        ['last', 1],
+        ['first', -1],
+      ] as const) {
+        for (let next = bands[index + step]; next; next = bands[gutter[end] + step]) {
+          const strip = narrowed(gutter, next);
+          if (strip.right - strip.left < least) break;
+          gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
+        }
+      }
+      gutters.push(gutter);
+    }
+  });
+  return gutters;
+}
+
+interface Row {
+  box: Box;
+  printed: string;
+  text: string;
+}
+
+function textRows(atoms: Atom[]): Row[] {
+  return rowsOf(atoms.filter((atom) => atom.piece)).map((row) => {
+    const printed = row.map((atom) => atom.piece?.text).join(' ');
+    return { box: boxAround(row), printed, text: plain(printed) };
+  });
+}
+
+const share = (rows: Row[], test: (row: Row) => boolean): number => rows.filter(test).length / (rows.length || 1);
+/** A date with something after it, or a day's number and weekday: not a date that is a label or a value by itself. */
+const isEntry = ({ text }: Row): boolean =>
+  DATE_LED.test(text) &&
+  !DATE_IN_SENTENCE.test(text) &&
+  /[^\d\s月火水木金土日曜祝時分午前後年()/:~〜・,.-]/.test(text.replace(/^[A-Za-z]{3,9}\b|\b[A-Z][a-z]{2}\b/g, ''));
+const isDay = ({ text }: Row): boolean => /^\d{1,2}日? ?\(?[月火水木金土日](?![\d曜])/.test(text);
+
+/** Whether the two sides are read one after the other. If not, they are labels and values, or a table, and read across. */
+function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' | null {
+  const [lefts, rights] = [textRows(left), textRows(right)];
+  if (overlapY(boxAround(left), boxAround(right)) <= 0) return null;
+  const beside = (atoms: Atom[], others: Atom[]): boolean =>
+    atoms.some((atom) => !atom.piece && others.some((other) => overlapY(atom.box, other.box) > 0));
+  const labels = share(lefts, ({ box }) => box.width < 8 * em) === 1 && left.every((atom) => atom.piece);
+  if (beside(left, right) || (beside(right, left) && !labels)) return 'columns';
+  if (lefts.length < 2 || rights.length < 2) return null;
+
+  const both = (test: (row: Row) => boolean): boolean => share(lefts, test) >= 0.5 && share(rights, test) >= 0.5;
+  const [top] = rights;
+  if (both(isEntry) || (both(isDay) && lefts.length > 4))
+    return top && (isEntry(top) || isDay(top) || top.text.startsWith('日')) ? 'list' : 'columns';
+  const bulleted = ({ printed }: Row): boolean => BULLET.test(printed);
+  const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0];
+  if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
+    return top && bulleted(top) && marker(lefts) === marker(rights) ? 'list' : 'columns';
+  if (labels) return null;
+  const level = (row: Row): boolean => lefts.some(({ box }) => Math.abs(centreY(box) - centreY(row.box)) < 0.35 * em);
+  const sentences = lefts.filter(({ box, text }) => box.width > 8 * em && isProse(text) && !DATE_LED.test(text));
+  const wide =
+    boxAround(rights).width > 6 * em && rights.some((row) => lefts.some(({ box }) => overlapY(box, row.box) > 0));
+  if (!wide) return null;
+  if (
+    sentences.length >= 2 &&
+    sentences.length >= 0.3 * lefts.length &&
+    sentences.some(({ text }) => text.includes('。') || /[a-z]/.test(text))
+  )
+    return 'columns';
+  if (
+    share(rights, bulleted) >= 0.5 ||
+    share(rights, ({ text }) => LABEL_LED.test(text)) >= 0.5 ||
+    (share(rights, isEntry) >= 0.6 && sentences.length > 0)
+  )
+    return 'columns';
+  if (top && lefts[0] && bulleted(top) && top.printed[0] === lefts[0].printed[0]) return 'columns';
+  return Math.min(lefts.length, rights.length) >= 3 &&
+    share(rights, level) < 0.4 &&
+    share(lefts, ({ box }) => rights.some((row) => overlapY(box, row.box) > 0.7 * em)) < 0.6
+    ? 'columns'
+    : null;
+}
+
+/** A heading under the left column belongs to what follows, and a date above the right one to what came before. */
+function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
+  const hasLeft = (band: Atom[]): boolean => band.some(({ box }) => box.x < gutter.left);
+  const hasRight = (band: Atom[]): boolean => band.some(({ box }) => box.x >= gutter.left);
+  const section = bands.slice(gutter.first, gutter.last + 1);
+  const boxes = section.map(boxAround);
+  const gaps = boxes.map((box, index) => box.y - bottomOf(boxes[index - 1] ?? box));
+  const wide = Math.min(1.2 * em, median(gaps.slice(1)) + 0.3 * em);
+  const [leftStart, rightEnd] = [section.findIndex(hasLeft), section.findLastIndex(hasRight)];
+  const start = Math.max(
+    0,
+    gaps.findLastIndex((gap, index) => index <= leftStart && gap > wide),
+  );
+  const end =
+    gutter.last === bands.length - 1
+      ? -1
+      : gaps.findLastIndex((gap, index) => index > rightEnd && gap > wide && index >= section.length - 3);
+  return { ...gutter, first: gutter.first + start, last: end < 0 ? gutter.last : gutter.first + end - 1 };
+}
+
+/** The tallest stretch of bands that is set in columns, cut at one gutter. */
+export function columnsOf(bands: Atom[][], em: number): Columns | null {
+  const heightOf = ({ first, last }: Gutter): number =>
+    bottomOf(boxAround(bands[last] ?? [])) - boxAround(bands[first] ?? []).y;
+  const gutters = guttersOf(bands, em).map((gutter) => ({ gutter, height: heightOf(gutter) }));
+  gutters.sort((a, b) => b.height - a.height || b.gutter.right - b.gutter.left - (a.gutter.right - a.gutter.left));
+  for (const candidate of gutters) {
+    const { first, last, left: edge } = trimmed(bands, candidate.gutter, em);
+    const section = bands.slice(first, last + 1).flat();
+    const [left, right] = [section.filter(({ box }) => box.x < edge), section.filter(({ box }) => box.x >= edge)];
+    const verdict = left.length > 0 && right.length > 0 && readDown(left, right, em);
+    if (verdict)
+      return {
+        above: bands.slice(0, first).flat(),
+        left,
+        right,
+        below: bands.slice(last + 1).flat(),
+        oneList: verdict === 'list',
+      };
+  }
+  return null;
+}

@@ -1,0 +1,41 @@
+/** How lines begin and end. All of these are tried on NFKC text, in which ① is 1 and （ is (. */
+
+export const plain = (text: string): string => text.normalize('NFKC').trim();
+
+/** ・水筒, ※雨天時, ①はじめに, 1. 日時, (2) 場所, 【持ち物】. Tried on the printed text. */
+export const BULLET =
+  /^(?:[・･•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
+
+const NUMBER = '[\\d〇一二三四五六七八九十]{1,3}';
+const ENGLISH_DAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*[.,]? ?\\d';
+/** 3/12(金), 5日(土), 十月八日, 12(水), 2にち, Mon 15 Feb. */
+export const DATE_LED = new RegExp(
+  `^(?:${NUMBER} ?(?:[月/] ?${NUMBER}|日|にち|がつ|\\([月火水木金土日]|[月火水木金土](?: |$))|${ENGLISH_DAY})`,
+);
+/** The date is followed by a particle, so it is part of a sentence: 12日(金)までに. */
+export const DATE_IN_SENTENCE =
+  /^[\d〇一二三四五六七八九十月日/ ]+(?:\(.{1,3}\))? ?(?:まで|から|より|[にはのをでとがも、。,])/;
+/** 持ち物:水筒, Time: 9 am. */
+export const LABEL_LED = /^[^\d\s、。:]{1,8} ?:/;
+
+/** 。 or a polite ending that a teacher left without one. */
+export const SENTENCE_END =
+  /(?:[。!?♪]|[a-z)]\.|ます|です|ません|ください|下さい|ましょう|ました)[)」』\p{Extended_Pictographic}]*$/u;
+/** What cannot end a line that is complete. */
+export const OPEN_END = /[、,(「『・~〜&]$/;
+/** What cannot begin a line that is new. */
+export const OPEN_START = /^(?:[、。,)」』ーっゃゅょッャュョんを]|まで|です|ます|ください)/;
+/** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
+export const PARTICLE_END =
+  /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;
+
+/** Running text, as against a list's entries and labels, which are nearly all nouns. */
+export function isProse(text: string): boolean {
+  const hiragana = text.match(/[ぁ-ん]/g)?.length ?? 0;
+  if (text.includes('。') || (text.match(/\b[a-z]{2,}\b/g)?.length ?? 0) >= 4) return true;
+  return hiragana >= 3 && hiragana >= 0.2 * text.length && /[をはがにでての、]/.test(text);
+}
+
+export function hasOpenBracket(text: string): boolean {
+  return /[(「『][^)」』]{0,40}$/.test(text);
+}

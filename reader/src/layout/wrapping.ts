@@ -1,0 +1,162 @@
+import type { Box } from '@otayori/core/wire/reading';
+import { bottomOf, boxAround, overlapX, rightOf } from './geometry';
+import type { Line } from './lines';
+import * as marks from './marks';
+import { textOf } from './pieces';
+
+/** The room that lines have. In a cell it is known; elsewhere the longest line is all that shows it. */
+export interface Measure {
+  box: Box;
+  known: boolean;
+}
+
+/** The break between a paragraph's lines so far and the line under them. */
+interface Break {
+  head: Line;
+  last: Line;
+  next: Line;
+  /** `last` is the paragraph's only line so far. */
+  first: boolean;
+  /** The text of the last few lines. */
+  before: string;
+  /** The next word would not have fitted on the last line. */
+  full: boolean;
+  hanging: boolean;
+  indented: boolean;
+  measure: Measure;
+}
+
+const isBulleted = (line: Line): boolean => marks.BULLET.test(textOf(line.glyphs.slice(0, 5)));
+const startsEntry = ({ text }: Line): boolean => marks.DATE_LED.test(text) && !marks.DATE_IN_SENTENCE.test(text);
+const isPunctuated = (text: string): boolean => /[、。]|[a-z][,.] /.test(text);
+const isWide = ({ box, em }: Line, ems: number): boolean => box.width > ems * em;
+
+function isLabelled({ text, gapped, stops: [stop = Infinity], box, em }: Line): boolean {
+  return marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*。/.test(text));
+}
+
+/** Whether `next` stands under the value of a labelled line. */
+export function hangsFrom(head: Line, next: Line): boolean {
+  const under = (stop: number): boolean => next.box.x > stop - 1.1 * head.em && next.box.x < stop + 1.6 * head.em;
+  return next.box.x - head.box.x > 1.5 * head.em && head.stops.some(under);
+}
+
+/** The first sign that applies decides whether the lines are joined. */
+const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
+  // 水筒（中身は／お茶）
+  [true, ({ before, next }) => marks.hasOpenBracket(before) && /^[^(「『]*[)」』]/.test(next.text)],
+  // 水筒・帽子／・タオル
+  [true, ({ full, head, last, next }) => full && /^・/.test(next.text) && !isBulleted(head) && /.・/.test(last.text)],
+  [false, ({ next }) => isBulleted(next)],
+  [true, ({ next }) => marks.OPEN_START.test(next.text)],
+  // 5月／22日, 12日／(金)
+  [
+    true,
+    ({ full, head, last, next }) =>
+      full && marks.CUT_NUMBER.test(`${last.text}\n${next.text}`) && !(startsEntry(head) && startsEntry(next)),
+  ],
+  [false, ({ next, hanging }) => isLabelled(next) && !hanging],
+  // Right-aligned or centred, above the body.
+  [false, ({ head, next, before }) => next.box.x < head.box.x - 2.5 * head.em && !isPunctuated(before)],
+  [true, ({ last }) => marks.OPEN_END.test(last.text)],
+  // 12月28日〜／1月4日
+  [
+    true,
+    ({ last, next }) =>
+      /[\d日)][~〜]$/.test(last.text) &&
+      /^\d+[月日/(:時]\S*$|^\d+[月/]/.test(next.text) &&
+      !/[:時]\S*$/.test(last.text),
+  ],
+  [
+    false,
+    ({ head, next, before, hanging }) => startsEntry(next) && (startsEntry(head) || hanging || !marks.isProse(before)),
+  ],
+  [false, ({ first, last }) => first && marks.HEADING.test(last.text)],
+  // A sentence may happen to end with the line.
+  [
+    true,
+    ({ full, head, last, next, indented, hanging }) =>
+      full &&
+      !indented &&
+      !hanging &&
+      !isBulleted(head) &&
+      isWide(last, 11) &&
+      /[。.]$/.test(last.text) &&
+      marks.isProse(next.text),
+  ],
+  [false, ({ last }) => marks.SENTENCE_END.test(last.text) || /[:~〜]$/.test(last.text)],
+  // A mail or a flyer breaks its lines by hand, after a particle.
+  [
+    true,
+    ({ last, next }) =>
+      marks.PARTICLE_END.test(last.text) &&
+      last.text.length > 4 &&
+      marks.isProse(next.text) &&
+      next.box.y - bottomOf(last.box) < 1.1 * last.em,
+  ],
+  // ・水筒（お茶）／次の項目
+  [
+    false,
+    ({ last, next, before }) =>
+      /[^月火水木金土日]\)$/.test(last.text) && !isPunctuated(before) && !/^[ぁ-ん]/.test(next.text),
+  ],
+  [true, ({ full, measure, before, next }) => full && measure.known && marks.isProse(before + next.text)],
+  [
+    true,
+    ({ full, measure, last, next }) => full && measure.known && !/^[(\d]/.test(next.text) && !/[)\d]$/.test(last.text),
+  ],
+  // A signature, set flush right.
+  [
+    false,
+    ({ first, last, measure, before }) => first && last.box.width < 0.45 * measure.box.width && !isPunctuated(before),
+  ],
+  [true, ({ full, last, before, next }) => full && isWide(last, 7) && marks.isProse(before + next.text)],
+  // 水筒、帽子、レジャー／シート
+  [true, ({ full, last, indented }) => full && !indented && isWide(last, 12) && /.[、・/,]/.test(last.text)],
+  // Text that runs round a picture ends short of the margin, line after line.
+  [
+    true,
+    ({ first, head, last, next, indented, before }) =>
+      !indented &&
+      isWide(last, 11) &&
+      marks.isProse(before) &&
+      marks.isProse(next.text) &&
+      (first ? !isBulleted(head) && rightOf(next.box) < rightOf(last.box) + 1.5 * last.em : isPunctuated(before)),
+  ],
+];
+
+function isFull(line: Line, next: Line, { box, known }: Measure): boolean {
+  const word = /^[!-~]+/.exec(next.text)?.[0].length ?? 0;
+  const needed = Math.max(known ? 1.1 : 2.1, 0.6 * word + 0.5) * line.em;
+  const spare = rightOf(box) - rightOf(line.box);
+  // Centred text has as much room on its left.
+  return spare + (known ? Math.min(Math.max(0, line.box.x - box.x), spare) : 0) < needed;
+}
+
+/** Whether `next` carries on the paragraph whose lines so far are `run`. */
+export function continues(run: readonly Line[], next: Line, measure: Measure): boolean {
+  const [head, last] = [run[0], run.at(-1)];
+  if (!head || !last) return false;
+  if (last.wrapped) return true;
+  const { em } = last;
+  const gap = next.box.y - bottomOf(last.box);
+  const alike = Math.max(em, next.em) < 1.28 * Math.min(em, next.em);
+  if (!alike || gap > 1.6 * em || gap < -0.6 * em || overlapX(boxAround(run.slice(-2)), next.box) < -em) return false;
+  const first = run.length === 1;
+  const hanging = hangsFrom(head, next);
+  const at: Break = {
+    head,
+    last,
+    next,
+    first,
+    before: run
+      .slice(-3)
+      .map((line) => line.text)
+      .join(''),
+    full: last.wrapped === undefined && isFull(last, next, measure),
+    hanging,
+    indented: next.box.x > last.box.x + 0.6 * em && !hanging && !(first && isBulleted(head)),
+    measure,
+  };
+  return SIGNS.find(([, applies]) => applies(at))?.[0] ?? false;
+}
