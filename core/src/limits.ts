@@ -4,9 +4,11 @@ const MB = 2 ** 20;
 export const LIMITS = {
   imageBytes: 30 * MB,
   imagePixels: 100_000_000,
+  imageSide: 65_535,
   pdfBytes: 20 * MB,
   pdfPages: 30,
   textBytes: 100_000,
+  textLines: 2000,
   photoPages: 10,
   cleanPageSide: 2400,
   batchSheets: 50,

@@ -98,7 +98,7 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   if (beside(left, right) || (beside(right, left) && !labels)) return 'columns';
   if (lefts.length < 2 || rights.length < 2) return null;
 
-  const both = (test: (row: Row) => boolean): boolean => share(lefts, test) >= 0.5 && share(rights, test) >= 0.5;
+  const both = (test: (row: Row) => boolean): boolean => share(lefts, test) >= 0.5 && share(rights, test) > 0.5;
   const [top] = rights;
   if (both(isEntry) || (both(isDay) && lefts.length > 4))
     return top && (isEntry(top) || isDay(top) || top.text.startsWith('日')) ? 'list' : 'columns';
@@ -120,12 +120,12 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
     return 'columns';
   if (
     share(rights, bulleted) >= 0.5 ||
-    share(rights, ({ text }) => LABEL_LED.test(text)) >= 0.5 ||
+    share(rights, ({ text }) => LABEL_LED.test(text)) > 0.5 ||
     (share(rights, isEntry) >= 0.6 && sentences.length > 0)
   )
     return 'columns';
   if (top && lefts[0] && bulleted(top) && top.printed[0] === lefts[0].printed[0]) return 'columns';
-  return Math.min(lefts.length, rights.length) >= 3 &&
+  return Math.min(lefts.length, rights.length) >= 4 &&
     share(rights, level) < 0.4 &&
     share(lefts, ({ box }) => rights.some((row) => overlapY(box, row.box) > 0.7 * em)) < 0.6
     ? 'columns'
@@ -142,7 +142,7 @@ function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
   const wide = Math.min(1.2 * em, median(gaps.slice(1)) + 0.3 * em);
   const [leftStart, rightEnd] = [section.findIndex(hasLeft), section.findLastIndex(hasRight)];
   const start = Math.max(
-    0,
+    section.findIndex(hasRight),
     gaps.findLastIndex((gap, index) => index <= leftStart && gap > wide),
   );
   const end =

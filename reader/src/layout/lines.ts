@@ -96,8 +96,9 @@ export function lineOf(pieces: Piece[], vertical: boolean): Line {
       const parted = word.spaced || gap > (latin ? 0.18 : 0.45) * em || gap < -em;
       if (parted && !spreadsLabel(textOf(words[index - 1]?.glyphs ?? []), textOf(word.glyphs))) {
         glyphs.push(spaceBetween(last, next, vertical));
-        stops.push(inFlow(next.box, vertical).x);
-        gapped ||= gap > 0.8 * em;
+        const wide = gap > 0.8 * em;
+        if (wide || (stops.length < 2 && !latin)) stops.push(inFlow(next.box, vertical).x);
+        gapped ||= wide;
       }
     }
     for (const glyph of word.glyphs) {

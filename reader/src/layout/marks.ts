@@ -15,16 +15,23 @@ export const DATE_LED = new RegExp(
 /** The date is followed by a particle, so it is part of a sentence: 12日(金)までに. */
 export const DATE_IN_SENTENCE =
   /^[\d〇一二三四五六七八九十月日/ ]+(?:\(.{1,3}\))? ?(?:まで|から|より|[にはのをでとがも、。,])/;
-/** 持ち物:水筒, Time: 9 am. */
-export const LABEL_LED = /^[^\d\s、。:]{1,8} ?:/;
+/** 持ち物:水筒, 年少…水あそび, Time: 9 am. */
+export const LABEL_LED = /^[^\d\s、。:.]{1,8} ?(?::|\.\.\.)/;
 
 /** 。 or a polite ending that a teacher left without one. */
 export const SENTENCE_END =
   /(?:[。!?♪]|[a-z)]\.|ます|です|ません|ください|下さい|ましょう|ました)[)」』\p{Extended_Pictographic}]*$/u;
 /** What cannot end a line that is complete. */
-export const OPEN_END = /[、,(「『・~〜&]$/;
+export const OPEN_END =
+  /(?:[、(「『&]|[^・]・|(?<!^(?:Dear|Hello|Hi|Yours|Sincerely|Warmly|Regards|Best|Kind|Thank)\b.*),)$/;
+/** A date, an hour or a sum that is cut in two: 5月／22日, 午前／9時, 12日／(金). */
+export const CUT_NUMBER =
+  /(?:\d月|[\d/]|午[前後]|令和|\d時)\n\d+[日時分年円月]|\d\n[月日時分円年]|[\d日]\n\([月火水木金土日]\)|\d[/:]\n\d/;
+/** 遠足について, ☆ 今月のねらい ☆. */
+export const HEADING =
+  /^[^、。]*(?:について|に向けて|お知らせ|おしらせ|お願い|おねがい|ご案内|の予定|よてい|[方様]へ|[】〉》>])$|^([^\p{L}\p{N}]).*\1$/u;
 /** What cannot begin a line that is new. */
-export const OPEN_START = /^(?:[、。,)」』ーっゃゅょッャュョんを]|まで|です|ます|ください)/;
+export const OPEN_START = /^(?:[、。,)」』ーっゃゅょッャュョんを]|まで|です|ます|ください|\([^)]*\)[、・])/;
 /** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
 export const PARTICLE_END =
   /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;

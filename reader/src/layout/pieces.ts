@@ -57,11 +57,22 @@ export function piecesOf(page: PageText, downRules: Rule[]): Piece[] {
     .map((line) => ({ line, thickness: Math.max(1, thicknessOf(line)), pitch: exact ? null : pitchOf(line) }));
   const ratios = measured.flatMap(({ pitch, thickness }) => (pitch ? [pitch / thickness] : []));
   const tightness = Math.min(1.1, median(ratios) || 1);
-  return measured.flatMap(({ line, thickness, pitch }) => {
+  const pieces = measured.flatMap(({ line, thickness, pitch }) => {
     const guess = thickness * tightness;
     const em = pitch && pitch < 1.25 * guess && pitch > 0.5 * guess ? pitch : guess;
     if (page.source === 'text') return [{ ...pieceOf(line.glyphs, false, em), wrapped: line.wrapped === true }];
     return split(line, em, downRules).map((glyphs) => pieceOf(glyphs, line.vertical && glyphs.length > 1, em));
+  });
+  return withoutShadows(pieces);
+}
+
+/** Outlined and shadowed lettering draws its text twice. */
+function withoutShadows(pieces: Piece[]): Piece[] {
+  const seen = new Map<string, Box[]>();
+  return pieces.filter(({ text, box, em }) => {
+    const boxes = seen.get(text) ?? [];
+    seen.set(text, boxes);
+    return !boxes.some(({ x, y }) => Math.hypot(x - box.x, y - box.y) < 0.3 * em) && boxes.push(box);
   });
 }
 

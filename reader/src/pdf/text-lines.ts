@@ -44,6 +44,6 @@ function glyphsOf({ text, box, afterSpace }: Character, last: Character | undefi
   if (!last || vertical) return glyphs;
   const gap = box.x - rightOf(last.box);
   const betweenWords = LATIN.test(last.text) && LATIN.test(text) && gap > 0.18 * box.height;
-  if (!betweenWords && !(afterSpace && gap > 0.05 * box.height)) return glyphs;
-  return [{ text: ' ', box: { ...box, x: rightOf(last.box), width: gap }, confidence: 1 }, ...glyphs];
+  if (!betweenWords && !afterSpace) return glyphs;
+  return [{ text: ' ', box: { ...box, x: rightOf(last.box), width: Math.max(0, gap) }, confidence: 1 }, ...glyphs];
 }

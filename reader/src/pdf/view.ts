@@ -68,7 +68,11 @@ export function viewOf(pdfium: Pdfium, page: number, longSide: number, quarterTu
   return { width, height, quarterTurns, matrix: [...step(device(reach, 0)), ...step(device(0, reach)), ...origin] };
 }
 
-export function render({ api, heap }: Pdfium, page: number, { width, height, quarterTurns }: View): PagePixels {
+export function render(
+  { api, heap }: Pdfium,
+  page: number,
+  { width, height, quarterTurns }: Omit<View, 'matrix'>,
+): PagePixels {
   const bitmap = api.FPDFBitmap_Create(width, height, 0);
   try {
     api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
