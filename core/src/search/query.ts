@@ -5,26 +5,22 @@ import { SPELLINGS } from './spellings';
 /** A notice must hold every term, in any one of its folded spellings. */
 export type Query = string[][];
 
-const MOST_SPELLINGS = 24;
+const MOST_SPELLINGS = 48;
 
-/** 上履き is also printed without its き, so the table holds the stem and a typed き may be dropped. */
-const OKURIGANA = /(?<=履)き|(?<=申し?込)み|(?<=引き落と|引落)し/g;
+const longestFirst = (words: string[]): string[] => [...words].sort((a, b) => b.length - a.length);
 
+const FOLDED_SPELLINGS = SPELLINGS.map((row) => longestFirst(row.map(foldText)));
+
+/** Longest first, since of two spellings that start at one place the longer is the one to highlight. */
 function spellingsOf(term: string): string[] {
-  let spellings = [term, term.replace(OKURIGANA, '')];
-  for (const row of SPELLINGS) {
-    const words = row.map(foldText);
-    spellings = spellings.flatMap((spelling) => {
-      const word = words.find((candidate) => spelling.includes(candidate));
-      return word ? [spelling, ...words.map((other) => spelling.replace(word, other))] : [spelling];
-    });
-    spellings = [...new Set(spellings)].slice(0, MOST_SPELLINGS);
+  let spellings = [term];
+  for (const words of FOLDED_SPELLINGS) {
+    const word = words.find((candidate) => term.includes(candidate));
+    if (!word) continue;
+    const respelt = spellings.flatMap((spelling) => words.map((other) => spelling.replace(word, other)));
+    spellings = [...new Set([...spellings, ...respelt])].slice(0, MOST_SPELLINGS);
   }
-  // Of two spellings that start at one place, the longer is the one to highlight.
-  return spellings
-    .flatMap((spelling) => (spelling.endsWith('履') ? [`${spelling}き`, spelling] : [spelling]))
-    .filter((spelling, at, all) => all.indexOf(spelling) === at)
-    .sort((a, b) => b.length - a.length);
+  return longestFirst(spellings);
 }
 
 /** Null where the text is too short to search for. Words typed apart are looked for apart. */
