@@ -1,0 +1,154 @@
+import type { Paragraph } from '../layout/blocks';
+import { type DayMark, dayMarkOf, weekdayOfCell } from './day-marks';
+import { type Field, type Fields, headingsOver } from './fields';
+
+/** One day of a day column. A cell may list several, one a line. */
+export interface DayRow {
+  field: Field;
+  mark: DayMark;
+  /** The line of the cell on which it stands, where the cell lists several days. */
+  line: Paragraph | null;
+  /** What else the day's own cell says. */
+  notes: Paragraph[];
+  /** The days before and after it confirm it. */
+  vouched: boolean;
+}
+
+export interface DayColumn {
+  column: number;
+  firstRow: number;
+  days: DayRow[];
+}
+
+const DAY_HEADING = /^(?:月 ?[/・]? ?)?(?:日|日付|日にち|期日|実施日|ひ|ひにち|date|day)(?: ?[(/・]? ?曜日?\)?)?$/i;
+/** Numbers under these are no days. */
+const OTHER_HEADING = /^(?:No\.?|№|番号?|数|数量|[校時]時?限?|時間|回|月|学年|週|組)$/i;
+
+export const isWeekdayColumn = (fields: Fields, column: number): boolean => {
+  const texts = fields.all.filter((field) => field.column === column && field.columnSpan === 1 && field.text !== '');
+  const named = texts.filter(({ text }) => text.split(' ').every((word) => weekdayOfCell(word) !== null));
+  return named.length >= Math.max(2, 0.5 * texts.length);
+};
+
+function daysIn(field: Field, fields: Fields, weekdays: boolean): DayRow[] {
+  const marks = field.paragraphs.map(dayMarkOf);
+  const several =
+    marks.filter(Boolean).length > 1 && !fields.turned && !/[~〜]/.test(field.text.replace(/\S[~〜]\S/g, ''));
+  const names = weekdays ? (fields.at(field.row, field.column + 1)?.text.split(' ') ?? []) : [];
+  const days: DayRow[] = [];
+  field.paragraphs.forEach((paragraph, index) => {
+    const [mark, last] = [marks[index], days.at(-1)];
+    const named = weekdayOfCell(paragraph.text.normalize('NFKC'));
+    if (mark && (several || !last)) {
+      const weekday = mark.weekday ?? weekdayOfCell(names[days.length]);
+      const notes = mark.rest ? [mark.rest] : [];
+      days.push({
+        field,
+        mark: { ...mark, ...(weekday !== null && { weekday }) },
+        line: several ? paragraph : null,
+        notes,
+        vouched: false,
+      });
+    } else if (last && named !== null) last.mark.weekday = named;
+    else if (last && mark) last.mark.until = mark;
+    else last?.notes.push(paragraph);
+  });
+  return days;
+}
+
+/** In a table of every day, a number that OCR missed or misread follows from its neighbours. */
+function mendedRun(cells: Field[], days: DayRow[], weekdayBeside: (field: Field) => number | null): DayRow[] {
+  const positions = new Map(cells.map((field, index) => [field, index]));
+  const offsetOf = ({ field, mark }: DayRow): number => mark.day - (positions.get(field) ?? 0);
+  const sure = days.filter((day, index) =>
+    [days[index - 1], days[index + 1]].some((other) => other && offsetOf(other) === offsetOf(day)),
+  );
+  const daily = sure.length >= 0.7 * days.length && sure.length >= 3;
+  return cells.flatMap((field, index) => {
+    const own = days.filter((day) => day.field === field);
+    if (own.length > 1) return own;
+    if (own[0] && sure.includes(own[0])) return [{ ...own[0], vouched: true }];
+    const position = (day: DayRow): number => positions.get(day.field) ?? 0;
+    const known = own[0] || daily ? sure : days;
+    const [before, after] = [
+      known.findLast((day) => position(day) < index),
+      known.find((day) => position(day) > index),
+    ];
+    const near = before ?? after;
+    const weekday = weekdayBeside(field);
+    const filled = (day: number): DayRow[] => [
+      {
+        field,
+        mark: { day, ...(weekday !== null && { weekday }), bare: true, rest: null },
+        line: null,
+        notes: own[0]?.notes ?? [],
+        vouched: true,
+      },
+    ];
+    if (!near || (field.text.length > 3 && !own[0])) return own;
+    const inRun = index + offsetOf(near);
+    if (before && after && offsetOf(before) === offsetOf(after)) return filled(inRun);
+    if (own[0]) return own;
+    if (weekday !== null && near.mark.weekday !== undefined) {
+      const step = before
+        ? ((weekday - near.mark.weekday + 6) % 7) + 1
+        : -(((near.mark.weekday - weekday + 6) % 7) + 1);
+      const day = near.mark.day + step + (before && daily ? 7 * Math.floor((index - position(near) - 1) / 7) : 0);
+      return day >= 1 && day <= 31 && !(before && after && day >= after.mark.day && after.mark.day > before.mark.day)
+        ? filled(day)
+        : [];
+    }
+    const isHeading = index === 0 && !before;
+    return daily && !(before && after) && !isHeading && inRun >= 1 && inRun <= 31 ? filled(inRun) : [];
+  });
+}
+
+function dayColumnAt(fields: Fields, column: number, hasMonth: boolean): DayColumn | null {
+  const cells = fields.all.filter(
+    (field) =>
+      field.column === column &&
+      field.columnSpan <= Math.max(2, fields.columns / 4) &&
+      field.columnSpan < fields.columns,
+  );
+  const weekdays = isWeekdayColumn(fields, column + 1);
+  const read = cells.flatMap((field) => daysIn(field, fields, weekdays));
+  const [first] = read;
+  if (!first || read.length < 3) return null;
+  const filled = cells.filter(({ text, row }) => text !== '' && row >= first.field.row);
+  const mostlyNumbers = read.filter(({ mark }) => !mark.rest).length >= 0.5 * read.length;
+  if (new Set(read.map(({ field }) => field)).size < 0.6 * filled.length || (!mostlyNumbers && !fields.turned))
+    return null;
+
+  const heading = headingsOver(fields, column, first.field.row).at(-1)?.text ?? '';
+  const rising = read.filter(({ mark }, index) => mark.day > (read[index - 1]?.mark.day ?? 0) || mark.month).length;
+  const dated = read.filter(({ mark }) => !mark.bare || mark.weekday !== undefined).length >= 0.4 * read.length;
+  const wholeMonth = hasMonth && read.length >= 12 && read.some(({ mark }) => mark.day >= 15);
+  if (
+    rising < 0.55 * read.length ||
+    !(dated || DAY_HEADING.test(heading) || (wholeMonth && !OTHER_HEADING.test(heading)))
+  )
+    return null;
+
+  const body = cells.filter(
+    ({ text, row }) => row >= first.field.row || (row > 0 && !DAY_HEADING.test(text)) || text === '',
+  );
+  const days = mendedRun(body, read, (field) =>
+    weekdays && fields.at(field.row, column + 1)?.text !== '曜'
+      ? weekdayOfCell(fields.at(field.row, column + 1)?.text)
+      : null,
+  );
+  return { column, firstRow: days[0]?.field.row ?? first.field.row, days };
+}
+
+/** The columns that hold the days. Half-months that stand side by side have one each. */
+export function dayColumnsOf(fields: Fields, hasMonth: boolean): DayColumn[] {
+  const found: DayColumn[] = [];
+  for (let column = 0; column < fields.columns; column++) {
+    const days = dayColumnAt(fields, column, hasMonth);
+    const last = found.at(-1);
+    // A column of months (4, 5, 6) looks like one of days until the real one follows it.
+    if (days && last?.column === column - 1 && last.days.every(({ mark }) => mark.bare && mark.day <= 12)) found.pop();
+    if (days) found.push(days);
+  }
+  return found;
+}

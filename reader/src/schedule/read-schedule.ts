@@ -1,0 +1,67 @@
+import { addDays, daysBetween } from '@otayori/core/dates';
+import type { DateContext } from '../language/years';
+import { type Block, type Paragraph, paragraphsOf, type Table } from '../layout/blocks';
+import { readDayTable, readWeekTable } from './day-table';
+import type { DatedText, ScheduleEntry } from './entry';
+import { fieldsOf } from './fields';
+import { readMonthGrid } from './month-grid';
+import { type Caption, captionOf } from './months';
+import { readYearPlan } from './year-plan';
+
+export interface Schedule {
+  /** By table, then by day. */
+  entries: ScheduleEntry[];
+  used: Set<Block>;
+  /** The sentences in those tables that belong to no day, such as a note in the spare squares of a month. */
+  notes: Map<Block, Paragraph[]>;
+}
+
+/** 〃, an arrow or a line: the same as the day before. */
+const DITTO = /^(?:[〃″"”々↓⇓⇩▼→⇒|｜│]+|同上|同左|〜|～)$/;
+
+/** Finds the tables in which a text's place gives its day. */
+export function readSchedule(blocks: Block[], context: DateContext): Schedule {
+  const schedule: Schedule = { entries: [], used: new Set(), notes: new Map() };
+  blocks.forEach((block, index) => {
+    const texts = block.type === 'table' && readTable(block, captionOf(blocks, index), context);
+    if (!texts) return;
+    const byDay = texts.toSorted((a, b) => daysBetween(b.date, a.date));
+    for (const text of withDittos(byDay)) schedule.entries.push({ ...text, block });
+    const dated = new Set(texts.flatMap(({ paragraphs }) => paragraphs.flatMap(({ glyphs }) => glyphs)));
+    const isNote = ({ text, glyphs }: Paragraph): boolean =>
+      text.length > 10 && !glyphs.some((glyph) => dated.has(glyph));
+    schedule.used.add(block);
+    schedule.notes.set(block, paragraphsOf(block).filter(isNote));
+  });
+  return schedule;
+}
+
+function readTable(table: Table, caption: Caption, context: DateContext): DatedText[] | null {
+  const [down, across] = [fieldsOf(table, false), fieldsOf(table, true)];
+  const some = (texts: DatedText[] | null): DatedText[] | null => (texts?.length ? texts : null);
+  return (
+    readMonthGrid(down, caption, context) ??
+    some(readDayTable(down, caption, context)) ??
+    readYearPlan(down, context) ??
+    readYearPlan(across, context) ??
+    readDayTable(across, caption, context) ??
+    readWeekTable(across, caption, context) ??
+    readWeekTable(down, caption, context)
+  );
+}
+
+/** A ditto on the next day lengthens the entry above it; on a later day it repeats it. */
+function withDittos(texts: DatedText[]): DatedText[] {
+  const latest = new Map<string | null, DatedText>();
+  return texts.flatMap((text) => {
+    const above = latest.get(text.heading);
+    const own = text.paragraphs.filter((paragraph) => !DITTO.test(paragraph.text));
+    const repeats = above !== undefined && own.length < text.paragraphs.length;
+    const lengthens = repeats && addDays(above.endDate ?? above.date, 1) === text.date;
+    if (lengthens) above.endDate = text.endDate ?? text.date;
+    const entry = { ...text, paragraphs: repeats && !lengthens ? [...above.paragraphs, ...own] : own };
+    if (entry.paragraphs.length === 0) return [];
+    if (!lengthens) latest.set(text.heading, entry);
+    return [entry];
+  });
+}
