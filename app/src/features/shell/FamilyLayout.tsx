@@ -1,0 +1,35 @@
+import { router, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFamilyAlerts, useNotificationTaps } from '../../data/react/reminder-hooks';
+import { useToast } from '../../ui/Toast';
+import { SyncBanners } from './SyncBanners';
+import { t } from './strings';
+import { useStackOptions } from './use-stack-options';
+
+function openAlert({ noticeId, date }: { noticeId?: string; date?: string }): void {
+  if (noticeId) router.push(`/notice/${noticeId}`);
+  else router.navigate({ pathname: '/', params: { date } });
+}
+
+const OVER_THE_SCREEN = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function FamilyLayout(): ReactNode {
+  const toast = useToast();
+  const options = useStackOptions();
+  useNotificationTaps(openAlert);
+  useFamilyAlerts(({ title, data }) =>
+    toast({ message: title, action: { label: t('open'), onPress: () => openAlert(data) } }),
+  );
+  return (
+    <SyncBanners>
+      <Stack screenOptions={options}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="add" options={OVER_THE_SCREEN} />
+      </Stack>
+    </SyncBanners>
+  );
+}

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { common } from '../i18n/common';
+import { problemText, type WordedCode } from '../i18n/problems';
+import { Button, IconButton } from './Button';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { themedStyles, useTheme } from './ThemeProvider';
+import { CORNER, SPACE, TARGET } from './theme';
+
+interface BannerProps {
+  message: string;
+  /** Accent informs, amber waits for the user, red says that something failed. */
+  tone?: 'accent' | 'amber' | 'red';
+  icon?: Glyph;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  onDismiss?: () => void;
+}
+
+export function Banner({ message, tone = 'accent', icon, action, onDismiss }: BannerProps): ReactNode {
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const failed = tone === 'red';
+  const glyph = icon ?? (failed ? CircleAlert : undefined);
+  useEffect(() => {
+    // Browsers read an alert by themselves, and this call does nothing there.
+    if (failed) AccessibilityInfo.announceForAccessibility(message);
+  }, [failed, message]);
+  return (
+    <View role={failed ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
+      <View style={styles.body}>
+        <View style={[styles.words, largeText && styles.wholeLine]}>
+          {glyph && !largeText && <Icon glyph={glyph} tone={tone} size={18} />}
+          <Text variant="caption">{message}</Text>
+        </View>
+        {action && <Button variant="quiet" {...action} />}
+      </View>
+      {onDismiss && <IconButton icon={X} label={common('dismiss')} tone="pencil" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+/** Shows nothing while there is no problem. */
+export function ProblemBanner({
+  problem,
+  onRetry,
+}: {
+  problem: WordedCode | null | undefined;
+  onRetry?: () => void;
+}): ReactNode {
+  if (!problem) return null;
+  return (
+    <Banner
+      tone="red"
+      message={problemText(problem)}
+      action={onRetry && { label: common('retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  banner: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: CORNER.slip },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  words: {
+    flexGrow: 1,
+    flexBasis: 170,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+  },
+  wholeLine: { flexBasis: '100%' },
+  accent: { backgroundColor: colours.accentWash },
+  amber: { backgroundColor: colours.amberWash },
+  red: { backgroundColor: colours.redWash },
+}));

@@ -1,0 +1,14 @@
+import type { ItemKind } from '@otayori/core/wire/reading';
+import Backpack from 'lucide-react-native/icons/backpack';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { kindName } from '../i18n/wording';
+import type { Glyph } from './Icon';
+import { Mark } from './Slip';
+
+export const KIND_ICONS: Record<ItemKind, Glyph> = { event: Flag, bring: Backpack, submit: FilePen };
+
+export function KindLabel({ kind }: { kind: ItemKind }): ReactNode {
+  return <Mark icon={KIND_ICONS[kind]} label={kindName(kind)} />;
+}

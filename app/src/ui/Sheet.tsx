@@ -1,0 +1,79 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '../i18n/common';
+import { ActionBar } from './ActionBar';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { themedStyles, useTheme } from './ThemeProvider';
+import { CORNER, SPACE } from './theme';
+import { useEntrance } from './use-entrance';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons that stay in view under the content. */
+  actions?: ReactNode;
+}
+
+/** Open for as long as it is rendered. It rises from the bottom, or stands in the middle of a wide window. */
+export function Sheet({ title, onClose, children, actions }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { wide } = useTheme();
+  const insets = useSafeAreaInsets();
+  const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.place, wide && styles.middle, { paddingTop: insets.top + SPACE.l }]}>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, wide && styles.card, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+          >
+            <View style={styles.header}>
+              <Text variant="heading" level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={common('close')} tone="pencil" onPress={onClose} />
+            </View>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {actions && (
+              <View style={styles.actions}>
+                <ActionBar>{actions}</ActionBar>
+              </View>
+            )}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  middle: { justifyContent: 'center', paddingBottom: SPACE.l },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    backgroundColor: colours.sheet,
+  },
+  card: { borderRadius: CORNER.sheet },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACE.l, padding: SPACE.s, paddingBottom: 0 },
+  title: { flex: 1, paddingVertical: 11 },
+  content: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
+  actions: { padding: SPACE.l, paddingTop: SPACE.s },
+}));

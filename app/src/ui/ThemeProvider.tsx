@@ -1,0 +1,59 @@
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { type Colours, DARK, LIGHT } from './theme';
+import { useFontScale } from './typography';
+
+export interface Theme {
+  colours: Colours;
+  dark: boolean;
+  fontScale: number;
+  /** Text is so large that what stands side by side should be stacked. */
+  largeText: boolean;
+  /** There is room for a list and a notice side by side. */
+  wide: boolean;
+  reducedMotion: boolean;
+}
+
+const ThemeContext = createContext<Theme>({
+  colours: LIGHT,
+  dark: false,
+  fontScale: 1,
+  largeText: false,
+  wide: false,
+  reducedMotion: true,
+});
+
+function useReducedMotion(): boolean {
+  const [reduced, setReduced] = useState(true);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => subscription?.remove();
+  }, []);
+  return reduced;
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const dark = useColorScheme() === 'dark';
+  const fontScale = useFontScale();
+  const largeText = fontScale >= 1.4;
+  const wide = useWindowDimensions().width >= (largeText ? 1400 : 900);
+  const reducedMotion = useReducedMotion();
+  const theme = useMemo(
+    () => ({ colours: dark ? DARK : LIGHT, dark, fontScale, largeText, wide, reducedMotion }),
+    [dark, fontScale, largeText, wide, reducedMotion],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Makes the light and the dark sheet once, and gives a hook that picks between them. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(stylesOf: (colours: Colours) => T): () => T {
+  const [light, dark] = [StyleSheet.create(stylesOf(LIGHT)), StyleSheet.create(stylesOf(DARK))];
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
