@@ -1,90 +1,80 @@
 import type { Atom } from './columns';
-import { bottomOf, boxAround, boxBetween, centreY, overlapX, rightOf, runsOf } from './geometry';
+import { bottomOf, boxAround, boxBetween, overlapX, rightOf, runsOf } from './geometry';
 import type { GridCell } from './grid';
 import { stacksOf } from './lines';
 import { BULLET, plain } from './marks';
-import type { Sheet } from './paragraphs';
 
 /** In ems. */
-const COLUMN_GAP = 0.6;
+const COLUMN_GAP = 0.5;
+const WIDEST_ROW_GAP = 4;
+
+/** 行事, 1年, 4月, 10/6(月). */
+const HEADING = /^(?:[^\d。:]{1,12}|\d年生?|\d{1,2}月|\d歳児?|(?:\d+[月/])?\d+日? ?\(.\))$/;
+const DAY = /^\d{1,2}日?(?: ?\(?[月火水木金土日]\)?)?$/;
 
 const textOf = (atom: Atom | undefined): string => plain(atom?.piece?.text ?? '');
-const isHeading = (atom: Atom): boolean =>
-  /^(?:[^\d。:]{1,12}|\d年生?|\d{1,2}月|\d歳児?|(?:\d+[月/])?\d+日? ?\(.\))$/.test(textOf(atom)) &&
-  !BULLET.test(atom.piece?.text ?? '');
-const isDayNumber = (atom: Atom | undefined): boolean => /^\d{1,2}日?(?: ?\(?[月火水木金土日]\)?)?$/.test(textOf(atom));
+const isBulleted = (atom: Atom | undefined): boolean => BULLET.test(atom?.piece?.text ?? '');
+const isDayLed = (band: Atom[] = []): boolean => DAY.test(textOf(band[0]));
+
+/** The bands, from the first on, that keep to common columns, and those columns. */
+function alignedRun(bands: Atom[][], em: number): { body: Atom[][]; stacks: Atom[][] } {
+  let stacks = stacksOf(bands[0] ?? [], COLUMN_GAP * em);
+  let count = 1;
+  for (; count < bands.length; count++) {
+    const [band = [], above = []] = [bands[count], bands[count - 1]];
+    if (band.some((atom) => !atom.piece) || (band.length === 1 && isBulleted(band[0]))) break;
+    if (boxAround(band).y - bottomOf(boxAround(above)) > WIDEST_ROW_GAP * em) break;
+    const parts = [...stacks, ...band.map((atom) => [atom])].map((stack) => ({ box: boxAround(stack), stack }));
+    const merged = stacksOf(parts, COLUMN_GAP * em).map((group) => group.flatMap(({ stack }) => stack));
+    // A long entry may reach under a centred heading. A line that joins the first two columns is no row.
+    const keepsFirst = stacks[1]?.every((atom) => !merged[0]?.includes(atom));
+    if (!keepsFirst || merged.length < stacks.length - (band.length > 1 ? 2 : 0)) break;
+    stacks = merged;
+  }
+  return { body: bands.slice(0, count), stacks };
+}
 
 /**
- * The table without upright rules that starts at the first of these bands, if one does. Rows of two fields, and rows
- * that no heading names, read better as lines.
+ * The table without rules that starts at the first of these bands, if one does. Rows of two fields, and rows that no
+ * heading names, read better as lines.
  */
-export function alignedTable(bands: Atom[][], sheet: Sheet): { cells: GridCell[]; bandCount: number } | null {
+export function alignedTable(bands: Atom[][], em: number): { cells: GridCell[]; bandCount: number } | null {
   const [top = []] = bands;
-  const headed = top.length >= 3 && top.every(isHeading);
-  if (!headed && !(isDayNumber(top[0]) && top.length >= 2)) return null;
-  const gap = COLUMN_GAP * sheet.em;
-  let stacks = stacksOf(top, gap);
-  let bandCount = 1;
-  for (const band of bands.slice(1)) {
-    const wider = stacksOf(
-      [
-        ...stacks.map((stack) => ({ box: boxAround(stack), stack })),
-        ...band.map((atom) => ({ box: atom.box, stack: [atom] })),
-      ],
-      gap,
-    );
-    const apart = boxAround(band).y - bottomOf(boxAround(bands[bandCount - 1] ?? [])) > 4 * sheet.em;
-    if (
-      apart ||
-      band.some((atom) => !atom.piece) ||
-      wider.length < Math.max(2, stacks.length - (bandCount > 2 ? 0 : 1)) ||
-      (BULLET.test(band[0]?.piece?.text ?? '') && band.length === 1)
-    )
-      break;
-    stacks = wider.map((group) => group.flatMap(({ stack }) => stack));
-    bandCount++;
-  }
-  const body = bands.slice(0, bandCount);
-  const days = body.filter((band) => isDayNumber(band[0])).length;
-  const filled = body.filter((band) => band.length >= 3).length;
-  if (
-    !(headed && filled >= 3 && stacks.length >= 3) &&
-    !(days >= 6 && stacks.length >= 2 && body.some((band) => /^[月火水木金土日]$/.test(textOf(band[1]))))
-  )
-    return null;
+  const headed = top.length >= 3 && top.every((atom) => HEADING.test(textOf(atom)) && !isBulleted(atom));
+  if (!headed && !(isDayLed(top) && top.length >= 2)) return null;
+  const { body, stacks } = alignedRun(bands, em);
+  const named = headed && stacks.length >= 3 && body.filter((band) => band.length >= 3).length >= 3;
+  const daily = body.filter((band) => isDayLed(band) && /^[月火水木金土日]$/.test(textOf(band[1]))).length >= 5;
+  if (!named && !daily) return null;
 
-  const columns = stacks.map(boxAround);
-  const rows = rowsFrom(body, columns[0] ?? boxAround(top), sheet);
-  const cells = rows.flatMap((atoms, row) => {
+  const columns = stacks.map((atoms) => ({ atoms: new Set(atoms), box: boxAround(atoms) }));
+  const cells = rowsFrom(body, boxAround(stacks[0] ?? []), em).flatMap((atoms, row) => {
     const line = boxAround(atoms);
     return columns.map((strip, column) => ({
       row,
       column,
       rowSpan: 1,
       columnSpan: 1,
-      box: boxBetween(strip.x, line.y, rightOf(strip), bottomOf(line)),
-      pieces: atoms.flatMap(({ box, piece }) =>
-        piece && stacks[column]?.some((atom) => atom.box === box) ? [piece] : [],
-      ),
+      box: boxBetween(strip.box.x, line.y, rightOf(strip.box), bottomOf(line)),
+      pieces: atoms.flatMap((atom) => (atom.piece && strip.atoms.has(atom) ? [atom.piece] : [])),
     }));
   });
-  return { cells, bandCount };
+  return { cells, bandCount: body.length };
 }
 
-/** Rows lie between the rules, where each has one. Else each entry of the first column starts a row. */
-function rowsFrom(bands: Atom[][], firstColumn: Atom['box'], { ruling }: Sheet): Atom[][] {
-  const whole = boxAround(bands.flat());
-  const rules = ruling.across.filter(
-    ({ at, from, to }) =>
-      at > whole.y &&
-      at < bottomOf(whole) &&
-      Math.min(to, rightOf(whole)) - Math.max(from, whole.x) > 0.7 * whole.width,
+/** Each entry of the first column makes a row. A further line goes with the row above, unless it is nearer the next. */
+function rowsFrom(bands: Atom[][], firstColumn: Atom['box'], em: number): Atom[][] {
+  const lines = bands.map((atoms, index) => ({
+    atoms,
+    leads: atoms.some(({ box }) => overlapX(box, firstColumn) > 0),
+    gap: boxAround(atoms).y - bottomOf(boxAround(bands[index - 1] ?? atoms)),
+  }));
+  const early = new Set(
+    lines.filter(
+      ({ leads, gap }, index) => !leads && lines[index + 1]?.leads && (lines[index + 1]?.gap ?? 0) < gap - 0.3 * em,
+    ),
   );
-  const leads = (band: Atom[]): boolean => band.some(({ box }) => overlapX(box, firstColumn) > 0);
-  const ruled = rules.length >= 2 && rules.length >= 0.6 * bands.filter(leads).length;
-  return runsOf(bands, (last, next, run) => {
-    if (!ruled) return !leads(next);
-    const parted = rules.some(({ at }) => at > centreY(boxAround(last)) && at < centreY(boxAround(next)));
-    return !parted && !(isDayNumber(next[0]) && run.some((band) => isDayNumber(band[0])));
-  }).map((run) => run.flat());
+  return runsOf(lines, (last, next) => early.has(last) || !(next.leads || early.has(next))).map((run) =>
+    run.flatMap(({ atoms }) => atoms),
+  );
 }

@@ -4,24 +4,17 @@ import { runsDown, tableOf } from './cell-text';
 import type { Atom } from './columns';
 import { flow } from './flow';
 import { areaOf, boxAround, holdsCentre, overlapX, overlapY, rightOf } from './geometry';
-import { cellsOf, type GridCell, type Lattice } from './grid';
+import { contentsOf } from './insets';
+import type { Figure } from './lattice';
 import { rowsOf, spreadsLabel } from './lines';
 import type { Sheet } from './paragraphs';
-import { inFlow, type Piece, pieceOf } from './pieces';
-import type { Ruling } from './rules';
-
-export interface Figure {
-  ruling: Ruling;
-  lattice: Lattice;
-}
+import { inFlow, isSpace, type Piece, pieceOf } from './pieces';
 
 /** A table, a frame, or text that runs the other way. Its box is on the page. */
 interface Inset {
   box: Box;
   blocks(region: number): Block[];
 }
-
-const glyphCount = (pieces: Piece[]): number => pieces.reduce((sum, piece) => sum + piece.glyphs.length, 0);
 
 /** Lays out a page or the inside of a frame, given the figures that stand in it. */
 export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region: number): Block[] {
@@ -34,16 +27,25 @@ export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region
     const reach = { ...box, y: box.y - 0.4 * sheet.em, height: box.height + 0.4 * sheet.em };
     const holds = (inner: Box): boolean => holdsCentre(reach, inner) && overlapX(box, inner) > 0.7 * inner.width;
     const inside = free.filter((piece) => holds(piece.box));
-    const found = insetsOf(
-      figure,
-      inside,
-      waiting.filter((other) => holds(other.lattice.box)),
-      sheet,
-    );
-    if (found.length === 0) continue;
-    insets.push(...found);
-    free = free.filter((piece) => !holds(piece.box));
-    waiting = waiting.filter((other) => !holds(other.lattice.box));
+    const inner = waiting.filter((other) => holds(other.lattice.box));
+    const { table, frames } = contentsOf(figure, inside, inner, sheet);
+    for (const frame of frames) {
+      const nested = inner.filter((other) => holdsCentre(frame.box, other.lattice.box));
+      insets.push({ box: frame.box, blocks: () => arrange(frame.pieces, nested, sheet, sheet.newRegion()) });
+    }
+    if (table)
+      insets.push({
+        box: boxAround(table),
+        blocks: (own) => [tableOf(table, true, { sheet, region: own, vertical: false })],
+      });
+    const parts = table ?? frames;
+    const taken = new Set(parts.flatMap((part) => part.pieces.flatMap((piece) => piece.glyphs)));
+    free = free.flatMap((piece) => {
+      const left = piece.glyphs.filter((glyph) => !taken.has(glyph));
+      if (left.length === piece.glyphs.length) return piece;
+      return left.every(isSpace) ? [] : pieceOf(left, piece.vertical, piece.em);
+    });
+    waiting = waiting.filter((other) => !parts.some((part) => holdsCentre(part.box, other.lattice.box)));
   }
 
   const vertical = runsDown(free);
@@ -61,45 +63,6 @@ export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region
     ...insets.map((inset) => ({ ...inset, box: inFlow(inset.box, vertical) })),
   ];
   return flow(atoms, { sheet, region, vertical });
-}
-
-function insetsOf({ ruling, lattice }: Figure, pieces: Piece[], inner: Figure[], sheet: Sheet): Inset[] {
-  const { box, xs, ys } = lattice;
-  if (xs.length < 2 || ys.length < 2 || pieces.length === 0) return [];
-  const frame = (within: Box, held: Piece[], figures: Figure[]): Inset => ({
-    box: within,
-    blocks: () => arrange(held, figures, sheet, sheet.newRegion()),
-  });
-  const cells = cellsOf(ruling, lattice, pieces, sheet.em, sheet.exact);
-  const filled = cells.filter((cell) => cell.pieces.length > 0);
-  const sideBySide = filled.some((cell) =>
-    filled.some((other) => overlapY(cell.box, other.box) > 0 && other.column > cell.column),
-  );
-  if (!sideBySide) {
-    // A box round one line makes a heading, which belongs with the text under it.
-    const oneLine = rowsOf(pieces.map((piece) => ({ box: inFlow(piece.box, runsDown(pieces)) }))).length === 1;
-    return oneLine ? [] : [frame(box, pieces, inner)];
-  }
-  if (isTable(filled, inner, sheet.em)) {
-    return [{ box, blocks: (region) => [tableOf(cells, true, { sheet, region, vertical: false })] }];
-  }
-  const figuresIn = (cell: GridCell): Figure[] => inner.filter((figure) => holdsCentre(cell.box, figure.lattice.box));
-  return [{ box, blocks: () => filled.flatMap((cell) => frame(cell.box, cell.pieces, figuresIn(cell)).blocks(0)) }];
-}
-
-/** Rules also divide a newsletter into articles, and a masthead into its title and its date. */
-function isTable(filled: GridCell[], inner: Figure[], em: number): boolean {
-  if (new Set(filled.map((cell) => cell.row)).size < 2 || filled.length < 4) {
-    return (
-      filled.length > 1 &&
-      filled.every((cell) => cell.pieces.every((piece) => piece.em < 1.4 * em)) &&
-      (filled[0]?.box.width ?? 0) < 9 * em
-    );
-  }
-  if (inner.some(({ lattice }) => lattice.xs.length > 2 && lattice.ys.length > 3)) return false;
-  if (filled.length <= 6 && filled.some((cell) => cell.pieces.some((piece) => piece.em > 1.7 * em))) return false;
-  const labelled = filled.filter((cell) => cell.column === 0).every((cell) => glyphCount(cell.pieces) < 25);
-  return labelled || filled.filter((cell) => glyphCount(cell.pieces) > 80).length < 0.25 * filled.length;
 }
 
 function neighbourhoods(pieces: Piece[]): Piece[][] {

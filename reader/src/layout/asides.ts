@@ -1,11 +1,14 @@
-import type { PageText } from '../page';
+import type { PageText, TextLine } from '../page';
 import type { Block, Paragraph } from './blocks';
-import { bottomOf, overlapY } from './geometry';
+import { bottomOf, holdsCentre, overlapY } from './geometry';
+import type { Figure } from './lattice';
 import { plain } from './marks';
-import type { Piece } from './pieces';
+import { type Piece, textOf } from './pieces';
 
 /** 既読 2, 19:02, 午後 7:02. */
 const TIME_STAMP = /^(?:既読 ?\d*)? ?(?:(?:午[前後])? ?\d{1,2}[:.]\d\d(?: ?[AP]M)?)?$/;
+/** As a share of the screen's width. */
+const STATUS_BAR_HEIGHT = 0.13;
 const STATUS_BAR = /^(?:\d{1,2}:\d\d|[45]G|LTE|Wi-?Fi|\d{1,3} ?%|[^\p{L}\p{N}]|\s)+$/u;
 /** - 2 -, 1/3, (裏面に続きます). */
 const PAGE_FOOT =
@@ -16,16 +19,25 @@ const SITE_LISTS =
 /** ホーム > お知らせ > 夏休み, « 前の記事, Copyright. */
 const SITE_FURNITURE = /^(?:ホーム|トップ(?:ページ)?|HOME|TOP) ?[>›»]|[前次]の記事|^(?:Copyright|©)/i;
 
+/** A phone's screen shows by its shape, its status bar or a chat's read marks. */
+export function isScreenshot({ source, width, height, lines }: PageText): boolean {
+  if (source === 'pdf' || source === 'text') return false;
+  const showsPhone = ({ glyphs, box }: TextLine): boolean =>
+    (bottomOf(box) < STATUS_BAR_HEIGHT * width ? /^\d{1,2}:\d\d$|[45]G|LTE|\d%$/ : /^既読/).test(textOf(glyphs));
+  return height > 1.7 * width || lines.some(showsPhone);
+}
+
 /** Small print that would otherwise be read into the line beside it, as the hour of an event. */
-export function asidePieces(pieces: Piece[], page: PageText, em: number): Set<Piece> {
-  if (page.source === 'pdf' || page.source === 'text' || page.height < 1.5 * page.width) return new Set();
+export function asidePieces(pieces: Piece[], figures: Figure[], page: PageText, em: number): Set<Piece> {
+  const tables = figures.filter(({ lattice }) => lattice.xs.length > 2 && lattice.ys.length > 3);
   const besideLarger = (piece: Piece): boolean =>
     pieces.some((other) => piece.em < 0.85 * other.em && overlapY(piece.box, other.box) > -other.em);
   return new Set(
     pieces.filter((piece) => {
       const text = plain(piece.text);
-      if (bottomOf(piece.box) < 0.13 * page.width && STATUS_BAR.test(text)) return true;
-      return TIME_STAMP.test(text) && piece.em < 0.85 * em && besideLarger(piece);
+      if (bottomOf(piece.box) < STATUS_BAR_HEIGHT * page.width && STATUS_BAR.test(text)) return true;
+      if (!TIME_STAMP.test(text) || tables.some(({ lattice }) => holdsCentre(lattice.box, piece.box))) return false;
+      return text.startsWith('既読') || (piece.em < 0.85 * em && besideLarger(piece));
     }),
   );
 }

@@ -48,7 +48,7 @@ function cellParagraphs(pieces: Piece[], cell: Box, known: boolean, setting: Set
 
 export function tableOf(grid: GridCell[], ruled: boolean, setting: Setting): Table {
   const cells = grid.map(
-    ({ pieces, ...cell }): Cell => ({ ...cell, paragraphs: cellParagraphs(pieces, cell.box, ruled, setting) }),
+    ({ pieces, closed, ...cell }): Cell => ({ ...cell, paragraphs: cellParagraphs(pieces, cell.box, ruled, setting) }),
   );
   return {
     type: 'table',

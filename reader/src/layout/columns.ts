@@ -109,8 +109,8 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   if (labels) return null;
   const level = (row: Row): boolean => lefts.some(({ box }) => Math.abs(centreY(box) - centreY(row.box)) < 0.35 * em);
   const sentences = lefts.filter(({ box, text }) => box.width > 8 * em && isProse(text) && !DATE_LED.test(text));
-  const wide =
-    boxAround(rights).width > 6 * em && rights.some((row) => lefts.some(({ box }) => overlapY(box, row.box) > 0));
+  const alongside = rights.filter((row) => lefts.some(({ box }) => overlapY(box, row.box) > -0.3 * em));
+  const wide = boxAround(rights).width > 6 * em && alongside.length >= 2;
   if (!wide) return null;
   if (
     sentences.length >= 2 &&

@@ -32,7 +32,7 @@ function flowDown(bands: Atom[][], setting: Setting): Block[] {
     blocks.push(...paragraphsFrom(lines.splice(0), measure, setting), ...more);
   };
   for (let index = 0; index < bands.length; index++) {
-    const table = vertical ? null : alignedTable(bands.slice(index), sheet);
+    const table = vertical ? null : alignedTable(bands.slice(index), sheet.em);
     if (table) {
       add([tableOf(table.cells, false, setting)]);
       index += table.bandCount - 1;

@@ -1,5 +1,6 @@
 import type { Box } from '@otayori/core/wire/reading';
 import { bottomOf, boxBetween, centreX, centreY, holdsCentre, rightOf, runsOf } from './geometry';
+import { type Figure, NARROWEST, slotIn } from './lattice';
 import { type Piece, pieceOf } from './pieces';
 import type { Ruling, Stroke } from './rules';
 
@@ -10,45 +11,12 @@ export interface GridCell {
   columnSpan: number;
   box: Box;
   pieces: Piece[];
+  /** It is ruled on all four sides. */
+  closed?: boolean;
 }
 
-/** The lines of a figure, extended across the whole of it. */
-export interface Lattice {
-  xs: number[];
-  ys: number[];
-  box: Box;
-}
-
-/** In ems. No text fits between rules that are closer, so they are one double rule. */
-const NARROWEST = 0.7;
-
-/** A table with open sides still ends where its rules do. */
-export function latticeOf({ across, down }: Ruling, em: number): Lattice {
-  const lines = (strokes: Stroke[], others: Stroke[]): number[] => {
-    const inner = runsOf(
-      strokes.map(({ at }) => at).sort((a, b) => a - b),
-      (last, next) => next - last < NARROWEST * em,
-    ).map((run) => run.reduce((sum, at) => sum + at, 0) / run.length);
-    const start = Math.min(...others.map(({ from }) => from));
-    const end = Math.max(...others.map(({ to }) => to));
-    return [
-      ...(start < (inner[0] ?? 0) - em ? [start] : []),
-      ...inner,
-      ...(end > (inner.at(-1) ?? 0) + em ? [end] : []),
-    ];
-  };
-  const [xs, ys] = [lines(down, across), lines(across, down)];
-  return { xs, ys, box: boxBetween(xs[0] ?? 0, ys[0] ?? 0, xs.at(-1) ?? 0, ys.at(-1) ?? 0) };
-}
-
-const slotIn = (lines: number[], at: number): number =>
-  Math.max(
-    0,
-    Math.min(
-      lines.length - 2,
-      lines.findLastIndex((line) => line <= at),
-    ),
-  );
+/** The share of a table's width or height over which a rule must show for its gaps to be put down to the picture. */
+const MAIN_RULE = 0.3;
 
 /** Stacked characters that a rule parts, such as the weekdays down a column, are not one vertical line. */
 function partedByRules(piece: Piece, { across }: Ruling): Piece[] {
@@ -64,7 +32,8 @@ function partedByRules(piece: Piece, { across }: Ruling): Piece[] {
  * The cells of a figure, each with its text. Slots with no rule between them are one merged cell. Where rules were
  * found in a picture, some are missing: there, slots merge only where the text agrees.
  */
-export function cellsOf(figure: Ruling, { xs, ys }: Lattice, all: Piece[], em: number, exact: boolean): GridCell[] {
+export function cellsOf({ ruling: figure, lattice }: Figure, all: Piece[], em: number, exact: boolean): GridCell[] {
+  const { xs, ys } = lattice;
   const pieces = all.flatMap((piece) => partedByRules(piece, figure));
   const [rows, columns] = [ys.length - 1, xs.length - 1];
   const slots: Piece[][] = Array.from({ length: rows * columns }, () => []);
@@ -99,18 +68,30 @@ export function cellsOf(figure: Ruling, { xs, ys }: Lattice, all: Piece[], em: n
       return { ...at, box: boxOf(at.row, at.column), pieces: slots[index] ?? [] };
     });
     for (const index of own) taken.add(index);
-    if (!exact && own.length > 1 && keepToThemselves(parts, cell.box)) cells.push(...parts);
-    else cells.push({ ...cell, pieces: held });
+    const ruledElsewhere = parts.every(
+      (part) =>
+        (part.row === row || covers(acrossAt[part.row], xs[0], xs.at(-1), MAIN_RULE)) &&
+        (part.column === column || covers(downAt[part.column], ys[0], ys.at(-1), MAIN_RULE)),
+    );
+    if (!exact && own.length > 1 && ruledElsewhere && keepToThemselves(parts, cell.box)) cells.push(...parts);
+    else {
+      const sides = Array.from({ length: rowSpan }, (_, down) => [
+        ruledLeft(row + down, column),
+        ruledLeft(row + down, column + columnSpan),
+      ]);
+      const ends = spanned.map((at) => [ruledAbove(row, at), ruledAbove(row + rowSpan, at)]);
+      cells.push({ ...cell, pieces: held, closed: [...sides, ...ends].flat().every(Boolean) });
+    }
   }
   return cells.sort((a, b) => a.row - b.row || a.column - b.column);
 }
 
-function covers(strokes: Stroke[] = [], start = 0, end = 0): boolean {
+function covers(strokes: Stroke[] = [], start = 0, end = 0, share = 0.5): boolean {
   const covered = strokes.reduce(
     (sum, { from, to }) => sum + Math.max(0, Math.min(to, end) - Math.max(from, start)),
     0,
   );
-  return covered > 0.5 * (end - start);
+  return covered > share * (end - start);
 }
 
 /** No text crosses a missing rule, nor stands alone in the middle as a merged cell's text does. */

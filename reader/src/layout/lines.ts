@@ -2,7 +2,7 @@ import type { Box } from '@otayori/core/wire/reading';
 import type { Glyph } from '../page';
 import { bottomOf, boxAround, boxBetween, centreY, overlapY, rightOf, runsOf } from './geometry';
 import { plain } from './marks';
-import { bodySize, inFlow, isSpace, type Piece, textOf } from './pieces';
+import { bodySize, gapBetween, inFlow, isSpace, type Piece, textOf } from './pieces';
 
 /** Pieces that are read as one line. Its `box` and `stops` are in the flow's direction. */
 export interface Line {
@@ -58,6 +58,8 @@ export function stacksOf<T extends Placed>(things: readonly T[], gap: number): T
 
 const LONE_LETTER_END = /(?:^|[^ぁ-ヿ㐀-鿿\d０-９(（])([ぁ-ヿ㐀-鿿])$/;
 const LONE_LETTER_START = /^([ぁ-ヿ㐀-鿿])(?![ぁ-ヿ㐀-鿿])/;
+/** 水筒、 帽子 and 1, 200円 and (金) までに. */
+const OWN_WHITE = /[、。] |[\d０-９][,，] [\d０-９]{3}|[)）] [をにはがのでとま]/;
 const WEEKDAYS = /^[月火水木金土日][月火水木金土日曜]$/;
 
 /** Whether a gap merely spreads a label out: 日　時, 持 ち 物. Weekdays in a row are no word. */
@@ -77,8 +79,7 @@ export function spaceBetween(last: Glyph, next: Glyph, vertical: boolean): Glyph
 
 export function lineOf(pieces: Piece[], vertical: boolean): Line {
   const em = bodySize(pieces);
-  const gapOf = (last: Glyph, next: Glyph): number =>
-    inFlow(next.box, vertical).x - rightOf(inFlow(last.box, vertical));
+
   const words = pieces
     .flatMap((piece) =>
       runsOf(piece.glyphs, (last) => !isSpace(last)).map((run, index) => ({ run, spaced: index > 0 })),
@@ -91,9 +92,12 @@ export function lineOf(pieces: Piece[], vertical: boolean): Line {
   words.forEach((word, index) => {
     const [last, next] = [glyphs.at(-1), word.glyphs[0]];
     if (last && next) {
-      const gap = gapOf(last, next);
+      const gap = gapBetween(last, next, vertical, em);
       const latin = /^[!-~]{2}$/.test(last.text + next.text);
-      const parted = word.spaced || gap > (latin ? 0.18 : 0.45) * em || gap < -em;
+      // OCR takes the white of a punctuation mark for a space.
+      const ownWhite =
+        gap < 0.45 * em && OWN_WHITE.test(`${textOf(glyphs.slice(-2))} ${textOf(word.glyphs.slice(0, 3))}`);
+      const parted = (word.spaced && !ownWhite) || (gap > (latin ? 0.18 : 0.45) * em && !ownWhite) || gap < -em;
       if (parted && !spreadsLabel(textOf(words[index - 1]?.glyphs ?? []), textOf(word.glyphs))) {
         glyphs.push(spaceBetween(last, next, vertical));
         const wide = gap > 0.8 * em;

@@ -1,16 +1,16 @@
 /** How lines begin and end. All of these are tried on NFKC text, in which ① is 1 and （ is (. */
 
-export const plain = (text: string): string => text.normalize('NFKC').trim();
+export const plain = (text: string): string => text.normalize('NFKC').replaceAll('·', '・').trim();
 
 /** ・水筒, ※雨天時, ①はじめに, 1. 日時, (2) 場所, 【持ち物】. Tried on the printed text. */
 export const BULLET =
-  /^(?:[・･•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
+  /^(?:[・･·•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
 
 const NUMBER = '[\\d〇一二三四五六七八九十]{1,3}';
 const ENGLISH_DAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*[.,]? ?\\d';
 /** 3/12(金), 5日(土), 十月八日, 12(水), 2にち, Mon 15 Feb. */
 export const DATE_LED = new RegExp(
-  `^(?:${NUMBER} ?(?:[月/] ?${NUMBER}|日|にち|がつ|\\([月火水木金土日]|[月火水木金土](?: |$))|${ENGLISH_DAY})`,
+  `^(?:${NUMBER} ?(?:[月/] ?${NUMBER}|日|にち|がつ|\\([月火水木金土日]|月(?: |$)|[火水木金土])|${ENGLISH_DAY})`,
 );
 /** The date is followed by a particle, so it is part of a sentence: 12日(金)までに. */
 export const DATE_IN_SENTENCE =
@@ -31,7 +31,8 @@ export const CUT_NUMBER =
 export const HEADING =
   /^[^、。]*(?:について|に向けて|お知らせ|おしらせ|お願い|おねがい|ご案内|の予定|よてい|[方様]へ|[】〉》>])$|^([^\p{L}\p{N}]).*\1$/u;
 /** What cannot begin a line that is new. */
-export const OPEN_START = /^(?:[、。,)」』ーっゃゅょッャュョんを]|まで|です|ます|ください|\([^)]*\)[、・])/;
+export const OPEN_START =
+  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|まで|です|ます|ください|\([^)]*\)[、・])/;
 /** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
 export const PARTICLE_END =
   /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;

@@ -65,11 +65,13 @@ export function paragraphsFrom(lines: Line[], measure: Measure, setting: Setting
   const divided = (last: Line, next: Line): boolean =>
     dividers.some(({ at }) => at > bottomOf(last.box) && at < next.box.y);
   let labelled: Line | undefined;
-  return runsOf(lines, (last, next, run) => !divided(last, next) && continues(run, next, measure)).map((run) => {
-    const paragraph = paragraphOf(run, setting);
-    const [first] = run;
-    if (first && labelled && hangsFrom(labelled, first)) return { ...paragraph, hanging: true };
-    labelled = first;
-    return paragraph;
-  });
+  return runsOf(lines, (last, next, run) => !divided(last, next) && continues(run, next, measure, sheet.exact)).map(
+    (run) => {
+      const paragraph = paragraphOf(run, setting);
+      const [first] = run;
+      if (first && labelled && hangsFrom(labelled, first)) return { ...paragraph, hanging: true };
+      labelled = first;
+      return paragraph;
+    },
+  );
 }

@@ -26,6 +26,14 @@ export function inFlow(box: Box, vertical: boolean): Box {
 export const isSpace = (glyph: Glyph): boolean => glyph.text.trim() === '';
 export const textOf = (glyphs: readonly Glyph[]): string => glyphs.map((glyph) => glyph.text).join('');
 
+/** The white between two glyphs, less what belongs to a punctuation mark whose box holds only its ink. */
+export function gapBetween(last: Glyph, next: Glyph, vertical: boolean, em: number): number {
+  const [before, after] = [inFlow(last.box, vertical), inFlow(next.box, vertical)];
+  const trailing = /[、。，．・·：！？）」』】]/.test(last.text) ? Math.max(0, em - before.width) : 0;
+  const leading = /[・·：（「『【]/.test(next.text) ? Math.max(0, em - after.width) : 0;
+  return after.x - rightOf(before) - trailing - leading;
+}
+
 export function pieceOf(glyphs: Glyph[], vertical: boolean, em: number): Piece {
   const around = boxAround(glyphs);
   const box = vertical
@@ -86,7 +94,7 @@ function split(line: TextLine, em: number, downRules: Rule[]): Glyph[][] {
   return runsOf(inked, ({ glyph: last }, { glyph: next }) => {
     const [before, after] = [inFlow(last.box, line.vertical), inFlow(next.box, line.vertical)];
     if (walls.some(({ x1 }) => x1 > centreX(before) && x1 <= centreX(after))) return false;
-    return after.x - rightOf(before) < WIDE_GAP * em;
+    return gapBetween(last, next, line.vertical, em) < WIDE_GAP * em;
   }).map((run) => line.glyphs.slice(run[0]?.index, (run.at(-1)?.index ?? 0) + 1));
 }
 

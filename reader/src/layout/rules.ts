@@ -1,4 +1,4 @@
-import type { Rule } from '../page';
+import type { PageText, Rule } from '../page';
 import { runsOf } from './geometry';
 
 /** A rule in the terms of its own direction: it lies `at` one coordinate and runs `from` and `to` in the other. */
@@ -20,15 +20,33 @@ export const downRulesOf = ({ down }: Ruling): Rule[] =>
   down.map(({ at, from, to }) => ({ x1: at, y1: from, x2: at, y2: to }));
 
 /** Joins the dashes and cell borders of each printed line, and squares rounded corners. */
-export function rulingOf(rules: Rule[], em: number, slack: number): Ruling {
+export function rulingOf({ rules, width, height }: PageText, em: number, slack: number, exact: boolean): Ruling {
   const isAcross = (rule: Rule): boolean => Math.abs(rule.x2 - rule.x1) >= Math.abs(rule.y2 - rule.y1);
   const stroke = (at: number, a: number, b: number): Stroke => ({ at, from: Math.min(a, b), to: Math.max(a, b) });
   const across = rules.filter(isAcross).map(({ x1, y1, x2, y2 }) => stroke((y1 + y2) / 2, x1, x2));
   const down = rules.filter((rule) => !isAcross(rule)).map(({ x1, y1, x2, y2 }) => stroke((x1 + x2) / 2, y1, y2));
   const long = ({ from, to }: Stroke): boolean => to - from > 0.9 * em;
-  const ruling = { across: joinCollinear(across, slack).filter(long), down: joinCollinear(down, slack).filter(long) };
+  const printed = (strokes: Stroke[], extent: number): Stroke[] =>
+    joinCollinear(exact ? strokes : withoutFolds(strokes, extent, em), slack).filter(long);
+  const ruling = { across: printed(across, width), down: printed(down, height) };
   squareCorners(ruling, em, slack);
   return ruling;
+}
+
+/** A crease looks like a rule, but runs on into the margin, where nothing is printed. */
+function withoutFolds(strokes: Stroke[], extent: number, em: number): Stroke[] {
+  const margin = 0.025 * extent;
+  const inLine = (a: Stroke, b: Stroke): boolean => Math.abs(a.at - b.at) < 0.3 * em;
+  const reaching = strokes.filter(({ from, to }) => (from < margin || to > extent - margin) && to - from > 3 * em);
+  // On a page that is cropped to its table, all the rules reach the edge.
+  const folds =
+    runsOf(
+      reaching.toSorted((a, b) => a.at - b.at),
+      inLine,
+    ).length > 5
+      ? []
+      : reaching;
+  return strokes.filter((stroke) => !folds.some((fold) => inLine(fold, stroke)));
 }
 
 function joinCollinear(strokes: Stroke[], slack: number): Stroke[] {

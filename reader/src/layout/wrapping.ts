@@ -2,7 +2,7 @@ import type { Box } from '@otayori/core/wire/reading';
 import { bottomOf, boxAround, overlapX, rightOf } from './geometry';
 import type { Line } from './lines';
 import * as marks from './marks';
-import { textOf } from './pieces';
+import { FULL_WIDTH, textOf } from './pieces';
 
 /** The room that lines have. In a cell it is known; elsewhere the longest line is all that shows it. */
 export interface Measure {
@@ -28,11 +28,11 @@ interface Break {
 
 const isBulleted = (line: Line): boolean => marks.BULLET.test(textOf(line.glyphs.slice(0, 5)));
 const startsEntry = ({ text }: Line): boolean => marks.DATE_LED.test(text) && !marks.DATE_IN_SENTENCE.test(text);
-const isPunctuated = (text: string): boolean => /[、。]|[a-z][,.] /.test(text);
+const isPunctuated = (text: string): boolean => /[、。]|[a-z][,.] /.test(text.replace(/\([^()]*\)/g, ''));
 const isWide = ({ box, em }: Line, ems: number): boolean => box.width > ems * em;
 
 function isLabelled({ text, gapped, stops: [stop = Infinity], box, em }: Line): boolean {
-  return marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*。/.test(text));
+  return marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*[、。]/.test(text));
 }
 
 /** Whether `next` stands under the value of a labelled line. */
@@ -82,7 +82,8 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
       !isBulleted(head) &&
       isWide(last, 11) &&
       /[。.]$/.test(last.text) &&
-      marks.isProse(next.text),
+      marks.isProse(next.text) &&
+      !marks.HEADING.test(next.text),
   ],
   [false, ({ last }) => marks.SENTENCE_END.test(last.text) || /[:~〜]$/.test(last.text)],
   // A mail or a flyer breaks its lines by hand, after a particle.
@@ -134,14 +135,18 @@ function isFull(line: Line, next: Line, { box, known }: Measure): boolean {
 }
 
 /** Whether `next` carries on the paragraph whose lines so far are `run`. */
-export function continues(run: readonly Line[], next: Line, measure: Measure): boolean {
+export function continues(run: readonly Line[], next: Line, measure: Measure, exact: boolean): boolean {
   const [head, last] = [run[0], run.at(-1)];
   if (!head || !last) return false;
   if (last.wrapped) return true;
   const { em } = last;
   const gap = next.box.y - bottomOf(last.box);
-  const alike = Math.max(em, next.em) < 1.28 * Math.min(em, next.em);
-  if (!alike || gap > 1.6 * em || gap < -0.6 * em || overlapX(boxAround(run.slice(-2)), next.box) < -em) return false;
+  const above = run.at(-2);
+  const widestGap = above ? last.box.y - bottomOf(above.box) + 0.7 * em : (isPunctuated(last.text) ? 2 : 1.5) * em;
+  // OCR measures Latin type and short lines poorly.
+  const rough = next.text.length < 6 || !FULL_WIDTH.test(next.text) || !FULL_WIDTH.test(last.text);
+  const alike = Math.max(em, next.em) < (rough && !exact ? 1.6 : 1.28) * Math.min(em, next.em);
+  if (!alike || gap > widestGap || gap < -0.6 * em || overlapX(boxAround(run.slice(-2)), next.box) < -em) return false;
   const first = run.length === 1;
   const hanging = hangsFrom(head, next);
   const at: Break = {

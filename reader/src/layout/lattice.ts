@@ -1,0 +1,98 @@
+import type { Box } from '@otayori/core/wire/reading';
+import { bottomOf, boxAround, boxBetween, centreX, centreY, median, rightOf, runsOf } from './geometry';
+import { stacksOf } from './lines';
+import type { Piece } from './pieces';
+import type { Ruling, Stroke } from './rules';
+
+/** The lines of a figure, extended across the whole of it. */
+export interface Lattice {
+  xs: number[];
+  ys: number[];
+  box: Box;
+}
+
+/** A table or a frame. */
+export interface Figure {
+  ruling: Ruling;
+  lattice: Lattice;
+}
+
+/** In ems. No text fits between rules that are closer, so they are one double rule. */
+export const NARROWEST = 0.7;
+
+export function figureOf(ruling: Ruling, em: number): Figure {
+  const lines = (strokes: Stroke[], others: Stroke[]): number[] => {
+    const inner = runsOf(
+      strokes.map(({ at }) => at).sort((a, b) => a - b),
+      (last, next, [first = last]) => next - last < NARROWEST * em && next - first < 1.5 * NARROWEST * em,
+    ).map((run) => run.reduce((sum, at) => sum + at, 0) / run.length);
+    // A table with an open side ends where most of its rules do.
+    const start = -median(others.map(({ from }) => -from));
+    const end = median(others.map(({ to }) => to));
+    return [
+      ...(start < (inner[0] ?? 0) - em ? [start] : []),
+      ...inner,
+      ...(end > (inner.at(-1) ?? 0) + em ? [end] : []),
+    ];
+  };
+  const [xs, ys] = [lines(ruling.down, ruling.across), lines(ruling.across, ruling.down)];
+  return { ruling, lattice: { xs, ys, box: boxBetween(xs[0] ?? 0, ys[0] ?? 0, xs.at(-1) ?? 0, ys.at(-1) ?? 0) } };
+}
+
+export function slotIn(lines: number[], at: number): number {
+  return Math.max(
+    0,
+    Math.min(
+      lines.length - 2,
+      lines.findLastIndex((line) => line <= at),
+    ),
+  );
+}
+
+/** Puts back the rules of a table that a fold, a shadow or pale ink hid, where its text shows that they are there. */
+export function withHiddenRules(figure: Figure, pieces: Piece[], em: number): Figure {
+  const { xs, ys, box } = figure.lattice;
+  if (xs.length < 3 || ys.length < 4) return figure;
+  const across = hiddenRows(figure.lattice, pieces).map((at) => ({ at, from: box.x, to: rightOf(box) }));
+  const down = hiddenColumns(figure.lattice, pieces, em).map((at) => ({ at, from: box.y, to: bottomOf(box) }));
+  return figureOf({ across: [...figure.ruling.across, ...across], down: [...figure.ruling.down, ...down] }, em);
+}
+
+/** A row as high as two or three, with a number at the start of each part. */
+function hiddenRows({ xs, ys }: Lattice, pieces: Piece[]): number[] {
+  const rows = ys.slice(1).map((bottom, index) => ({ top: ys[index] ?? 0, height: bottom - (ys[index] ?? 0) }));
+  const usual = median(rows.map(({ height }) => height));
+  return rows.flatMap(({ top, height }, row) => {
+    const parts = Math.round(height / usual);
+    if (parts < 2 || Math.abs(height / usual - parts) > 0.25) return [];
+    const lines = Array.from({ length: parts + 1 }, (_, part) => top + (part * height) / parts);
+    const held = pieces.filter(({ box }) => slotIn(ys, centreY(box)) === row);
+    const numbers = held.filter(
+      ({ text, box }) => /^\d{1,2}\D{0,4}$/.test(text) && (xs.length > 7 || slotIn(xs, centreX(box)) === 0),
+    );
+    const crossed = lines.slice(1, -1).some((at) => held.some(({ box, em }) => Math.abs(centreY(box) - at) < 0.3 * em));
+    return !crossed && new Set(numbers.map(({ box }) => slotIn(lines, centreY(box)))).size === parts
+      ? lines.slice(1, -1)
+      : [];
+  });
+}
+
+/** A white strip down a whole column, with a heading on each side of it. */
+function hiddenColumns({ xs, ys }: Lattice, pieces: Piece[], em: number): number[] {
+  const rowsOf = (stack: Piece[]): Set<number> => new Set(stack.map(({ box }) => slotIn(ys, centreY(box))));
+  return xs.slice(1).flatMap((_, column) => {
+    const held = pieces.filter(({ box }) => slotIn(xs, centreX(box)) === column);
+    const top = Math.min(...rowsOf(held));
+    // The letters of a spread-out heading (行　事) are not two headings.
+    const stacks = stacksOf(held, 0.5 * em).filter((stack) => rowsOf(stack).has(top) && rowsOf(stack).size >= 3);
+    const edges = stacks.map(boxAround);
+    const spread =
+      stacks.length === 2 &&
+      held.filter(({ box }) => slotIn(ys, centreY(box)) === top).every(({ text }) => /^[^日曜\d]$/.test(text));
+    return spread
+      ? []
+      : edges
+          .slice(1)
+          .map(({ x }, index) => Math.max(x - 0.5 * em, (x + rightOf(edges[index] ?? boxAround(held))) / 2));
+  });
+}
