@@ -20,7 +20,7 @@ export function pattern(source: TemplateStringsArray, ...parts: (string | RegExp
 
 /** The same pattern, for `matchAll` and `replace`. */
 export function everywhere(source: RegExp): RegExp {
-  return new RegExp(source, `${source.flags}g`);
+  return source.global ? source : new RegExp(source, `${source.flags}g`);
 }
 
 /** A stretch of a text, in UTF-16 units. */

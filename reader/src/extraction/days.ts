@@ -1,0 +1,98 @@
+import { addDays, type CalendarDate, weekdayOf } from '@otayori/core/dates';
+import { type DateMention, type DateStyle, findDates } from '../language/dates';
+import type { Stretch } from '../language/pattern';
+import { findRelativeDates } from '../language/relative-dates';
+import { type DateContext, resolveDay, resolveDayAfter } from '../language/years';
+
+export interface Day {
+  date: CalendarDate;
+  endDate: CalendarDate | null;
+  /** Where the printed weekday disagrees with the date: the nearest day that has that weekday. */
+  byWeekday?: CalendarDate | null;
+  /** The date that this one replaces. */
+  movedFrom?: CalendarDate;
+}
+
+/** A day or period where a text names it, with the further days of a packed list. */
+export interface DayMention extends Day, Stretch {
+  others: Day[];
+  /** The month that the text itself gives. */
+  month?: number;
+}
+
+export type Calendar = DateContext & DateStyle;
+
+/** 10/3から10/17に変更 and 10/3→10/17 look like ranges. */
+const CHANGED_TO = /^[^、。]{0,12}?[にへ]、?(?:変更|延期|繰り?[上下]げ)/;
+const MOVED_FROM = /\b(?:moved|postponed|rescheduled|changed|extended)\b[^.]{0,30}from $/i;
+
+function nearest(date: CalendarDate, weekday = 0): CalendarDate {
+  return addDays(date, ((weekday - weekdayOf(date) + 10) % 7) - 3);
+}
+
+/** 26・27・28日 is one period; 7・14・21日 is three days. */
+function periodsOf(days: Day[]): Day[] {
+  return days.reduce<Day[]>((periods, day) => {
+    const last = periods.at(-1);
+    if (!last || addDays(last.endDate ?? last.date, 1) !== day.date) return [...periods, day];
+    return [...periods.slice(0, -1), { ...last, endDate: day.date }];
+  }, []);
+}
+
+function resolve(mention: DateMention, text: string, calendar: Calendar): DayMention | null {
+  const first = resolveDay(mention, calendar);
+  if (!first) return null;
+  const { start, end, month } = mention;
+  const until = mention.until ? resolveDayAfter(first.date, mention.until) : null;
+  const isChange =
+    text.slice(start, end).includes('→') ||
+    CHANGED_TO.test(text.slice(end, end + 30)) ||
+    MOVED_FROM.test(text.slice(0, start).slice(-60));
+  if (mention.until && isChange) {
+    const moved = resolveDay(mention.until, calendar);
+    const byWeekday = moved?.weekdayMismatch ? nearest(moved.date, mention.until.weekday) : null;
+    return (
+      moved && { start, end, month, date: moved.date, endDate: null, byWeekday, movedFrom: first.date, others: [] }
+    );
+  }
+  const days: Day[] = [
+    {
+      date: first.date,
+      endDate: until?.date ?? null,
+      byWeekday: first.weekdayMismatch ? nearest(first.date, mention.weekday) : null,
+    },
+  ];
+  for (const other of mention.others) {
+    const later = resolveDayAfter(days.at(-1)?.date ?? first.date, other);
+    if (later)
+      days.push({
+        date: later.date,
+        endDate: null,
+        byWeekday: later.weekdayMismatch ? nearest(later.date, other.weekday) : null,
+      });
+  }
+  const [head, ...others] = periodsOf(days);
+  return { ...(head as Day), start, end, month, others };
+}
+
+/** 明日26日(火), 今週の土曜(10/3): the written day stands for both. */
+const SAME_DAY_GAP = /^[の、 (]{0,2}$/;
+
+/** Every day that a text names, written or relative, in order. A day without a month takes the last one named. */
+export function findDays(text: string, calendar: Calendar): DayMention[] {
+  const relatives = findRelativeDates(text, calendar.noticeDate ?? calendar.capturedOn);
+  const days: DayMention[] = [];
+  for (const mention of findDates(text, calendar)) {
+    if (relatives.some(({ start, end }) => start < mention.start && mention.start < end)) continue;
+    const month = days.findLast((day) => day.month)?.month ?? calendar.month;
+    const day = resolve(mention, text, { ...calendar, month });
+    if (day) days.push(day);
+  }
+  const standsAlone = ({ start, end }: Stretch): boolean =>
+    !days.some(
+      (day) =>
+        (day.start < end && start < day.end) || (day.start >= end && SAME_DAY_GAP.test(text.slice(end, day.start))),
+    );
+  const unwritten = relatives.filter(standsAlone).map((relative) => ({ ...relative, endDate: null, others: [] }));
+  return [...days, ...unwritten].sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,33 @@
+import type { DoubtReason, ItemKind, ItemRole } from '@otayori/core/wire/reading';
+import type { TimeMention } from '../language/times';
+import type { Day } from './days';
+import type { Outline } from './outline';
+import type { Span } from './span';
+import type { Statement } from './statement';
+
+/** An item while it is still being put together. */
+export interface Finding {
+  kind: ItemKind;
+  name: Span;
+  /** What a bare name is about: 遠足 for 参加票. */
+  subject?: Span;
+  day: Day | null;
+  /** The statement that gave it. */
+  statement: Statement;
+  /** Every hour that the notice gives for it. */
+  times: TimeMention[];
+  notes: Span[];
+  amountYen?: number;
+  parent?: Finding;
+  role?: ItemRole;
+  /** The name comes from a heading or the title, not from the words at the date. */
+  borrowedName?: boolean;
+  doubt?: DoubtReason;
+}
+
+/** What every rule may know of the notice as a whole. */
+export interface Notice extends Outline {
+  /** What the title says that the notice is about; null for a newsletter or a schedule. */
+  subject: Span | null;
+  isPeriodical: boolean;
+}

@@ -1,0 +1,182 @@
+import { addDays, addMonths, type CalendarDate, calendarDate, partsOf } from '@otayori/core/dates';
+import { type DateStyle, findDates } from '../language/dates';
+import { isEventName } from '../language/events';
+import { labelOf } from '../language/fields';
+import { ADDRESSEE, EMPTY_HEADING, ORGANISATION, ORNAMENT, PERIODICAL, TITLE_WORD } from '../language/headings';
+import { findTimes } from '../language/times';
+import type { Paragraph } from '../layout/blocks';
+import { isSentence } from './lines';
+import { join, type Span, slice, spanOf, split, stretchesOf, trim, without } from './span';
+
+export interface Header {
+  title: Span | null;
+  issuer: Span | null;
+  noticeDate: CalendarDate | null;
+  /** The paragraphs that say only these, and hold no item. */
+  used: Set<Paragraph>;
+}
+
+interface Candidate {
+  paragraph: Paragraph;
+  span: Span;
+  /** From 0 at the start of the first page to 1 at its end; more on later pages. */
+  depth: number;
+}
+
+const best = <T>(scored: [T, number][]): T | undefined =>
+  scored.filter(([, score]) => score > 0).sort((a, b) => b[1] - a[1])[0]?.[0];
+const ISSUED = /発行|公開日?|更新日?|掲載日?|配信|送信|投稿|作成|受信|配[布付]|^date:|sent:|posted|published/i;
+const ISSUE_NUMBER = /(?:No|vol)\.? ?\d+|第? ?[\d一二三四五六七八九十]+ ?号/i;
+const PERSON = /(?:校|園|所|会|館|室|塾)長|主任|教諭|担任|講師|代表|主宰|文責/;
+
+function noticeDateOf(
+  candidates: Candidate[],
+  capturedOn: CalendarDate,
+  style: DateStyle,
+): [CalendarDate, Paragraph] | undefined {
+  const { year: thisYear } = partsOf(capturedOn);
+  return best(
+    candidates.flatMap(({ paragraph, span: { text }, depth }, at): [[CalendarDate, Paragraph], number][] => {
+      const [mention] = isSentence(text) || text.length > 70 ? [] : findDates(text, style);
+      if (!mention?.month || mention.until || mention.others.length) return [];
+      const years = mention.year ? [mention.year] : [thisYear + 1, thisYear, thisYear - 1];
+      const date = years
+        .map((year) => calendarDate(year, mention.month ?? 0, mention.day))
+        .find((each) => each && each > '1900' && each <= addDays(capturedOn, 10));
+      const rest = (text.slice(0, mention.start) + text.slice(mention.end))
+        .replace(ISSUE_NUMBER, '')
+        .replace(ORGANISATION, '');
+      const [isIssued, isAlone] = [ISSUED.test(rest), !/\p{L}{2}/u.test(rest.replace(/午[前後]|[ap]m/i, ''))];
+      const isLabelled =
+        ['when', 'deadline'].includes(labelOf(candidates[at - 1]?.span.text ?? '')?.field ?? '') && !isIssued;
+      if (!date || isLabelled || (!mention.year && date < addMonths(capturedOn, -2))) return [];
+      const isEventLike =
+        date > capturedOn && (mention.weekday !== undefined || findTimes(text).length > 0 || paragraph.size > 1.3);
+      const isMasthead = PERIODICAL.test(rest) || PERSON.test(rest) || ADDRESSEE.test(rest.trim());
+      const score =
+        (isIssued ? 3 : isAlone || isMasthead ? 2 : -2) +
+        (mention.year ? 2 : 0) -
+        (isEventLike ? 3 : 0) -
+        (depth < 0.25 ? depth : mention.year || isIssued ? 2 : 9);
+      return [[[date, paragraph], score]];
+    }),
+  );
+}
+
+function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span | undefined {
+  return best(
+    candidates.flatMap(({ paragraph, span, depth }): [Span, number][] => {
+      const { text } = span;
+      if (isSentence(text) || /^(?:場所|会場|ところ|行き?先|協賛|後援|共催|協力)/.test(text)) return [];
+      const body = without(
+        without(
+          span,
+          /^.{0,24}?(?:発行[者元]?|主催|差出人|送信者|from|問合せ先?)[ :;】]+|(?:令和|R|20)[\d元.年月日/ ]+(?:度|発行)?|©/i,
+          ' ',
+        ),
+        ORNAMENT,
+        ' ',
+      );
+      return stretchesOf(body.text, ORGANISATION).map(({ start, end }) => {
+        const [name, after] = [slice(body, start, end), body.text.slice(end)];
+        const isSchool = /学校|[稚育も]園|保育所|school|academy/i.test(name.text);
+        const isAlone = (body.text.slice(0, start) + after).replace(ISSUE_NUMBER, '').trim() === '';
+        const score =
+          2 +
+          (isSchool ? 2 : 0) +
+          (isAlone || PERSON.test(after.slice(0, 6)) || /^長/.test(after) ? 2 : 0) +
+          (/発行|主催|差出人|from/i.test(text) ? 2 : 0) +
+          (/立|PTA|父母/.test(name.text) ? 0.5 : 0) -
+          (ADDRESSEE.test(text) || /^の|^保護者/.test(after) ? 4 : 0) -
+          (paragraph === title && !isSchool ? 2.5 : 0) -
+          (findDates(text).some(({ year }) => !year) && !ISSUED.test(text) ? 3 : 0) -
+          Math.min(depth, 0.4) * 4;
+        return [trim(name), score];
+      });
+    }),
+  );
+}
+
+function titleScore({ paragraph, span: { text }, depth }: Candidate): number {
+  const bare = text.replace(ORNAMENT, '').trim();
+  const letters = bare.match(/\p{L}/gu)?.length ?? 0;
+  if (
+    letters < 2 ||
+    bare.length > 60 ||
+    bare.includes('。') ||
+    depth > 1 ||
+    ADDRESSEE.test(bare) ||
+    /@|https?:|\.jp/.test(bare)
+  )
+    return 0;
+  const isOrganisation = (ORGANISATION.exec(bare)?.[0].length ?? 0) >= bare.length - 1;
+  const isDate = findDates(bare).some(({ start, end }) => end - start > bare.length / 2);
+  const isStamp = /^(?:記|重要|回覧|家庭数|保存版?|至急|事務連絡|以上)$/.test(bare.replaceAll(' ', ''));
+  if (isDate || isStamp || (PERSON.test(bare) && !TITLE_WORD.test(bare))) return 0;
+  const wording = TITLE_WORD.test(bare) ? (EMPTY_HEADING.test(bare) ? 1 : 2) : isEventName(bare) ? 1 : 0;
+  return (
+    1 +
+    3 * Math.min(paragraph.size - 1, 1.5) +
+    wording +
+    (/だより|通信/.test(bare) ? 1 : 0) -
+    (isOrganisation ? 2 : 0) -
+    (isSentence(bare) && !wording ? 1.5 : 0) -
+    (letters < 4 ? 1 : 0) -
+    5 * Math.max(0, depth - 0.2) -
+    depth
+  );
+}
+
+/** A masthead's parts stand side by side or one above the other: 3年 学年だより, はばたき, 5月号. */
+function wholeTitle(title: Candidate, candidates: Candidate[]): Candidate[] {
+  const at = candidates.indexOf(title);
+  const { box } = title.paragraph;
+  return candidates.slice(Math.max(0, at - 2), at + 3).filter((other) => {
+    if (other === title) return true;
+    const { text } = other.span;
+    const gap = Math.max(
+      other.paragraph.box.y - box.y - box.height,
+      box.y - other.paragraph.box.y - other.paragraph.box.height,
+    );
+    const isPart =
+      /だより|通信|^\d+月号$/.test(text) ||
+      (PERIODICAL.test(title.span.text)
+        ? other.paragraph.size > 1.5
+        : other.paragraph.size > 0.85 * title.paragraph.size && title.paragraph.size > 1.25);
+    return (
+      isPart &&
+      !title.paragraph.vertical &&
+      gap < 0.7 * box.height &&
+      text.length <= 24 &&
+      titleScore(other) > 0 &&
+      !ORGANISATION.test(text)
+    );
+  });
+}
+
+export function readHeader(
+  paragraphs: readonly Paragraph[],
+  pageHeight: number,
+  capturedOn: CalendarDate,
+  style: DateStyle,
+): Header {
+  const firstPage = paragraphs.filter(({ page }) => page === 0);
+  const candidates = paragraphs.map((paragraph, at) => {
+    const byOrder = at / Math.max(firstPage.length, 12);
+    return {
+      paragraph,
+      span: spanOf(paragraph),
+      depth: paragraph.page + (paragraph.vertical ? byOrder : Math.min(byOrder, paragraph.box.y / pageHeight)),
+    };
+  });
+  const title = best(candidates.map((candidate) => [candidate, titleScore(candidate)]));
+  const parts = title ? wholeTitle(title, candidates) : [];
+  const [noticeDate = null, dateline] = noticeDateOf(candidates, capturedOn, style) ?? [];
+  const issuer = issuerOf(candidates, title?.paragraph) ?? null;
+  const isOwnWord = (word: Span): boolean =>
+    word.text !== issuer?.text && !findDates(word.text).some(({ year }) => year);
+  const words = split(without(join(parts.map(({ span }) => span)), ORNAMENT, ' '), / /).filter(isOwnWord);
+  const holdsNoItem = ({ span }: Candidate): boolean => !findDates(span.text).length;
+  const used = [...parts.filter(holdsNoItem).map(({ paragraph }) => paragraph), ...(dateline ? [dateline] : [])];
+  return { title: words.length ? join(words) : null, issuer, noticeDate, used: new Set(used) };
+}

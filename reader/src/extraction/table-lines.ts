@@ -1,0 +1,144 @@
+import { findDates } from '../language/dates';
+import { isEventName } from '../language/events';
+import { isThing } from '../language/things';
+import { weekdayIn } from '../language/weekdays';
+import type { Cell, Table } from '../layout/blocks';
+import { isSentence, type Line, type LineLabel, labelIn, linesOf } from './lines';
+import { join, NO_SPAN, type Span, spanOf } from './span';
+
+/** One cell of a record, with what its column is headed. */
+interface Value {
+  cell: Cell;
+  span: Span;
+  label: LineLabel | null;
+}
+
+type Grid = (Cell | undefined)[][];
+
+const textOf = (cell?: Cell): Span => join((cell?.paragraphs ?? []).map(spanOf));
+const isDated = ({ span }: Value): boolean => findDates(span.text).length > 0;
+const labelsOf = (cells: (Cell | undefined)[]): (LineLabel | null)[] => cells.map((cell) => labelIn(textOf(cell)));
+const count = (list: unknown[]): number => list.filter(Boolean).length;
+/** A tick box, a row's number, a dash or a quantity. */
+const SAYS_NOTHING = /^[^\p{L}]{0,3}$|^\d{1,2}[組式枚本個足着冊]$|^[ロ口レ]$/u;
+const DITTO = /^(?:〃|同上|")$/;
+
+/** A merged cell stands in every place that it covers, and 〃 stands for the cell above. */
+function gridOf(table: Table): Grid {
+  const grid: Grid = Array.from({ length: table.rows }, () => Array.from({ length: table.columns }));
+  for (const cell of table.cells) {
+    const meant = DITTO.test(textOf(cell).text) ? grid[cell.row - 1]?.[cell.column] : cell;
+    for (const row of grid.slice(cell.row, cell.row + cell.rowSpan))
+      row.fill(meant, cell.column, cell.column + cell.columnSpan);
+  }
+  return grid;
+}
+
+function cellLines({ cell, label }: Value, hanging: boolean): Line[] {
+  return cell.paragraphs.flatMap((paragraph, at) =>
+    linesOf(paragraph, undefined, { label: at ? null : label, hanging: hanging || at > 0 }),
+  );
+}
+
+function joined(values: Value[], given: Partial<Line>, separator = ' '): Line[] {
+  const paragraph = values[0]?.cell.paragraphs[0];
+  return paragraph
+    ? linesOf(
+        paragraph,
+        join(
+          values.map(({ span }) => span),
+          separator,
+        ),
+        given,
+      )
+    : [];
+}
+
+/** A record reads as a dated line for each of its days, with the other cells hanging under it. */
+function datedRecord(values: Value[]): Line[] {
+  const former = values.find(({ label }) => label?.field === 'formerly');
+  const dated = values.filter((value) => isDated(value) && value !== former && value.label?.field !== 'remark');
+  const undated = values.filter(
+    (value) => value !== former && !dated.includes(value) && weekdayIn(value.span.text) === null,
+  );
+  const naming = undated.filter(({ label }) => !label || ['name', 'handIn', 'audience'].includes(label.field));
+  const name = naming.some(({ label }) => label && label.field !== 'audience')
+    ? naming.filter(({ label }) => label)
+    : naming;
+  const weekday = values.filter(({ span }) => weekdayIn(span.text) !== null).slice(0, 1);
+  const lines = dated.flatMap((value) => {
+    const [oldDay] = findDates(former?.span.text ?? '');
+    const old =
+      former && oldDay
+        ? { text: former.span.text.slice(0, oldDay.end), letters: former.span.letters.slice(0, oldDay.end) }
+        : NO_SPAN;
+    const day = { ...value, span: join([old, value.span], '→') };
+    const label = value.label && ['deadline', 'rainDate'].includes(value.label.field) ? value.label : null;
+    const leadsWithDay = findDates(value.span.text)[0]?.start === 0 && !/まで|に/.test(value.span.text);
+    return joined(leadsWithDay ? [day, ...weekday, ...name] : [...name, day], { label, hanging: false });
+  });
+  return [...lines, ...undated.filter((value) => !naming.includes(value)).flatMap((value) => cellLines(value, true))];
+}
+
+/** A row of a packing list: its thing, with the remarks as an aside. */
+function thingRecord(values: Value[], label: LineLabel): Line[] {
+  const thing = values.find((value) => value.label && ['name', 'bring'].includes(value.label.field));
+  const remark = values.find((value) => value.label?.field === 'remark');
+  const lines = thing ? joined([thing], { label: { ...label, field: 'bring' } }) : [];
+  return lines.map((line) => ({ ...line, remark: remark?.span }));
+}
+
+function recordLines(records: Grid, labels: (LineLabel | null)[]): Line[] {
+  const rows = records.map((cells) =>
+    cells
+      .flatMap((cell, at) =>
+        cell && cell !== cells[at - 1] ? [{ cell, span: textOf(cell), label: labels[at] ?? null }] : [],
+      )
+      .filter(({ span }) => !SAYS_NOTHING.test(span.text) || findDates(span.text).length),
+  );
+  const names = rows.flat().filter(({ label }) => label && ['name', 'bring'].includes(label.field));
+  const isPackingList =
+    !rows.flat().some(isDated) &&
+    count(names.map(({ span }) => isThing(span.text) && !isEventName(span.text))) * 2 > names.length;
+  return rows.flatMap((values) => {
+    if (isPackingList) return thingRecord(values, names[0]?.label as LineLabel);
+    if (
+      values.some(isDated) &&
+      count(values.map(isDated)) <= 3 &&
+      !values.some(({ span }) => isDated({ span } as Value) && isSentence(span.text) && values.length === 1)
+    )
+      return datedRecord(values);
+    return values.flatMap((value) => cellLines(value, false));
+  });
+}
+
+/** Rows of "label | value", perhaps two pairs side by side. */
+function fieldLines(grid: Grid): Line[] {
+  return grid.flatMap((cells) => {
+    let label: LineLabel | null = null;
+    return [...new Set(cells)].flatMap((cell) => {
+      const span = textOf(cell);
+      const own = labelIn(span);
+      if (!cell || !span.text) return [];
+      const lines = own ? [] : cellLines({ cell, span, label }, false);
+      label = own;
+      return lines;
+    });
+  });
+}
+
+/** A table that is no calendar, as the lines that a letter would have used. */
+export function tableLines(table: Table): Line[] {
+  const grid = gridOf(table);
+  const [across, down] = [labelsOf(grid[0] ?? []), labelsOf(grid.map(([first]) => first))];
+  const headedAcross =
+    count(across) >= Math.min(2, table.columns) || (count(across) === 1 && count(down) <= 1 && !across[0]);
+  if (headedAcross && count(down) * 2 <= table.rows + 1) return recordLines(grid.slice(1), across);
+  if (count(down) < 2 && count(down) < table.rows) return recordLines(grid, []);
+  const columns = Array.from({ length: table.columns - 1 }, (_, at) => grid.map((row) => row[at + 1]));
+  const datedColumns = columns.filter((cells, at) =>
+    cells.some((cell) => cell?.column === at + 1 && findDates(textOf(cell).text).length),
+  );
+  const isTransposed = datedColumns.length >= 2 && !labelsOf(columns.flat()).some(Boolean);
+  return isTransposed ? recordLines(columns, down) : fieldLines(grid);
+}

@@ -1,0 +1,55 @@
+import { RULED_OUT, SUPPLIED } from '../language/cues';
+import { ORNAMENT } from '../language/headings';
+import { ASIDE, skeletonOf } from '../language/phrases';
+import { isThing, NO_THING } from '../language/things';
+import { type Span, slice, split, stretchesOf, trim, without } from './span';
+
+export interface Thing {
+  name: Span;
+  notes: Span[];
+}
+
+const SEPARATOR =
+  /[、,;/□☐■○●◯・+&①-⑳]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
+const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
+/** 2枚, 1人2本ずつ, ×2 */
+const QUANTITY =
+  /(?:各|[1一]人 ?)?[×x]? ?[\d一二三]+(?:~\d+)? ?(?:枚|本|個|組|足|着|冊|箱|袋|つ|セット|まい|ほん|ぼん|こ|日分)(?:ずつ|程度|ほど|くらい|以上)?|[×x] ?\d+$/;
+const FRAME =
+  /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です)$/i;
+const NOT_LISTED =
+  /^(?:特に)?(?:なし|ありません)|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|[はもで]))$|[:@]|https?|\d{3}/;
+
+/** The things of a list: お弁当、水筒(お茶か水)・着替え1組. Brackets and quantities become notes. */
+export function listedThings(list: Span): Thing[] {
+  const isEnglish = /[a-z]{2} [a-z]/i.test(list.text);
+  const whole = /^\([^()]*\)$/.test(list.text) ? slice(list, 1, -1) : list;
+  const guide = skeletonOf(whole.text, [])
+    .replace(/〼+/g, (aside) => aside)
+    .replace(/(?<=[\d大小白黒赤青])[・,](?=[\d大小白黒赤青])/g, '名');
+  const members = split(
+    whole,
+    isEnglish ? ENGLISH_SEPARATOR : SEPARATOR,
+    isEnglish ? whole.text.replace(ASIDE, (aside) => '〼'.repeat(aside.length)) : guide,
+  );
+  return members.flatMap((member) => {
+    const asides = stretchesOf(member.text, ASIDE).map(({ start, end }) => slice(member, start + 1, end - 1));
+    const bare = without(without(member, ASIDE), /\(.*$|^[^(]*\)/);
+    const quantities = stretchesOf(bare.text, QUANTITY).map(({ start, end }) => slice(bare, start, end));
+    const unframed = (span: Span): Span => trim(without(span, FRAME), ' 。.:…※「」【】()');
+    const name = unframed(unframed(without(without(bare, QUANTITY), ORNAMENT)));
+    const isRuledOut =
+      RULED_OUT.test(bare.text) ||
+      asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
+    const isPlausible =
+      isThing(name.text) ||
+      (name.text.length >= 2 &&
+        name.text.length <= (isEnglish ? 30 : 14) &&
+        !NO_THING.test(name.text) &&
+        /\p{L}{2}/u.test(name.text) &&
+        !/[てたるすいずに]$/.test(name.text));
+    return isPlausible && !isRuledOut && !NOT_LISTED.test(name.text)
+      ? [{ name, notes: [...quantities, ...asides] }]
+      : [];
+  });
+}

@@ -1,0 +1,69 @@
+import { anyOf } from './pattern';
+
+/** Asking that something be brought. The request form matters: 園で用意します asks for nothing. */
+export const BRINGING = anyOf([
+  /持たせ|持って(?:き|来|くる|こ[さら]|いき|行き|いく|行く|登[校園]|集合|参加|お越し|ください)|お持ち(?!帰|の|で|し)|ご?持参|携行/,
+  /ご?(?:用意|準備)(?:を?して(?!い[まる]|おり|あり|くれ)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|が必要|をお忘れ)/,
+  /お?忘れ(?:ず|な[いく]|た場合|ると)|お預け|返却|(?:かばん|カバン|リュック|ランドセル|バッグ)に入れて/,
+  /(?<=[がも])(?:必要(?:です|と|に)|いります|要ります)|(?<=を[^を、]{0,8})(?:使います|使用します|集めて(?:い|お))/,
+]);
+
+/** Asking that something be worn. Its thing may take で: 運動靴で登園. */
+export const WEARING =
+  /着用|着せて|着て来|着てく|着て(?=、|登|お越し|参加)|[は履]いて(?=き|来|、|登|く|お越し)|[は履]かせて|かぶって|かぶらせ|(?<=で、?)(?:登[校園所](?:し|させ|を|くだ|に|と|です)|お越し|ご?参加(?:し|くだ|させ)|来て|きて|きましょう|来ましょう|集合|おいで)/;
+
+/** After a request's verb, what turns it round: 持たせないで, ご用意は不要, 持参には及びません. */
+export const NOT_AFTER_ALL =
+  /^[^、。]{0,10}?(?:ないで(?!ください.*忘れ)|ないよう|ません|不要|なくて|ご?遠慮|禁止|不可|控え|ありがとう|ました)/;
+
+/** A thing or an event that is ruled out. */
+export const RULED_OUT =
+  /不要|禁止|不可|厳禁|いりません|要りません|必要(?:は|も)?(?:ありません|ございません|なし|ない)|なし|無し|ご遠慮|使いません|使えません|できません|\b(?:no|not|never|without)\b|n't\b/i;
+
+/** A thing that the school hands out. */
+export const SUPPLIED =
+  /(?:園|学校|こちら|教室|会場|主催者?|クラブ|宿)(?:側)?(?:で|が|にて|から)[^、。]{0,6}(?:用意|準備|配|貸|購入)|貸し?出しま|支給|配[布付](?:し|予定)|\b(?:provided|supplied)\b/i;
+
+/** Only for some: 必要な人のみ, あれば, if needed. */
+export const IF_NEEDED =
+  /必要(?:な(?:人|方|場合|お子)|に応じ|であれば)|希望(?:者|する|され|の方)|あれば|ありましたら|(?:人|方|者)(?:のみ|だけ)|任意|\b(?:if|optional)\b/i;
+
+/** A sentence that reports, or thanks. 決まりました and 変更になりました announce what is to come. */
+export const PAST =
+  /(?:(?<!決まり|(?:こと|変更|延期|開催|[日)])[にと]なり|決定(?:いた)?し|(?:変更|延期|計画|企画|予定|設定)(?:いた)?し|近づいて(?:き|まいり))ました|でした|ましたね|でしたね|かった(?:です)?)[ね。!♪ ]*$|\b(?:was|were|enjoyed|thank you for (?:join|com|attend))\b/i;
+
+/** An event that will not take place. 雨天中止 is only a condition. */
+export const CANCELLED =
+  /(?<!(?:雨天|荒天|雨|場合|とき|時|際)[はの、]{0,2}(?:場合は?)?)(?:中止|取りやめ|見送り|見合わせ)(?!の場合|する場合|になる場合|することが|の際)|(?:行い|実施(?:いた)?し|開催(?:いた)?し)ません|(?<!if [^.]{0,40})\b(?:cancell?ed|called off)\b/i;
+
+/** A day kept free in case of bad weather. */
+export const RAIN =
+  /雨天(?!決行|中止|でも)|荒天(?!中止)|悪天候|雨の(?:場合|とき|時|際)|雨が降|雨なら|あめの(?:ばあい|とき)|予備日|順延|\brain date|\bif it rains|in (?:case|the event) of (?:rain|(?:bad|wet|inclement) weather)|(?:reserve|back-?up) date/i;
+
+/** A date that has changed. */
+export const CHANGE =
+  /変更|延期|繰り?[上下]げ|延長|延ば|改め|訂正|\b(?:moved|postponed|rescheduled|changed|extended|brought forward)\b/i;
+
+/** After a date, what shows it to be the one that no longer holds. */
+export const FORMER_AFTER =
+  /^[^、。]{0,12}?(?:予定(?:して(?:い|おり)(?:まし)?た|されてい(?:まし)?た|だった|でした)|として(?:い|おり)(?:まし)?た|(?:お知らせ|お伝え|ご案内|記載)(?:して(?:い|おり)|いたし|し)(?:まし)?た|とあり|ではなく)|^ ?(?:[→⇒➡]|の予定を)/;
+export const FORMER_BEFORE =
+  /(?:変更前|当初|旧|誤)[^、。]{0,4}$|\b(?:originally|previously|instead of|rather than|not)\b[^,.]{0,20}$/i;
+
+/** After a date, what makes it the date of a paper or a count: 9月4日付, 4月1日現在. */
+export const DATELINE_AFTER =
+  /^ ?(?:付|づけ|現在|時点|発行|号|配[布付]の|に?配[布付](?:し|済)|生まれ|以[降後]に生|更新|掲載)/;
+
+/** A day like any other. */
+export const AS_USUAL = /(?:通常|平常|いつも)(?:どおり|通り|授業|保育|日課|運行|営業)|\bas (?:usual|normal)\b/i;
+
+/** The verbs with which an event is announced. */
+export const HAPPENING =
+  /行い|行う|行われ|おこない|実施|開催|催し|開き|開かれ|あります|ございます|予定(?:して|です)|始ま|開始|スタート|再開|終了|終わり|行きま|出かけ|をします|いたします|になります|となります|とします|です|決まり|決定|変更|延期|\b(?:will|is|are|begins?|starts?|takes? place|held|ends?|join|invited?|moved|postponed|rescheduled)\b/i;
+
+/** How to reach the school, or what to do when absent: its hours and days are not the family's. */
+export const CONTACT = /問合せ|電話|TEL|FAX|[☎℡]|欠席|遅刻|(?:受付|営業|開館|窓口)時間|平日|\boffice\b|\babsen/i;
+
+/** The end of a sentence, as against a heading or an entry of a list. */
+export const SENTENCE_END =
+  /(?:[。]|(?:ます|です|ません|ました|でした|ください|ましょう|ませ|願い致|ますね|ですね|ますよ|ますか|ですか)[^ぁ-ん\p{sc=Han}ァ-ヺ\d]{0,4}|[a-z]{2}[.!?]|\d[.!])[)」 ]*$/u;

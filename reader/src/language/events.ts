@@ -1,0 +1,67 @@
+import { anyOf, pattern, words } from './pattern';
+
+const OCCASIONS = `
+  遠足 旅行 合宿 キャンプ 林間学校 臨海学校 自然学校 移動教室 お泊まり お泊り おとまり 宿泊 校外学習 園外保育 見学 探検 体験 実習 参観 公開
+  懇談 面談 面接 家庭訪問 個別相談 運動会 発表会 音楽会 学芸会 展覧会 作品展 文化祭 体育祭 合唱 コンクール コンサート リハーサル 総練習 予行
+  始業式 終業式 修了式 卒業式 卒園式 入学式 入園式 式典 訓練 検診 健診 健康診断 検査 測定 テスト 試験 考査 模試 検定 学力調査 審査 試合 大会
+  記録会 マラソン 持久走 駅伝 プール開き プール納め プールおさめ 着衣泳 水泳学習 水泳指導 水泳授業 水遊び 水あそび 祭り フェスタ フェスティバル バザー
+  パーティー ピクニック ハイキング イベント ワークショップ セミナー 講座 講習 講演 教室 鑑賞 観劇 人形劇 撮影 掃除 清掃 除草 草取り 草刈り
+  奉仕作業 資源回収 廃品回収 いもほり 芋掘り 芋ほり いも掘り 田植え 稲刈り もちつき 餅つき 豆まき ひな祭り 七夕 たなばた クリスマス ハロウィン
+  夕涼み すいか割り 焼きいも やきいも たこあげ 書き初め 書きぞめ かきぞめ 衣替え 衣がえ 引き渡し 保育参加 一日保育 登校日 登園日 出校日
+  つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
+  給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種`;
+const ENGLISH_OCCASIONS = `
+  trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
+  bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
+  race run meet day week photo photograph drill disco picnic celebration orientation open_house service screening rehearsal
+  lesson session tour exhibition audition tryout fundraiser bee breakfast`;
+
+/** Days without school or lessons: 振替休業日, 学級閉鎖, レッスンはお休み. */
+export const CLOSURE = anyOf([
+  pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|休み(?!時間|明け|中|前)`,
+  /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
+]);
+
+/** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
+export const EARLY_DISMISSAL = anyOf([
+  /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
+  /(?:一斉|集団)下校|(?:\d|[時分半頃]|ごろ)に? ?(?:完全)?(?:下校|降園)|(?:下校|降園)(?:時[刻間])? ?\d/,
+  /early (?:dismissal|release|finish|closure)|half[- ]day|minimum day/,
+]);
+
+/** Words that name an event wherever they stand in a phrase. */
+export const EVENT_WORD = pattern`${words(OCCASIONS)}`;
+export const ENGLISH_EVENT_WORD = pattern`\b${words(ENGLISH_OCCASIONS)}s?\b`;
+
+/** Endings that make a phrase an event's name: お楽しみ会, 離任式, 創立記念日. */
+const EVENT_ENDING =
+  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター)$/;
+
+export function isEventName(name: string): boolean {
+  return [EVENT_WORD, EVENT_ENDING, CLOSURE, EARLY_DISMISSAL, ENGLISH_EVENT_WORD].some((sign) => sign.test(name));
+}
+
+/** Public holidays, which every calendar has already. */
+const HOLIDAY = pattern`^(?:${words(`
+  元日 元旦 成人の日 建国記念の日 建国記念日 天皇誕生日 春分の日 昭和の日 憲法記念日 みどりの日 こどもの日 海の日 山の日 敬老の日 秋分の日
+  スポーツの日 体育の日 文化の日 勤労感謝の日 国民の休日 振替休日 祝日 大晦日 冬至 夏至 立春
+`)}|(?:けいろう|しゅうぶん|しゅんぶん|ぶんか|こども|うみ|スポーツ|きんろう ?かんしゃ|せいじん|こくみん)の ?(?:ひ|日|休日))$`;
+
+/** What comes round every week, or concerns the staff alone. */
+const ROUTINE = pattern`${words(`
+  朝会 朝礼 児童集会 全校集会 音楽集会 委員会 クラブ 部活 カウンセラー 職員 研修 読み聞かせ 朝読書 リトミック 英語あそび 英語教室 体操教室 体育教室
+  安全点検 定時退 校庭開放 園庭開放 あいさつ運動 登校指導 縦割り たてわり 放課後 評議員 運営協議会
+`)}|\b(?:SC|ALT|SSW)\b|staff meeting`;
+
+export function isRoutine(name: string): boolean {
+  return HOLIDAY.test(name) || ROUTINE.test(name);
+}
+
+/** A timetable's lessons, which are no events. */
+export const LESSON = pattern`^(?:${words(`
+  国語 算数 数学 理科 社会 生活 音楽 図工 美術 体育 保体 家庭 技術 技家 道徳 総合 学活 英語 外国語 書写 図書 こくご さんすう せいかつ おんがく ずこう
+  たいいく どうとく がっかつ しょしゃ
+`)}科?|[国算数理社生音図美体家道総英外書])(?:$|[ (・/:…])`;
+
+/** What a lunch menu or a timetable says of a day without school lunch. */
+export const PACKED_LUNCH = /お?弁当(?!箱|給食|なし|不要|[はも]?(?:いり|要り|必要あり|不要))/;

@@ -1,0 +1,85 @@
+import { pattern, words } from './pattern';
+
+/** What a label, or a column's heading, says of the text beside or under it. */
+export type Field =
+  | 'when'
+  | 'hour'
+  | 'place'
+  | 'name'
+  | 'bring'
+  | 'leaveAtHome'
+  | 'deadline'
+  | 'handIn'
+  | 'fee'
+  | 'rainDate'
+  | 'formerly'
+  | 'audience'
+  | 'remark'
+  | 'aside';
+
+/** Earlier rows win, so 提出期限 is a deadline and 集合場所 a place. A label may follow a qualifier: 当日の持ち物. */
+const LABELS: [Field, RegExp][] = [
+  [
+    'leaveAtHome',
+    /持って ?(?:きて ?は ?いけない|来てはいけない|こない|来ない|こなくてよい) ?(?:もの|物)|持たせない(?:もの|物)|不要な(?:もの|物)|禁止(?:物|品|事項)|(?:園|学校|こちら|教室)で(?:用意|準備|購入)する(?:もの|物)|持ち帰(?:る|り) ?(?:もの|物|品)|配[布付]物|(?:what )?not to bring|do not (?:bring|send)/,
+  ],
+  [
+    'bring',
+    /持ち物(?:リスト|一覧|チェック(?:リスト|表)?|・服装|と服装|など|等)?|持参(?:品|物)|携行品|準備(?:物|品)|服装(?:など|等|・持ち物)?|(?:持って ?(?:くる|来る|いく|行く|きていただく)|持たせて(?:いただく|ほしい)|お持ちいただく|ご?(?:用意|準備|持参) ?(?:する|して ?(?:いただく|ほしい|おく)|いただく|いただきたい)|必要な|いる) ?(?:もの|物|品)|(?:what|things|items) to (?:bring|wear|pack)|(?:packing|kit|supply|equipment) list|(?:please )?bring|wear|dress code|items needed|you will need/,
+  ],
+  [
+    'aside',
+    pattern`${words('問合せ 問合せ先 連絡先 電話 TEL FAX 講師 担当 文責 定員 主催 共催 後援 協賛 ねらい 目的 目標 めあて 献立 宿題 受付時間 営業時間 住所 引率 交通 アクセス 駐車場 数 数量 個数 contact')}`,
+  ],
+  ['formerly', /変更前|旧日程|当初(?:の?予定)?|延期前|original date|old date/],
+  ['rainDate', /予備日|雨天(?:時|の場合|順延日?)|延期日|順延日|rain date/],
+  [
+    'deadline',
+    /締切(?:日時?)?|期限|(?:提出|申込|納入|納付|支払|振込|集金|回答|返却|回収|応募|募集|受付|申請|注文)(?:期間|期日|日時?)|(?:振替|引落)(?:予定)?日|deadline|due(?: date| by)?|return by|rsvp(?: by)?/,
+  ],
+  [
+    'handIn',
+    /提出(?:物|書類)|(?:提出|記入)(?:する|していただく|いただく)(?:もの|物|書類)|書類名?|(?:申込|提出|支払|納入|応募|集金)(?:方法|先)?/,
+  ],
+  ['place', /場所|会場|ところ|行き?先|目的地|方面|宿舎|宿泊先|見学先|place|venue|location|where/],
+  ['hour', /時間帯?|時刻|集合|受付|開場|開演|開始|出発|解散|登[校園]|下校|降園|帰[校着園]|times?/],
+  [
+    'when',
+    /日時|期日|日程|期間|日にち|ひにち|月日|日付|とき|(?:実施|開催|開講|予定|公演|試験|検査|検診|健診)日|変更後|新日程|(?:new )?dates?|when/,
+  ],
+  ['fee', /(?:参加|会|材料|受講|教材)?費用?|(?:参加|受講|入場)料|料金|代金|金額|集金額|cost|fees?|price|amount/],
+  ['audience', /対象(?:者|学年|児童?|年齢|クラス)?|学年|クラス|who/],
+  [
+    'name',
+    /行事(?:名|予定|等|など)?|内容|項目|品名|品目|費目|名称|件名|予定|コース|種目|講座名|演題|テーマ|event|activity|item|what|subject/,
+  ],
+  ['remark', /備考|その他|注意(?:事項|点)?|留意(?:事項|点)|お願い|連絡(?:事項)?|notes?|details/],
+];
+const WHOLE_LABELS = LABELS.map(
+  ([field, label]) => [field, pattern`^(?<qualifier>[^。、:]{0,16}?) ?[おご]?${label}$`] as const,
+);
+
+/** These are everyday words too, so they are labels only alone: 内容, but not 学習の内容 or 5月の予定. */
+const UNQUALIFIED: readonly Field[] = ['name', 'audience', 'remark', 'fee'];
+const LOOSE_ENDING =
+  /(?:とき|ところ|時間|開始|集合|受付|登[校園]|下校|降園|解散|申込|提出|支払|集金|数|電話|担当|交通|期間|[a-z])$/i;
+const USUAL_QUALIFIER =
+  /^(?:集合|開始|受付|終了|解散|出発|登[校園]|下校|降園|開催|実施|開講|開演|活動|参加|児童|園児|保護者|お迎え|お|ご|start|arrival|meeting|event|trip)$/i;
+
+export interface Label {
+  field: Field;
+  /** Length of the words that say whose label it is: 遠足の in 遠足の持ち物. */
+  qualifierLength: number;
+}
+
+/** What a text is the label of, if it is a label and nothing else. */
+export function labelOf(text: string): Label | null {
+  if (text.length > 32) return null;
+  for (const [field, label] of WHOLE_LABELS) {
+    const qualifier = label.exec(text)?.groups?.qualifier;
+    if (qualifier === undefined) continue;
+    if (!qualifier || USUAL_QUALIFIER.test(qualifier)) return { field, qualifierLength: 0 };
+    if (!UNQUALIFIED.includes(field) && !LOOSE_ENDING.test(text)) return { field, qualifierLength: qualifier.length };
+  }
+  return null;
+}

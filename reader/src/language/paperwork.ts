@@ -1,0 +1,40 @@
+import { anyOf, pattern, words } from './pattern';
+
+/** The ending of a form's name: 参加票, 同意書, 口座変更届, 出欠. */
+export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?<![発代公])表|用紙|書類|問診|調査|調べ|アンケート|フォーム|出欠|出欠確認|はがき|葉書|ハガキ|申込|申請|応募|エントリー|予約|返事|回答|登録|注文|(?:申込|注文|集金|月謝)(?:袋|封筒)|ひょう|同意|承諾)$`;
+
+/** What may be handed in like a form, or carried like a thing: 健康観察カード, 作品. */
+export const WORK =
+  /(?:カード|シート|プリント|作品|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒)$/;
+
+/** The ending of a payment's name: 給食費, バス代, 入館料, 積立金. */
+export const PAYMENT = /(?:[費代料](?:用|金|等)?|(?<![年針料])金|月謝|謝礼|残高|ひよう|おかね)$/;
+
+export const ENGLISH_PAPERWORK = pattern`\b${words(`
+  form slip consent waiver application registration survey questionnaire order rsvp reply response contract agreement sign-up booking
+  fee payment balance deposit tuition contribution donation cost money dues invoice homework project essay entry entries
+`)}s?\b`;
+
+/** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
+export const DEBIT =
+  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|direct debit|debited|auto-?pay/i;
+
+/** Asking for money. */
+export const PAYING = /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|\bpa(?:y|id|yable)\b/i;
+
+/** Asking for a reply or an application. */
+export const APPLYING =
+  /申込|申請|応募|募集|エントリー|予約|注文|受付|登録|\b(?:appl(?:y|ications?)|regist(?:er|ration)|sign[- ]up|book|order|enrol)/i;
+
+/** Asking for something to be handed in or answered. */
+export const HANDING_IN = anyOf([
+  /提出|お出し|出して|出しま|お渡しく|渡して|手渡し|お届け|届けて|お返し|返して|返送|返信|回答|お答え|入力|送信|投函|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
+  /お知らせ(?:ください|願|いただ)|ご?連絡(?:を?(?:ください|お願い)|願|して|いただ)|お伝えください|ご記入/,
+  /\b(?:return|submit|hand(?:ed)? in|turn(?:ed)? in|send (?:in|back)|complete|sign|reply|respond|rsvp|let us know|confirm|fill)/,
+]);
+
+/** A word that makes its date a last day. */
+export const DEADLINE_WORD = /締切|期限|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
+
+/** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
+export const BARE_NAME = pattern`^(?:[おご]|この|本)?(?:参加|出欠|出席|希望|利用|購入|注文|申込|確認|同意|承諾|調査|回答|受講|出演|提出|必要|応募|予約|申請|集金|費|代|料|金|用|書|票|届|表|紙|袋|類|の|残|会費|返事|フォーム|アンケート|カード|はがき|葉書|封筒|エントリー|受付|登録|支払|振込|納入|連絡|口座|振替|再|引落|日|締切|期限|期間|額|実)*$`;

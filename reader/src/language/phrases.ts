@@ -1,0 +1,82 @@
+import { CLOSURE, EVENT_WORD } from './events';
+import { everywhere, pattern, type Stretch, stretchOf, words } from './pattern';
+import { THING_WORD } from './things';
+
+/** A compound noun, with the particle or mark that follows it. */
+export interface Phrase extends Stretch {
+  particle: string;
+}
+
+const KNOWN_WORDS = [
+  THING_WORD,
+  EVENT_WORD,
+  CLOSURE,
+  /だより|おたより|お知らせ|お迎え|はがき|[ぁ-ん]{2,6}(?:組|ぐみ)|子ども|こども|預かり/,
+].map(everywhere);
+const QUOTED = /「[^「」]{1,40}」|『[^『』]{1,40}』/g;
+export const ASIDE = /\([^()]{0,80}\)/g;
+
+/** Stand-ins that keep a text's length: a noun, a date or other figure, and a bracketed aside. */
+const [NOUN, FIGURE, SKIPPED] = ['名', '〓', '〼'];
+
+/**
+ * A sentence with its known words, figures and asides blotted out, so that the hiragana left are grammar:
+ * the は of はさみ and the と of なわとび are no particles.
+ */
+export function skeletonOf(text: string, figures: readonly Stretch[]): string {
+  const blot = (mark: string) => (found: string) => mark.repeat(found.length);
+  const withoutFigures = figures.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + FIGURE.repeat(end - start) + rest.slice(end),
+    text,
+  );
+  const bare = withoutFigures.replace(ASIDE, blot(SKIPPED)).replace(QUOTED, blot(NOUN));
+  return KNOWN_WORDS.reduce((rest, word) => rest.replace(word, blot(NOUN)), bare);
+}
+
+const NOUN_LETTER = '[\\p{sc=Han}ァ-ヺーA-Za-z\\d々ヶ]';
+/** The kana inside 引き取り者 and at the end of 手洗い: okurigana, where no verb ending follows. */
+const OKURIGANA =
+  '(?<=\\p{sc=Han})(?:[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、]))(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
+/** An unknown word in hiragana, which only its を gives away. */
+const KANA_OBJECT = '(?<=^|[、 はにのと])(?![はにのとも、])[ぁ-んー]{2,8}(?=を)';
+const PHRASE = new RegExp(`(?:[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}|${KANA_OBJECT}`, 'gu');
+const PARTICLE =
+  /^〼* ?〓*(?:など|等|ずつ|のみ|だけ)?(について|として|には|では|から|まで|です|または|又は|および|及び|[はがをにでともへやのか、,・/。]|$)/;
+
+const ENGLISH_GRAMMAR = pattern`^${words(`
+  a an the our your their his her its this that these those all any each every some no not we you they it he she i there please kindly
+  is are was were be been being will would shall should must can may has have had do does on in at by to for from with of until before after
+  during through and or but so as if when which who than later also next last held take takes place begin begins start starts end ends
+  return returned submit submitted send sent complete completed sign signed pay paid bring hand collected due moved postponed rescheduled
+  join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
+`)}$`;
+
+export function isEnglish(text: string): boolean {
+  return (text.match(/[a-z]/gi)?.length ?? 0) > 3 * (text.match(/[\p{sc=Han}ぁ-ヺ]/gu)?.length ?? 0);
+}
+
+/** In English a phrase is a run of words that are no grammar. */
+function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const { start, end } of [...skeleton.matchAll(/[a-z\d名][a-z\d名'&-]*/gi)].map(stretchOf)) {
+    if (ENGLISH_GRAMMAR.test(text.slice(start, end))) continue;
+    const last = phrases.at(-1);
+    if (last && skeleton.slice(last.end, start) === ' ') last.end = end;
+    else phrases.push({ start, end, particle: ' ' });
+  }
+  return phrases;
+}
+
+/** The nouns of a skeleton, in order. The particle is `-` where a verb's ending follows, and empty at the end. */
+export function phrasesOf(skeleton: string, text: string): Phrase[] {
+  if (isEnglish(text)) return englishPhrasesOf(skeleton, text);
+  return [...skeleton.matchAll(PHRASE)].map(stretchOf).map(({ start, end }) => ({
+    start,
+    end,
+    particle:
+      PARTICLE.exec(skeleton.slice(end, end + 100))?.[1] ?? (/^〼* /.test(skeleton.slice(end, end + 100)) ? ' ' : '-'),
+  }));
+}
+
+/** Particles that join the members of a list. */
+export const LIST_PARTICLE = /^(?:[とやか、,・/]|または|又は|および|及び)$/;
