@@ -4,6 +4,7 @@ import { bottomOf, boxAround, centreY, median, overlapY, rightOf } from './geome
 import { rowsOf } from './lines';
 import { BULLET, DATE_IN_SENTENCE, DATE_LED, isProse, LABEL_LED, plain } from './marks';
 import type { Piece } from './pieces';
+import type { Stroke } from './rules';
 
 /** What the flow arranges: a piece of text, or a table or frame that is laid out by itself. Boxes are in the flow's direction. */
 export type Atom = { box: Box; piece: Piece } | { box: Box; piece?: undefined; blocks(region: number): Block[] };
@@ -40,7 +41,11 @@ function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right:
   return widest;
 }
 
-function guttersOf(bands: Atom[][], em: number): Gutter[] {
+function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
+  const boxes = bands.map(boxAround);
+  const dividersUnder = boxes.map((box, index) =>
+    dividers.filter(({ at }) => at > bottomOf(box) && at < (boxes[index + 1]?.y ?? 0)),
+  );
   const gutters: Gutter[] = [];
   bands.forEach((band, index) => {
     let edge = Infinity;
@@ -57,7 +62,10 @@ function guttersOf(bands: Atom[][], em: number): Gutter[] {
       ] as const) {
         for (let next = bands[index + step]; next; next = bands[gutter[end] + step]) {
           const strip = narrowed(gutter, next);
-          if (strip.right - strip.left < least) break;
+          const crossing = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
+            ({ from, to }) => from < strip.left - em && to > strip.right + em,
+          );
+          if (crossing || strip.right - strip.left < 0.35 * least) break;
           gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
         }
       }
@@ -91,7 +99,11 @@ const isDay = ({ text }: Row): boolean => /^\d{1,2}日? ?\(?[月火水木金土�
 /** Whether the two sides are read one after the other. If not, they are labels and values, or a table, and read across. */
 function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' | null {
   const [lefts, rights] = [textRows(left), textRows(right)];
-  if (overlapY(boxAround(left), boxAround(right)) <= 0) return null;
+  if (
+    overlapY(boxAround(left), boxAround(right)) <= 0 ||
+    (boxAround(left).width < 2 * em && left.some((atom) => atom.piece))
+  )
+    return null;
   const beside = (atoms: Atom[], others: Atom[]): boolean =>
     atoms.some((atom) => !atom.piece && others.some((other) => overlapY(atom.box, other.box) > 0));
   const labels = share(lefts, ({ box }) => box.width < 8 * em) === 1 && left.every((atom) => atom.piece);
@@ -103,7 +115,7 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   if (both(isEntry) || (both(isDay) && lefts.length > 4))
     return top && (isEntry(top) || isDay(top) || top.text.startsWith('日')) ? 'list' : 'columns';
   const bulleted = ({ printed }: Row): boolean => BULLET.test(printed);
-  const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0];
+  const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0]?.replace(/[①-⑳\d]/, '1');
   if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
     return top && bulleted(top) && marker(lefts) === marker(rights) ? 'list' : 'columns';
   if (labels) return null;
@@ -124,6 +136,9 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
     (share(rights, isEntry) >= 0.6 && sentences.length > 0)
   )
     return 'columns';
+  const wordy = (rows: Row[]): boolean =>
+    rows.filter(({ text }) => isProse(text) && !DATE_LED.test(text)).length >= Math.max(3, 0.5 * rows.length);
+  if (wordy(lefts) && wordy(rights)) return 'columns';
   if (top && lefts[0] && bulleted(top) && top.printed[0] === lefts[0].printed[0]) return 'columns';
   return Math.min(lefts.length, rights.length) >= 4 &&
     share(rights, level) < 0.4 &&
@@ -152,11 +167,11 @@ function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
   return { ...gutter, first: gutter.first + start, last: end < 0 ? gutter.last : gutter.first + end - 1 };
 }
 
-/** The tallest stretch of bands that is set in columns, cut at one gutter. */
-export function columnsOf(bands: Atom[][], em: number): Columns | null {
+/** The tallest stretch of bands that is set in columns, cut at one gutter. A rule across the gutter ends it. */
+export function columnsOf(bands: Atom[][], dividers: Stroke[], em: number): Columns | null {
   const heightOf = ({ first, last }: Gutter): number =>
     bottomOf(boxAround(bands[last] ?? [])) - boxAround(bands[first] ?? []).y;
-  const gutters = guttersOf(bands, em).map((gutter) => ({ gutter, height: heightOf(gutter) }));
+  const gutters = guttersOf(bands, dividers, em).map((gutter) => ({ gutter, height: heightOf(gutter) }));
   gutters.sort((a, b) => b.height - a.height || b.gutter.right - b.gutter.left - (a.gutter.right - a.gutter.left));
   for (const candidate of gutters) {
     const { first, last, left: edge } = trimmed(bands, candidate.gutter, em);

@@ -10,7 +10,7 @@ import { paragraphsFrom, type Setting } from './paragraphs';
 export function flow(atoms: Atom[], setting: Setting): Block[] {
   const { sheet } = setting;
   const bands = bandsOf(atoms, sheet.em);
-  const columns = columnsOf(bands, sheet.em);
+  const columns = columnsOf(bands, setting.vertical ? [] : sheet.ruling.across, sheet.em);
   if (!columns) return flowDown(bands, setting);
   const { above, left, right, below, oneList } = columns;
   const apart = (): Setting => ({ ...setting, region: sheet.newRegion() });

@@ -55,8 +55,7 @@ function isTable(filled: GridCell[], inner: Figure[], em: number): boolean {
   if (inner.some(({ lattice }) => lattice.xs.length > 2 && lattice.ys.length > 3)) return false;
   const firstColumn = Math.min(...filled.map(({ column }) => column));
   const labels = filled.filter(({ column }) => column === firstColumn);
-  if (labels.every((cell) => glyphCount([cell]) < 25))
-    return filled.length > 1 && (labels.length > 1 || (labels[0]?.box.width ?? 0) < 9 * em);
+  if (labels.every((cell) => glyphCount([cell]) < 25)) return labels.length > 1 || filled.length > 4;
   const articles = filled.filter((cell) => glyphCount([cell]) > 45);
   return (
     filled.length >= 4 &&

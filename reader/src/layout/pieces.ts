@@ -15,6 +15,8 @@ export interface Piece {
 }
 
 export const FULL_WIDTH = /[ぁ-ヿ㐀-鿿]/;
+/** The bullets or weekdays of a list, which OCR may take for one vertical line. */
+const STACKED_MARKS = /^(?:[^\p{L}]+|[月火水木金土日 ]{3,})$/u;
 /** In ems. A narrower gap is letter spacing, or the space between words. */
 const WIDE_GAP = 0.85;
 
@@ -69,6 +71,9 @@ export function piecesOf(page: PageText, downRules: Rule[]): Piece[] {
     const guess = thickness * tightness;
     const em = pitch && pitch < 1.25 * guess && pitch > 0.5 * guess ? pitch : guess;
     if (page.source === 'text') return [{ ...pieceOf(line.glyphs, false, em), wrapped: line.wrapped === true }];
+    if (line.vertical && !exact && STACKED_MARKS.test(textOf(line.glyphs))) {
+      return line.glyphs.filter((glyph) => !isSpace(glyph)).map((glyph) => pieceOf([glyph], false, em));
+    }
     return split(line, em, downRules).map((glyphs) => pieceOf(glyphs, line.vertical && glyphs.length > 1, em));
   });
   return withoutShadows(pieces);

@@ -9,12 +9,14 @@ const FEWEST_RULES = 5;
 const TALLEST_ROW = 9;
 const COLUMN_GAP = 0.5;
 
-/** Rules of one width, one under another. */
+/** Rules of about one width, one under another. Those beside a merged cell stop short. */
 function stacksOfRules(across: Stroke[], em: number): Stroke[][] {
   const stacks: Stroke[][] = [];
   for (const rule of across.filter(({ from, to }) => to - from > 8 * em).sort((a, b) => a.at - b.at)) {
     const fits = ({ at, from, to }: Stroke): boolean =>
-      Math.abs(from - rule.from) < 1.5 * em && Math.abs(to - rule.to) < 1.5 * em && rule.at - at < TALLEST_ROW * em;
+      Math.min(Math.abs(from - rule.from), Math.abs(to - rule.to)) < 1.5 * em &&
+      Math.abs(to - from - rule.to + rule.from) < 0.3 * (to - from) &&
+      rule.at - at < TALLEST_ROW * em;
     const stack = stacks.find((rules) => rules.slice(-1).some(fits));
     if (stack) stack.push(rule);
     else stacks.push([rule]);
@@ -35,7 +37,7 @@ function guttersIn(pieces: Piece[], ys: number[], em: number): number[] {
 }
 
 function shelvedTable(rules: Stroke[], pieces: Piece[], em: number): Figure | null {
-  const [from, to] = [median(rules.map((rule) => rule.from)), median(rules.map((rule) => rule.to))];
+  const [from, to] = [Math.min(...rules.map((rule) => rule.from)), Math.max(...rules.map((rule) => rule.to))];
   const between = (top = 0, bottom = 0): Piece[] =>
     pieces.filter(({ box }) => holdsCentre(boxBetween(from, top, to, bottom), box));
   const ruled = rules.map(({ at }) => at);

@@ -99,9 +99,10 @@ function addPath(pdfium: Pdfium, path: number, box: Box, matrix: Matrix, drawing
     if (api.FPDFPathSegment_GetClose(segment)) edges.push(...ruleBetween(point, start));
     last = point;
   }
-  const roundedFrame = edges.length >= 4 * figures && figures <= 2 && box.width > 2 * PANEL;
-  if (filled && curves > 0 && segments >= OUTLINE_SEGMENTS && !roundedFrame) {
-    drawings.outlines.push({ box, segments });
+  // A rounded frame or a wave is one or two figures, and far wider than a letter.
+  const ornament = figures <= 2 && box.width > 2 * PANEL;
+  if (filled && curves > 0 && segments >= OUTLINE_SEGMENTS && !ornament) {
+    if (box.height > SHORTEST_RULE) drawings.outlines.push({ box, segments });
     return;
   }
   api.FPDFPageObj_GetFillColor(path, out, out + 4, out + 8, out + 12);

@@ -20,6 +20,9 @@ export interface DayColumn {
   days: DayRow[];
 }
 
+/** Whether a day has a cell of its own, or may share it with its entry (12(水) 遠足). */
+export type DayCells = 'own' | 'shared';
+
 const DAY_HEADING = /^(?:月 ?[/・]? ?)?(?:日|日付|日にち|期日|実施日|ひ|ひにち|date|day)(?: ?[(/・]? ?曜日?\)?)?$/i;
 /** Numbers under these are no days. */
 const OTHER_HEADING = /^(?:No\.?|№|番号?|数|数量|[校時]時?限?|時間|回|月|学年|週|組)$/i;
@@ -103,7 +106,7 @@ function mendedRun(cells: Field[], days: DayRow[], weekdayBeside: (field: Field)
   });
 }
 
-function dayColumnAt(fields: Fields, column: number, hasMonth: boolean): DayColumn | null {
+function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells: DayCells): DayColumn | null {
   const cells = fields.all.filter(
     (field) =>
       field.column === column &&
@@ -116,13 +119,13 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean): DayColu
   if (!first || read.length < 3) return null;
   const filled = cells.filter(({ text, row }) => text !== '' && row >= first.field.row);
   const mostlyNumbers = read.filter(({ mark }) => !mark.rest).length >= 0.5 * read.length;
-  if (new Set(read.map(({ field }) => field)).size < 0.6 * filled.length || (!mostlyNumbers && !fields.turned))
+  if (new Set(read.map(({ field }) => field)).size < 0.6 * filled.length || (!mostlyNumbers && dayCells === 'own'))
     return null;
 
   const heading = headingsOver(fields, column, first.field.row).at(-1)?.text ?? '';
   const rising = read.filter(({ mark }, index) => mark.day > (read[index - 1]?.mark.day ?? 0) || mark.month).length;
   const dated = read.filter(({ mark }) => !mark.bare || mark.weekday !== undefined).length >= 0.4 * read.length;
-  const wholeMonth = hasMonth && read.length >= 12 && read.some(({ mark }) => mark.day >= 15);
+  const wholeMonth = hasMonth && mostlyNumbers && read.length >= 12 && read.some(({ mark }) => mark.day >= 15);
   if (
     rising < 0.55 * read.length ||
     !(dated || DAY_HEADING.test(heading) || (wholeMonth && !OTHER_HEADING.test(heading)))
@@ -141,10 +144,10 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean): DayColu
 }
 
 /** The columns that hold the days. Half-months that stand side by side have one each. */
-export function dayColumnsOf(fields: Fields, hasMonth: boolean): DayColumn[] {
+export function dayColumnsOf(fields: Fields, hasMonth: boolean, dayCells: DayCells): DayColumn[] {
   const found: DayColumn[] = [];
   for (let column = 0; column < fields.columns; column++) {
-    const days = dayColumnAt(fields, column, hasMonth);
+    const days = dayColumnAt(fields, column, hasMonth, dayCells);
     const last = found.at(-1);
     // A column of months (4, 5, 6) looks like one of days until the real one follows it.
     if (days && last?.column === column - 1 && last.days.every(({ mark }) => mark.bare && mark.day <= 12)) found.pop();

@@ -3,11 +3,11 @@ import type { WrittenDay } from '../language/dates';
 import type { DateContext } from '../language/years';
 import type { Paragraph } from '../layout/blocks';
 import { centreY } from '../layout/geometry';
-import { type DayColumn, type DayRow, dayColumnsOf, isWeekdayColumn } from './day-columns';
+import { type DayCells, type DayColumn, type DayRow, dayColumnsOf, isWeekdayColumn } from './day-columns';
 import { monthOfCell, weekdayOfCell } from './day-marks';
 import { type DatedText, type Days, daysFrom } from './entry';
 import { type Field, type Fields, headingsOver } from './fields';
-import { type Caption, dateOf, monthAfter, spanning, startingMonth } from './months';
+import { type Caption, dateOf, spanning, startingMonth, withMonths } from './months';
 
 /** A day column with the columns that it dates. */
 interface Strip extends DayColumn {
@@ -69,25 +69,6 @@ function statedMonth(fields: Fields, strip: Strip, index: number): number | null
   );
 }
 
-/** Gives each day its month. Where the numbers start again, so does the month. */
-function placed(days: { mark: WrittenDay; stated: number | null }[], start: number): WrittenDay[] {
-  let month = start;
-  return days.map(({ mark, stated }, index) => {
-    const [earlier, last, next] = [
-      days[index - 2]?.mark.day ?? 0,
-      days[index - 1]?.mark.day ?? 0,
-      days[index + 1]?.mark.day ?? 0,
-    ];
-    // One number out of order is a misreading.
-    const restarts =
-      mark.day < last &&
-      mark.day <= (earlier < last ? earlier || last : last) &&
-      (next <= last || (mark.day <= 3 && last >= 28));
-    month = stated ?? (restarts ? monthAfter(month, 1) : month);
-    return { ...mark, month };
-  });
-}
-
 function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, columns: number[]): DatedText[] {
   const daysBeside = (field: Field): DayRow[] => {
     const level = strip.days.filter(
@@ -135,9 +116,14 @@ function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, columns
 }
 
 /** A table with a row for each day: a month's plan, dismissal times, a lunch menu, or (turned) a week's timetable. */
-export function readDayTable(fields: Fields, caption: Caption, notice: DateContext): DatedText[] | null {
+export function readDayTable(
+  fields: Fields,
+  caption: Caption,
+  notice: DateContext,
+  dayCells: DayCells,
+): DatedText[] | null {
   const hasMonth = caption.month !== null || fields.all.some(({ row, text }) => row < 2 && monthOfCell(text));
-  const strips = stripsOf(fields, dayColumnsOf(fields, hasMonth));
+  const strips = stripsOf(fields, dayColumnsOf(fields, hasMonth, dayCells));
   const days = strips.flatMap((strip) =>
     strip.days.map((day, index) => ({ day, mark: day.mark, stated: statedMonth(fields, strip, index) })),
   );
@@ -196,8 +182,8 @@ export function readDayTable(fields: Fields, caption: Caption, notice: DateConte
     days[0]?.stated ??
     (caption.periodStart?.day === days[0]?.mark.day ? caption.periodStart?.month : null) ??
     caption.month;
-  const start = days[0]?.stated ?? startingMonth(stated, (month) => placed(days, month), context);
-  const dated = datesOf(days, placed(days, start), context);
+  const start = days[0]?.stated ?? startingMonth(stated, (month) => withMonths(days, month), context);
+  const dated = datesOf(days, withMonths(days, start), context);
   return strips.flatMap((each) => textsOf(fields, each, dated, each.columns));
 }
 

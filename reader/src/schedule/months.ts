@@ -68,3 +68,22 @@ export function startingMonth(
   };
   return candidates.find(agrees) ?? candidates[0] ?? 1;
 }
+
+/** Gives each day its month. Where the numbers start again, so does the month. */
+export function withMonths(days: { mark: WrittenDay; stated: number | null }[], start: number): WrittenDay[] {
+  let month = start;
+  return days.map(({ mark, stated }, index) => {
+    const [earlier, last, next] = [
+      days[index - 2]?.mark.day ?? 0,
+      days[index - 1]?.mark.day ?? 0,
+      days[index + 1]?.mark.day ?? 0,
+    ];
+    // One number out of order is a misreading.
+    const restarts =
+      mark.day < last &&
+      mark.day <= (earlier < last ? earlier || last : last) &&
+      (next <= last || (mark.day <= 3 && last >= 28));
+    month = stated ?? (restarts ? monthAfter(month, 1) : month);
+    return { ...mark, month };
+  });
+}

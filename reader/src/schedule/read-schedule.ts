@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from '@otayori/core/dates';
 import type { DateContext } from '../language/years';
 import { type Block, type Paragraph, paragraphsOf, type Table } from '../layout/blocks';
+import { readDayList } from './day-list';
 import { readDayTable, readWeekTable } from './day-table';
 import type { DatedText, ScheduleEntry } from './entry';
 import { fieldsOf } from './fields';
@@ -23,6 +24,9 @@ const DITTO = /^(?:[〃″"”々↓⇓⇩▼→⇒|｜│]+|同上|同左|〜|�
 export function readSchedule(blocks: Block[], context: DateContext): Schedule {
   const schedule: Schedule = { entries: [], used: new Set(), notes: new Map() };
   blocks.forEach((block, index) => {
+    const list = schedule.used.has(block) ? null : readDayList(blocks, index, context);
+    for (const entry of list?.entries ?? []) schedule.entries.push(entry);
+    for (const line of list?.used ?? []) schedule.used.add(line);
     const texts = block.type === 'table' && readTable(block, captionOf(blocks, index), context);
     if (!texts) return;
     const byDay = texts.toSorted((a, b) => daysBetween(b.date, a.date));
@@ -41,12 +45,13 @@ function readTable(table: Table, caption: Caption, context: DateContext): DatedT
   const some = (texts: DatedText[] | null): DatedText[] | null => (texts?.length ? texts : null);
   return (
     readMonthGrid(down, caption, context) ??
-    some(readDayTable(down, caption, context)) ??
+    some(readDayTable(down, caption, context, 'own')) ??
     readYearPlan(down, context) ??
     readYearPlan(across, context) ??
-    readDayTable(across, caption, context) ??
+    readDayTable(across, caption, context, 'shared') ??
     readWeekTable(across, caption, context) ??
-    readWeekTable(down, caption, context)
+    readWeekTable(down, caption, context) ??
+    some(readDayTable(down, caption, context, 'shared'))
   );
 }
 
