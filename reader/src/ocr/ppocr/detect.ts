@@ -1,0 +1,73 @@
+import { type InferenceSession, Tensor } from 'onnxruntime-node';
+import { type Bitmap, blankBitmap } from '../../intake/bitmap';
+import { type Blob, findBlobs } from '../../intake/blobs';
+import { resized } from '../../intake/resample';
+import { pathThrough, type Spot, type Trace } from '../trace';
+
+/** From the model's own inference.yml. */
+export interface DetectorSettings {
+  mean: number[];
+  std: number[];
+  threshold: number;
+  boxThreshold: number;
+  unclipRatio: number;
+}
+
+/** The pixels that the detector sees of a page; an A4 sheet becomes about 960 by 680. */
+const AREA = Number(process.env.X_DET ?? 960) ** 2 / 1.414;
+/** The network halves its input five times. */
+const GRID = 32;
+
+export async function detectLines(
+  session: InferenceSession,
+  settings: DetectorSettings,
+  page: Bitmap,
+  share: number,
+): Promise<Trace[]> {
+  const scale = Math.min(1.5, Math.sqrt((AREA * share) / (page.width * page.height)));
+  const onGrid = (size: number) => Math.max(1, Math.round((size * scale) / GRID)) * GRID;
+  const { data, width, height } = await resized(page, onGrid(page.width), onGrid(page.height));
+  const input = new Float32Array(data.length * 3);
+  for (let channel = 0; channel < 3; channel++) {
+    const levels = Float32Array.from(
+      { length: 256 },
+      (_, level) => (level / 255 - settings.mean[channel]!) / settings.std[channel]!,
+    );
+    for (let at = 0; at < data.length; at++) input[channel * data.length + at] = levels[data[at]!]!;
+  }
+  const output = await session.run({ x: new Tensor(input, [1, 3, height, width]) });
+  const likelihood = output[session.outputNames[0]!]!.data as Float32Array;
+
+  const mask = blankBitmap(width, height);
+  for (let at = 0; at < likelihood.length; at++) if (likelihood[at]! > settings.threshold) mask.data[at] = 1;
+  return findBlobs(mask)
+    .filter((blob) => blob.area >= 6 && meanOver(blob, likelihood, width) >= settings.boxThreshold)
+    .map((blob) => traceOf(blob, settings.unclipRatio, page.width / width, page.height / height));
+}
+
+function meanOver({ runs, area }: Blob, values: Float32Array, width: number): number {
+  let sum = 0;
+  for (let run = 0; run < runs.length; run += 3) {
+    for (let x = runs[run + 1]!; x < runs[run + 2]!; x++) sum += values[runs[run]! * width + x]!;
+  }
+  return sum / area;
+}
+
+/** The detector marks only the core of a line, which is grown back by its area over its perimeter. */
+function traceOf(blob: Blob, unclipRatio: number, scaleX: number, scaleY: number): Trace {
+  const vertical = blob.bottom - blob.top > blob.right - blob.left;
+  const [start, end] = vertical ? [blob.top, blob.bottom] : [blob.left, blob.right];
+  const length = end - start;
+  const long = length * length > 5 * blob.area;
+  const core = long ? (1.1 * blob.area) / length : vertical ? blob.right - blob.left : blob.bottom - blob.top;
+  const growth = (unclipRatio * core * length) / (2 * (core + length));
+  const [scaleAlong, scaleAcross] = vertical ? [scaleY, scaleX] : [scaleX, scaleY];
+  const path = pathThrough(blob.runs, vertical, start, end, Math.max(24, core * 3));
+  return {
+    vertical,
+    start: (start - growth) * scaleAlong,
+    end: (end + growth) * scaleAlong,
+    path: path.map(([along, across]): Spot => [along * scaleAlong, across * scaleAcross]),
+    thickness: (core + 2 * growth) * scaleAcross,
+  };
+}

@@ -1,0 +1,73 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { extname } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Refusal } from '../refusal';
+import { type Answer, OUT_OF_MEMORY, type Request } from './messages';
+
+function start(memoryMb: number): ChildProcess {
+  const extension = extname(fileURLToPath(import.meta.url));
+  const loader =
+    extension === '.ts' ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
+  return fork(new URL(`./reader-process${extension}`, import.meta.url), [String(memoryMb)], {
+    execArgv: loader,
+    serialization: 'advanced',
+    // What decoders print may quote the file, and must reach neither the logs nor the command's output.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    // One malloc arena: with one for each of libvips's threads, freed pages are never reused and memory creeps up.
+    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1', VIPS_CONCURRENCY: '1', MALLOC_ARENA_MAX: '1' },
+  });
+}
+
+/** A process that does one task at a time. A thread would not do: ending one during inference aborts its process. */
+export class Child {
+  /** Settles once the process is gone. */
+  readonly ended: Promise<void>;
+  alive = true;
+  private readonly process: ChildProcess;
+  private pending?: { resolve(value: unknown): void; reject(error: unknown): void };
+
+  constructor(memoryMb: number) {
+    this.process = start(memoryMb);
+    this.process.on('message', (answer: Answer) => {
+      if ('value' in answer) this.pending?.resolve(answer.value);
+      else
+        this.pending?.reject(
+          answer.code
+            ? new Refusal(answer.code, answer.message)
+            : Object.assign(new Error(answer.message), { stack: answer.stack }),
+        );
+    });
+    this.ended = new Promise((resolve) => {
+      this.process.on('error', (error) => {
+        this.kill(error);
+        resolve();
+      });
+      this.process.on('exit', (status, signal) => {
+        this.kill(
+          signal === OUT_OF_MEMORY
+            ? new Refusal(
+                'FILE_TOO_LARGE',
+                `This file needs more than ${memoryMb} MB of memory to open. Save a smaller copy.`,
+              )
+            : new Error(`A reader process ended unexpectedly (${signal ?? `status ${status}`}).`),
+        );
+        resolve();
+      });
+    });
+  }
+
+  ask(request: Request): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      this.pending = { resolve, reject };
+      this.process.send(request);
+    });
+  }
+
+  /** Ends the process at once. The task in hand rejects with `reason`. */
+  kill(reason: unknown): void {
+    this.alive = false;
+    this.pending?.reject(reason);
+    this.process.kill('SIGKILL');
+  }
+}
