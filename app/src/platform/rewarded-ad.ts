@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+
+export interface AdRequest {
+  /** The server's id of this view, which AdMob hands back in its signed callback. */
+  id: string;
+  adUnitIds?: { android?: string | null; ios?: string | null } | null;
+}
+
+/** Shows one AdMob ad. True once it was watched to the end; rejects where none can be loaded. */
+export async function showRewardedAd({ id, adUnitIds }: AdRequest, signal: AbortSignal): Promise<boolean> {
+  const unitId = Platform.OS === 'ios' ? adUnitIds?.ios : adUnitIds?.android;
+  if (!unitId) throw new Error('The server names no ad unit for this platform');
+  // The SDK is linked only into builds that have an AdMob id; in any other the import throws.
+  const { AdEventType, AdsConsent, MobileAds, RewardedAd, RewardedAdEventType } = await import(
+    'react-native-google-mobile-ads'
+  );
+  if (!(await AdsConsent.gatherConsent()).canRequestAds) throw new Error('No consent to request ads');
+  await MobileAds().initialize();
+
+  const ad = RewardedAd.createForAdRequest(unitId, {
+    requestNonPersonalizedAdsOnly: true,
+    serverSideVerificationOptions: { customData: id },
+  });
+  let earned = false;
+  return new Promise<boolean>((resolve, reject) => {
+    ad.addAdEventListener(RewardedAdEventType.LOADED, () =>
+      signal.aborted ? resolve(false) : ad.show().catch(reject),
+    );
+    ad.addAdEventListener(RewardedAdEventType.EARNED_REWARD, () => {
+      earned = true;
+    });
+    ad.addAdEventListener(AdEventType.CLOSED, () => resolve(earned));
+    ad.addAdEventListener(AdEventType.ERROR, reject);
+    ad.load();
+  }).finally(() => ad.destroy());
+}

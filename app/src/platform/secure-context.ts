@@ -1,0 +1,2 @@
+/** Offline start and push need HTTPS only in a browser. */
+export const isSecure: boolean = true;

@@ -1,0 +1,1 @@
+export const isSecure: boolean = isSecureContext;

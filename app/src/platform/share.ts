@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { Problem } from '../data/problem';
+import { type OutgoingFile, safeFileName } from './outgoing-file';
+
+export async function shareText(text: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message: text });
+  return 'shared';
+}
+
+/** The other app may still be reading a file when the sheet closes, so it stays until the next is shared. */
+export function clearOutgoingFiles(): Directory {
+  const folder = new Directory(Paths.cache, 'outgoing');
+  if (folder.exists) folder.delete();
+  return folder;
+}
+
+export async function shareFile(outgoing: OutgoingFile): Promise<void> {
+  const folder = clearOutgoingFiles();
+  folder.create();
+  const file = new File(folder, safeFileName(outgoing.name));
+  if ('text' in outgoing) file.write(outgoing.text);
+  else await File.downloadFileAsync(outgoing.url, file).catch((cause) => Promise.reject(new Problem('OFFLINE', cause)));
+  await shareAsync(file.uri, { mimeType: outgoing.mime });
+}
+
+/** A phone saves to Files or Drive through the share sheet. */
+export function saveDownload(url: string, name: string): Promise<void> {
+  return shareFile({ url, name, mime: 'application/zip' });
+}
