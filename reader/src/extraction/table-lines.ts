@@ -1,3 +1,4 @@
+import { findAudience } from '../language/audience';
 import { findDates } from '../language/dates';
 import { isEventName } from '../language/events';
 import { isThing } from '../language/things';
@@ -11,6 +12,8 @@ interface Value {
   cell: Cell;
   span: Span;
   label: LineLabel | null;
+  /** The grades or classes that head its columns. */
+  whom?: string;
 }
 
 type Grid = (Cell | undefined)[][];
@@ -62,22 +65,30 @@ function datedRecord(values: Value[]): Line[] {
     (value) => value !== former && !dated.includes(value) && weekdayIn(value.span.text) === null,
   );
   const naming = undated.filter(({ label }) => !label || ['name', 'handIn', 'audience'].includes(label.field));
-  const name = naming.some(({ label }) => label && label.field !== 'audience')
-    ? naming.filter(({ label }) => label)
-    : naming;
+  const headed = naming.filter(({ label }) => label && label.field !== 'audience');
+  const name = headed.length > 0 ? headed : naming;
+  const whom = naming.filter(({ label }) => label?.field === 'audience').map(({ span }) => span.text);
+  const isDue = ({ label }: Value): boolean => label?.field === 'deadline' || label?.field === 'rainDate';
   const weekday = values.filter(({ span }) => weekdayIn(span.text) !== null).slice(0, 1);
-  const lines = dated.flatMap((value) => {
+  const details = undated.filter((value) => !naming.includes(value)).flatMap((value) => cellLines(value, true));
+  const [main = dated[0]] = dated.filter((value) => !isDue(value));
+  return dated.flatMap((value) => {
     const [oldDay] = findDates(former?.span.text ?? '');
     const old =
       former && oldDay
         ? { text: former.span.text.slice(0, oldDay.end), letters: former.span.letters.slice(0, oldDay.end) }
         : NO_SPAN;
     const day = { ...value, span: join([old, value.span], '→') };
-    const label = value.label && ['deadline', 'rainDate'].includes(value.label.field) ? value.label : null;
+    const label = isDue(value) ? value.label : null;
     const leadsWithDay = findDates(value.span.text)[0]?.start === 0 && !/まで|に/.test(value.span.text);
-    return joined(leadsWithDay ? [day, ...weekday, ...name] : [...name, day], { label, hanging: false });
+    const audience = [...whom, value.whom].join(' ');
+    const lines = joined(leadsWithDay ? [day, ...weekday, ...name] : [...name, day], {
+      label,
+      hanging: false,
+      audience,
+    });
+    return value === main ? [...lines, ...details] : lines;
   });
-  return [...lines, ...undated.filter((value) => !naming.includes(value)).flatMap((value) => cellLines(value, true))];
 }
 
 /** A row of a packing list: its thing, with the remarks as an aside. */
@@ -88,11 +99,20 @@ function thingRecord(values: Value[], label: LineLabel): Line[] {
   return lines.map((line) => ({ ...line, remark: remark?.span }));
 }
 
-function recordLines(records: Grid, labels: (LineLabel | null)[]): Line[] {
+function recordLines(records: Grid, labels: (LineLabel | null)[], grades: string[] = []): Line[] {
   const rows = records.map((cells) =>
     cells
       .flatMap((cell, at) =>
-        cell && cell !== cells[at - 1] ? [{ cell, span: textOf(cell), label: labels[at] ?? null }] : [],
+        cell && cell !== cells[at - 1]
+          ? [
+              {
+                cell,
+                span: textOf(cell),
+                label: labels[at] ?? null,
+                whom: grades.filter((_, column) => cells[column] === cell).join(' '),
+              },
+            ]
+          : [],
       )
       .filter(({ span }) => !SAYS_NOTHING.test(span.text) || findDates(span.text).length),
   );
@@ -104,7 +124,7 @@ function recordLines(records: Grid, labels: (LineLabel | null)[]): Line[] {
     if (isPackingList) return thingRecord(values, names[0]?.label as LineLabel);
     if (
       values.some(isDated) &&
-      count(values.map(isDated)) <= 3 &&
+      (count(values.map(isDated)) <= 3 || grades.length > 0) &&
       !values.some(({ span }) => isDated({ span } as Value) && isSentence(span.text) && values.length === 1)
     )
       return datedRecord(values);
@@ -131,6 +151,18 @@ function fieldLines(grid: Grid): Line[] {
 export function tableLines(table: Table): Line[] {
   const grid = gridOf(table);
   const [across, down] = [labelsOf(grid[0] ?? []), labelsOf(grid.map(([first]) => first))];
+  const grades = (grid[0] ?? []).map((cell) =>
+    findAudience(textOf(cell).text) && textOf(cell).text.length < 12 ? textOf(cell).text : '',
+  );
+  if (
+    count(grades) >= 2 &&
+    grid.slice(1).some((row) => row.some((cell, at) => grades[at] && findDates(textOf(cell).text).length))
+  ) {
+    // A column for each grade, and rows that are either events or the fields of each grade's one event.
+    const byGrade = grades.flatMap((grade, at) => (grade ? [grid.map((row) => row[at])] : []));
+    const areFields = down.slice(1).some((label) => label?.field === 'when');
+    return areFields ? recordLines(byGrade, [null, ...down.slice(1)]) : recordLines(grid.slice(1), across, grades);
+  }
   const headedAcross =
     count(across) >= Math.min(2, table.columns) || (count(across) === 1 && count(down) <= 1 && !across[0]);
   if (headedAcross && count(down) * 2 <= table.rows + 1) return recordLines(grid.slice(1), across);

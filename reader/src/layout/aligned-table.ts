@@ -29,6 +29,8 @@ function alignedRun(bands: Atom[][], em: number): { body: Atom[][]; stacks: Atom
     // A long entry may reach under a centred heading. A line that joins the first two columns is no row.
     const keepsFirst = stacks[1]?.every((atom) => !merged[0]?.includes(atom));
     if (!keepsFirst || merged.length < stacks.length - (band.length > 1 ? 2 : 0)) break;
+    const leads = band.some((atom) => merged[0]?.includes(atom));
+    if (!leads && count > 2 && merged.length > stacks.length) break;
     stacks = merged;
   }
   return { body: bands.slice(0, count), stacks };

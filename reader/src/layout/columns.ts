@@ -44,7 +44,7 @@ function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right:
 function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
   const boxes = bands.map(boxAround);
   const dividersUnder = boxes.map((box, index) =>
-    dividers.filter(({ at }) => at > bottomOf(box) && at < (boxes[index + 1]?.y ?? 0)),
+    dividers.filter(({ at }) => at >= bottomOf(box) - 1 && at <= (boxes[index + 1]?.y ?? 0) + 1),
   );
   const gutters: Gutter[] = [];
   bands.forEach((band, index) => {

@@ -73,15 +73,15 @@ export function cellsOf({ ruling: figure, lattice }: Figure, all: Piece[], em: n
         (part.row === row || covers(acrossAt[part.row], xs[0], xs.at(-1), MAIN_RULE)) &&
         (part.column === column || covers(downAt[part.column], ys[0], ys.at(-1), MAIN_RULE)),
     );
-    if (!exact && own.length > 1 && ruledElsewhere && keepToThemselves(parts, cell.box)) cells.push(...parts);
-    else {
-      const sides = Array.from({ length: rowSpan }, (_, down) => [
-        ruledLeft(row + down, column),
-        ruledLeft(row + down, column + columnSpan),
-      ]);
-      const ends = spanned.map((at) => [ruledAbove(row, at), ruledAbove(row + rowSpan, at)]);
-      cells.push({ ...cell, pieces: held, closed: [...sides, ...ends].flat().every(Boolean) });
-    }
+
+    const sides = Array.from({ length: rowSpan }, (_, down) => [
+      ruledLeft(row + down, column),
+      ruledLeft(row + down, column + columnSpan),
+    ]);
+    const ends = spanned.map((at) => [ruledAbove(row, at), ruledAbove(row + rowSpan, at)]);
+    const closed = [...sides, ...ends].flat().every(Boolean);
+    const parted = !exact && own.length > 1 && ruledElsewhere && keepToThemselves(parts, cell.box);
+    for (const part of parted ? parts : [{ ...cell, pieces: held }]) cells.push({ ...part, closed });
   }
   return cells.sort((a, b) => a.row - b.row || a.column - b.column);
 }

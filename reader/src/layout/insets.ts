@@ -1,6 +1,6 @@
 import type { Box } from '@otayori/core/wire/reading';
 import { runsDown } from './cell-text';
-import { overlapY } from './geometry';
+import { median, overlapY, runsOf } from './geometry';
 import { cellsOf, type GridCell } from './grid';
 import { type Figure, withHiddenRules } from './lattice';
 import { rowsOf } from './lines';
@@ -40,9 +40,15 @@ export function contentsOf(drawn: Figure, pieces: Piece[], inner: Figure[], { em
   };
 }
 
-/** A title or a note in a row of its own, at the top or the foot, is text above or below the table. */
+/** A title or a note in a row of its own at the top or the foot is no part of the table, nor is a box that touches it. */
 function withoutCaptions(cells: GridCell[]): GridCell[] {
-  const divided = cells.filter((cell, index) => cells[index - 1]?.row === cell.row);
+  const rows = runsOf(cells, (last, next) => last.row === next.row);
+  const usual = median(rows.map(({ length }) => length));
+  const isClosed = (row: GridCell[]): boolean => row.every(({ closed }) => closed);
+  const boxedIn = rows.filter(isClosed).length > rows.length / 2;
+  const divided = rows
+    .filter((row) => row.length > 1 && !(boxedIn && !isClosed(row) && row.length < 0.6 * usual))
+    .flat();
   const first = divided[0]?.row ?? 0;
   const end = Math.max(...divided.map(({ row, rowSpan }) => row + rowSpan));
   return cells.filter(({ row }) => row >= first && row < end).map((cell) => ({ ...cell, row: cell.row - first }));

@@ -1,4 +1,5 @@
 import type { Box } from '@otayori/core/wire/reading';
+import { labelOf } from '../language/fields';
 import type { Glyph } from '../page';
 import { bottomOf, boxAround, boxBetween, centreY, overlapY, rightOf, runsOf } from './geometry';
 import { plain } from './marks';
@@ -58,6 +59,8 @@ export function stacksOf<T extends Placed>(things: readonly T[], gap: number): T
 
 const LONE_LETTER_END = /(?:^|[^ぁ-ヿ㐀-鿿\d０-９(（])([ぁ-ヿ㐀-鿿])$/;
 const LONE_LETTER_START = /^([ぁ-ヿ㐀-鿿])(?![ぁ-ヿ㐀-鿿])/;
+const SHORT_WORD_END = /(?:^|\P{L})(\p{L}{1,3})$/u;
+const SHORT_WORD_START = /^(\p{L}{1,3})(?!\p{L})/u;
 /** 水筒、 帽子 and 1, 200円 and (金) までに. */
 const OWN_WHITE = /[、。] |[\d０-９][,，] [\d０-９]{3}|[)）] [をにはがのでとま]/;
 const WEEKDAYS = /^[月火水木金土日][月火水木金土日曜]$/;
@@ -65,7 +68,10 @@ const WEEKDAYS = /^[月火水木金土日][月火水木金土日曜]$/;
 /** Whether a gap merely spreads a label out: 日　時, 持 ち 物. Weekdays in a row are no word. */
 export function spreadsLabel(before: string, after: string): boolean {
   const pair = `${LONE_LETTER_END.exec(before)?.[1] ?? ''}${LONE_LETTER_START.exec(after)?.[1] ?? ''}`;
-  return pair.length === 2 && !WEEKDAYS.test(pair);
+  if (pair.length === 2) return !WEEKDAYS.test(pair);
+  // OCR closes some of a label's gaps and not others: 持ち 物.
+  const word = `${SHORT_WORD_END.exec(before)?.[1] ?? '.'}${SHORT_WORD_START.exec(after)?.[1] ?? '.'}`;
+  return pair.length === 1 && labelOf(word)?.qualifierLength === 0;
 }
 
 /** The glyph that stands for a gap between two others. */

@@ -32,7 +32,10 @@ const isPunctuated = (text: string): boolean => /[、。]|[a-z][,.] /.test(text.
 const isWide = ({ box, em }: Line, ems: number): boolean => box.width > ems * em;
 
 function isLabelled({ text, gapped, stops: [stop = Infinity], box, em }: Line): boolean {
-  return marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*[、。]/.test(text));
+  // Letters for the youngest put a gap after every phrase.
+  return (
+    marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*[、。]|^\S+[てでをにはが] /.test(text))
+  );
 }
 
 /** Whether `next` stands under the value of a labelled line. */
@@ -55,7 +58,11 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     ({ full, head, last, next }) =>
       full && marks.CUT_NUMBER.test(`${last.text}\n${next.text}`) && !(startsEntry(head) && startsEntry(next)),
   ],
-  [false, ({ next, hanging }) => isLabelled(next) && !hanging],
+  [
+    false,
+    ({ last, next, hanging }) =>
+      isLabelled(next) && !hanging && !(last.text.endsWith('、') && marks.isProse(next.text)),
+  ],
   // Right-aligned or centred, above the body.
   [false, ({ head, next, before }) => next.box.x < head.box.x - 2.5 * head.em && !isPunctuated(before)],
   [true, ({ last }) => marks.OPEN_END.test(last.text)],
@@ -104,7 +111,12 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [true, ({ full, measure, before, next }) => full && measure.known && marks.isProse(before + next.text)],
   [
     true,
-    ({ full, measure, last, next }) => full && measure.known && !/^[(\d]/.test(next.text) && !/[)\d]$/.test(last.text),
+    ({ full, measure, last, next }) =>
+      full &&
+      measure.known &&
+      (isWide(last, 5.5) || next.text.length === 1) &&
+      !/^[(\d]/.test(next.text) &&
+      !/[)\d]$/.test(last.text),
   ],
   // A signature, set flush right.
   [

@@ -1,3 +1,5 @@
+import { findAudience } from '../language/audience';
+import { labelOf } from '../language/fields';
 import type { Paragraph } from '../layout/blocks';
 import { type DayMark, dayMarkOf, weekdayOfCell } from './day-marks';
 import { type Field, type Fields, headingsOver } from './fields';
@@ -123,14 +125,20 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells
     return null;
 
   const heading = headingsOver(fields, column, first.field.row).at(-1)?.text ?? '';
+  const areMonths = read.every(({ mark }) => mark.weekday === 1 && mark.day <= 12);
+  const areDeadlines = labelOf(heading)?.field === 'deadline' && column > 0;
+  // Days under 1年 and 2年 say when each grade has what the row names.
+  if (
+    areMonths ||
+    (OTHER_HEADING.test(heading) && !read.some(({ mark }) => mark.month)) ||
+    areDeadlines ||
+    findAudience(heading)
+  )
+    return null;
   const rising = read.filter(({ mark }, index) => mark.day > (read[index - 1]?.mark.day ?? 0) || mark.month).length;
   const dated = read.filter(({ mark }) => !mark.bare || mark.weekday !== undefined).length >= 0.4 * read.length;
   const wholeMonth = hasMonth && mostlyNumbers && read.length >= 12 && read.some(({ mark }) => mark.day >= 15);
-  if (
-    rising < 0.55 * read.length ||
-    !(dated || DAY_HEADING.test(heading) || (wholeMonth && !OTHER_HEADING.test(heading)))
-  )
-    return null;
+  if (rising < 0.55 * read.length || !(dated || DAY_HEADING.test(heading) || wholeMonth)) return null;
 
   const body = cells.filter(
     ({ text, row }) => row >= first.field.row || (row > 0 && !DAY_HEADING.test(text)) || text === '',

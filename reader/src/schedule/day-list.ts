@@ -52,7 +52,7 @@ export function readDayList(
   const entries = withMonths(marks, month).flatMap((written, index) => {
     const [date, { paragraphs = [], blocks: [block] = [] } = {}] = [dateOf(written, context), days[index]];
     return date && block && paragraphs.length > 0
-      ? [{ ...daysFrom(date, written), paragraphs, heading: null, block }]
+      ? [{ ...daysFrom(date, written), paragraphs, headings: [], block }]
       : [];
   });
   return { entries, used: days.flatMap((day) => day.blocks) };

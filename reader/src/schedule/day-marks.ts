@@ -59,6 +59,7 @@ export function dayMarkOf(paragraph: Paragraph): DayMark | null {
   const match = BARE_DAY.exec(text);
   const { day, until, weekday: name } = match?.groups ?? {};
   if (!match || !(Number(day) >= 1 && Number(day) <= 31)) return null;
+  if (name === '月' && Number(day) <= 12 && /\d月/.test(match[0])) return null;
   const weekday = weekdayIn(name ?? '');
   return {
     day: Number(day),

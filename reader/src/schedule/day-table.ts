@@ -79,28 +79,31 @@ function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, columns
       fields.at(field.row, strip.column)?.text === '' && strip.days.findLast((day) => day.field.row < field.row);
     return level.length === 0 && above && above !== strip.days.at(-1) ? [above] : level;
   };
-  const textOf = (days: DayRow[], paragraphs: Paragraph[], heading: string | null): DatedText[] => {
+  const textOf = (days: DayRow[], paragraphs: Paragraph[], headings: Paragraph[]): DatedText[] => {
     const [first, last] = [days[0], days.at(-1)].map((day) => day && dated.get(day));
     if (!first || paragraphs.length === 0) return [];
-    return [{ ...first, endDate: last && last !== first ? last.date : first.endDate, paragraphs, heading }];
+    return [{ ...first, endDate: last && last !== first ? last.date : first.endDate, paragraphs, headings }];
   };
   const cells = fields.all.filter(
     (field) => columns.includes(field.column) && field.row >= strip.firstRow && field.text !== '',
   );
   return [
-    ...strip.days.flatMap((day) => (columns[0] === strip.columns[0] ? textOf([day], day.notes, null) : [])),
+    ...strip.days.flatMap((day) => (columns[0] === strip.columns[0] ? textOf([day], day.notes, []) : [])),
     ...cells.flatMap((field) => {
       const days = daysBeside(field);
       if (field.rowSpan > 3 && field.text.length > LONGEST_ENTRY) return [];
-      const names = headingsOver(fields, field.column, strip.firstRow).filter(
+      const over = Array.from({ length: field.columnSpan }, (_, offset) =>
+        headingsOver(fields, field.column + offset, strip.firstRow),
+      );
+      // A cell that is merged across lessons or dishes is none of them, but one across grades is for them all.
+      const spansFields =
+        over.some((names) => names.at(-1) !== over[0]?.at(-1)) &&
+        !over.every((names) => BY_GRADE.test(names.at(-1)?.text ?? ''));
+      const names = [...new Set(spansFields ? [] : over.flat())].filter(
         ({ text, columnSpan }) => !monthOfCell(text) && (columnSpan < fields.columns || fields.columns === 1),
       );
-      const heading =
-        names
-          .filter((name) => name.columnSpan >= field.columnSpan)
-          .map(({ text }) => text)
-          .join(' ') || null;
-      if (!days.some(({ line }) => line)) return textOf(days, field.paragraphs, heading);
+      const headings = names.flatMap(({ paragraphs }) => paragraphs);
+      if (!days.some(({ line }) => line)) return textOf(days, field.paragraphs, headings);
       const dayOf = ({ box }: Paragraph): DayRow | undefined =>
         days.findLast(({ line }) => line && line.box.y < box.y + Math.min(centreY(box) - box.y, line.box.height / 2)) ??
         days[0];
@@ -108,7 +111,7 @@ function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, columns
         textOf(
           [day],
           field.paragraphs.filter((paragraph) => dayOf(paragraph) === day),
-          heading,
+          headings,
         ),
       );
     }),
@@ -131,7 +134,10 @@ export function readDayTable(
   const spelledOut = days.filter(({ mark }) => mark.month).length > 0.7 * days.length;
   if (
     days.length === 0 ||
-    (spelledOut && days.length < 12 && !fields.turned && !fields.all.some(({ text }) => BY_GRADE.test(text)))
+    (spelledOut &&
+      days.length < 12 &&
+      !(fields.turned && strips[0]?.column === 0) &&
+      !fields.all.some(({ row, text }) => !fields.turned && row < (strips[0]?.firstRow ?? 0) && BY_GRADE.test(text)))
   )
     return null;
   const datesOf = (run: typeof days, written: WrittenDay[], context: DateContext): Map<DayRow, Days> =>

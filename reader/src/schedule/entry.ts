@@ -11,7 +11,7 @@ export interface ScheduleEntry {
   /** Without the day's number. */
   paragraphs: Paragraph[];
   /** What the table calls this field (行事, 持ち物, 下校時刻 1年), whether over its column or before its row. */
-  heading: string | null;
+  headings: Paragraph[];
   block: Block;
 }
 

@@ -122,6 +122,6 @@ export function readMonthGrid(fields: Fields, caption: Caption, context: DateCon
     if (!isDay || paragraphs.length === 0 || span >= 7) return [];
     const { weekday = weekdayOf(date) } = weekdayAt(slot);
     const endDate = span > 1 ? addDays(date, span - 1) : null;
-    return [{ date, endDate, weekdayMismatch: weekday !== weekdayOf(date), paragraphs, heading: null }];
+    return [{ date, endDate, weekdayMismatch: weekday !== weekdayOf(date), paragraphs, headings: [] }];
   });
 }

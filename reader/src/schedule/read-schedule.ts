@@ -57,16 +57,16 @@ function readTable(table: Table, caption: Caption, context: DateContext): DatedT
 
 /** A ditto on the next day lengthens the entry above it; on a later day it repeats it. */
 function withDittos(texts: DatedText[]): DatedText[] {
-  const latest = new Map<string | null, DatedText>();
+  const latest = new Map<Paragraph | undefined, DatedText>();
   return texts.flatMap((text) => {
-    const above = latest.get(text.heading);
+    const above = latest.get(text.headings.at(-1));
     const own = text.paragraphs.filter((paragraph) => !DITTO.test(paragraph.text));
     const repeats = above !== undefined && own.length < text.paragraphs.length;
     const lengthens = repeats && addDays(above.endDate ?? above.date, 1) === text.date;
     if (lengthens) above.endDate = text.endDate ?? text.date;
     const entry = { ...text, paragraphs: repeats && !lengthens ? [...above.paragraphs, ...own] : own };
     if (entry.paragraphs.length === 0) return [];
-    if (!lengthens) latest.set(text.heading, entry);
+    if (!lengthens) latest.set(text.headings.at(-1), entry);
     return [entry];
   });
 }

@@ -82,7 +82,7 @@ export function readYearPlan(fields: Fields, notice: DateContext): DatedText[] |
     if (months.has(field)) return [];
     const [top, ...under] = field.paragraphs;
     const own = top && under.length > 0 ? monthOfCell(cleanText(top.text)) : null;
-    if (own) return [{ field, month: own, paragraphs: under, heading: null }];
+    if (own) return [{ field, month: own, paragraphs: under, headings: [] }];
     const before = Array.from({ length: field.column }, (_, column) => fields.at(field.row, column)).findLast(
       (other) => other && months.has(other),
     );
@@ -96,15 +96,15 @@ export function readYearPlan(fields: Fields, notice: DateContext): DatedText[] |
         field,
         month,
         paragraphs: field.paragraphs,
-        heading: headingsOver(fields, field.column, firstRow).at(-1)?.text ?? null,
+        headings: headingsOver(fields, field.column, firstRow).at(-1)?.paragraphs ?? [],
       },
     ];
   });
   const context = spanning(new Set(cells.map(({ month }) => month)).size, notice);
-  const texts = cells.flatMap(({ month, paragraphs, heading }) =>
+  const texts = cells.flatMap(({ month, paragraphs, headings }) =>
     entriesIn(paragraphs).flatMap(({ mark, paragraphs: named }) => {
       const date = dateOf({ month, ...mark }, context);
-      return date && named.length > 0 ? [{ ...daysFrom(date, mark), paragraphs: named, heading }] : [];
+      return date && named.length > 0 ? [{ ...daysFrom(date, mark), paragraphs: named, headings }] : [];
     }),
   );
   return texts.length >= 3 ? texts : null;
