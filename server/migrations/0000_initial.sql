@@ -27,7 +27,8 @@ CREATE TABLE "calendar_feeds" (
 CREATE TABLE "device_links" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp with time zone NOT NULL,
+	"used_by" text
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -206,6 +207,7 @@ CREATE TABLE "notices" (
 	"pinned" boolean DEFAULT false NOT NULL,
 	"child_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"seen_by" uuid[] DEFAULT '{}' NOT NULL,
+	"dismissed" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"charge" jsonb,
 	"created_at" timestamp with time zone NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
@@ -232,6 +234,23 @@ CREATE TABLE "text_runs" (
 	"runs" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "page_readings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"notice_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"page_index" integer NOT NULL,
+	"round" integer NOT NULL,
+	"sizes" jsonb,
+	"failure" jsonb,
+	"reported" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "page_readings_page" UNIQUE("notice_id","file_id","page_index")
+);
+--> statement-breakpoint
+CREATE TABLE "server_secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "ad_grants" ADD CONSTRAINT "ad_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ad_views" ADD CONSTRAINT "ad_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -254,6 +273,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_family_id_families_id_fk" FOREIGN 
 ALTER TABLE "notices" ADD CONSTRAINT "notices_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_runs" ADD CONSTRAINT "text_runs_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_readings" ADD CONSTRAINT "page_readings_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ad_views_user" ON "ad_views" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ad_views_started" ON "ad_views" USING btree ("started_at");--> statement-breakpoint
 CREATE INDEX "calendar_feeds_family" ON "calendar_feeds" USING btree ("family_id");--> statement-breakpoint

@@ -1,0 +1,45 @@
+import { open, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { writeDurably } from './durable-file';
+import { checkedKey, DiskFull, isDiskFull, type Storage, type StoredFile } from './storage';
+
+export function diskStorage(root: string): Storage {
+  const pathOf = (key: string): string => join(root, checkedKey(key));
+
+  async function* list(prefix: string): AsyncIterable<StoredFile> {
+    const entries = (await readdir(pathOf(prefix), { withFileTypes: true }).catch(unlessMissing)) ?? [];
+    const files = entries.filter((entry) => entry.isFile()).map(({ name }) => prefix + name);
+    const found = await Promise.all(files.map((key) => stat(join(root, key)).catch(unlessMissing)));
+    for (const [index, key] of files.entries()) {
+      const file = found[index];
+      if (file) yield { key, bytes: file.size, modifiedAt: file.mtimeMs };
+    }
+    for (const entry of entries) {
+      if (entry.isDirectory() && /^\w[\w.-]*$/.test(entry.name)) yield* list(`${prefix}${entry.name}/`);
+    }
+  }
+
+  return {
+    async put(key, bytes) {
+      await writeDurably(pathOf(key), bytes).catch((cause) => {
+        throw isDiskFull(cause) ? new DiskFull('The disk is full', { cause }) : cause;
+      });
+    },
+    get: async (key) => readFile(pathOf(key)).catch(unlessMissing),
+    async stream(key) {
+      const file = await open(pathOf(key)).catch(unlessMissing);
+      if (!file) return null;
+      const { size } = await file.stat();
+      return { bytes: size, body: Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array> };
+    },
+    remove: async (key) => rm(pathOf(key), { force: true }),
+    removeUnder: async (prefix) => rm(pathOf(prefix), { recursive: true, force: true, maxRetries: 3 }),
+    list,
+  };
+}
+
+export function unlessMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
