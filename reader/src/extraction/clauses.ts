@@ -1,4 +1,5 @@
-import { CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFORE, PAST, RAIN } from '../language/cues';
+import { BRINGING, CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFORE, PAST, RAIN } from '../language/cues';
+import { CLOSURE } from '../language/events';
 import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
 import type { DayMention } from './days';
@@ -20,7 +21,7 @@ const REPORTED = /(?:去る|先[日週月]|昨年|昨日|前回)[^、。]{0,3}$/
 const REPORTED_AFTER =
   /^[^、。]{0,8}?(?:行った|行われた|実施した|実施された|開催した|開催された|あった|ありました|行いました|配[布付]した|お配りした)/;
 
-function roleOf({ span, skeleton }: Statement, day: DayMention, { start, end }: Stretch): DayRole {
+function roleOf({ span, skeleton, label }: Statement, day: DayMention, { start, end }: Stretch): DayRole {
   const [before, after] = [span.text.slice(start, day.start), span.text.slice(day.end, end)];
   const whole = before + after;
   if (FORMER_AFTER.test(after) || FORMER_BEFORE.test(before)) return 'former';
@@ -31,12 +32,26 @@ function roleOf({ span, skeleton }: Statement, day: DayMention, { start, end }: 
     /^[もが]?(?:雨|荒天)/.test(after)
   )
     return 'idle';
+  if (
+    (!day.surelyAhead && PAST.test(span.text.slice(day.end))) ||
+    /(?:ますか|ですか|でしょうか)[?。]?$/.test(span.text)
+  )
+    return 'idle';
+  const isPeriod =
+    day.endDate !== null &&
+    !/^までに|^までの間に/.test(after) &&
+    !APPLYING.test(whole) &&
+    (!HANDING_IN.test(after) || CLOSURE.test(after));
+  if (isPeriod) return 'plain';
   if (UNTIL_AFTER.test(skeleton.slice(day.end, end)) || BY_BEFORE.test(skeleton.slice(start, day.start)))
     return 'limit';
   if (DEADLINE_WORD.test(whole) || DEBIT.test(whole) || (day.endDate && APPLYING.test(whole) && !/利用/.test(whole)))
     return 'due';
   if (RAIN.test(span.text.slice(0, day.start).slice(-30)) || /^[^、。]{0,4}(?:予備日|順延)/.test(after)) return 'rain';
-  if (CANCELLED.test(after) || PAST.test(span.text.slice(day.end))) return 'idle';
+  if (CANCELLED.test(after)) return 'idle';
+  if (label?.field === 'rainDate') return 'rain';
+  const isMoney = label?.field === 'fee' || /集金袋|月謝袋|[費代料金円]〼*を/.test(skeleton + span.text);
+  if (label?.field === 'deadline' || (isMoney && BRINGING.test(after) && !/当日/.test(whole))) return 'due';
   const asksOnTheDay = !/^の[^朝]/.test(after) || after.length < 12;
   return asksOnTheDay && (HANDING_IN.test(after) || PAYING.test(after) || /\b(?:collected|charged)\b/.test(before))
     ? 'due'
@@ -46,7 +61,7 @@ function roleOf({ span, skeleton }: Statement, day: DayMention, { start, end }: 
 /** Two days part at the last comma between them that follows no topic, or else right after the first one's particle. */
 function cutBetween(skeleton: string, first: DayMention, second: DayMention): number {
   const between = skeleton.slice(first.end, second.start);
-  const commas = [...between.matchAll(/(?<![はも]|ので|ため)、|[,;] |〼(?=[^〼])| and (?=the )/g)];
+  const commas = [...between.matchAll(/(?<![はも]|ので|ため)、|[,;] | and (?=the )/g)];
   const last = commas.at(-1);
   return (
     first.end + (last ? last.index + last[0].length : (/^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0))

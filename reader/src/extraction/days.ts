@@ -1,5 +1,6 @@
-import { addDays, type CalendarDate, weekdayOf } from '@otayori/core/dates';
+import { addDays, type CalendarDate, daysBetween, weekdayOf } from '@otayori/core/dates';
 import { type DateMention, type DateStyle, findDates } from '../language/dates';
+import { APPLYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
 import { findRelativeDates } from '../language/relative-dates';
 import { type DateContext, resolveDay, resolveDayAfter } from '../language/years';
@@ -18,6 +19,8 @@ export interface DayMention extends Day, Stretch {
   others: Day[];
   /** The month that the text itself gives. */
   month?: number;
+  /** A month that is near, or a weekday that agrees, shows that it is still to come, whatever the sentence's tense. */
+  surelyAhead?: boolean;
 }
 
 export type Calendar = DateContext & DateStyle;
@@ -32,11 +35,13 @@ function nearest(date: CalendarDate, weekday = 0): CalendarDate {
 
 /** 26・27・28日 is one period; 7・14・21日 is three days. */
 function periodsOf(days: Day[]): Day[] {
-  return days.reduce<Day[]>((periods, day) => {
+  const periods: Day[] = [];
+  for (const day of days) {
     const last = periods.at(-1);
-    if (!last || addDays(last.endDate ?? last.date, 1) !== day.date) return [...periods, day];
-    return [...periods.slice(0, -1), { ...last, endDate: day.date }];
-  }, []);
+    if (last && addDays(last.endDate ?? last.date, 1) === day.date) last.endDate = day.date;
+    else periods.push({ ...day });
+  }
+  return periods;
 }
 
 function resolve(mention: DateMention, text: string, calendar: Calendar): DayMention | null {
@@ -45,7 +50,7 @@ function resolve(mention: DateMention, text: string, calendar: Calendar): DayMen
   const { start, end, month } = mention;
   const until = mention.until ? resolveDayAfter(first.date, mention.until) : null;
   const isChange =
-    text.slice(start, end).includes('→') ||
+    (/[→⇒➡]/.test(text.slice(start, end)) && !APPLYING.test(text)) ||
     CHANGED_TO.test(text.slice(end, end + 30)) ||
     MOVED_FROM.test(text.slice(0, start).slice(-60));
   if (mention.until && isChange) {
@@ -72,7 +77,20 @@ function resolve(mention: DateMention, text: string, calendar: Calendar): DayMen
       });
   }
   const [head, ...others] = periodsOf(days);
-  return { ...(head as Day), start, end, month, others };
+  const ahead = daysBetween(calendar.noticeDate ?? calendar.capturedOn, first.date);
+  const surelyAhead =
+    ahead > 0 && (month ? ahead < 150 : mention.weekday !== undefined && !first.weekdayMismatch && ahead < 28);
+  return { ...(head as Day), start, end, month, others, surelyAhead };
+}
+
+/** 1/2 months away from the notice is a fraction, and 十日 with no month or weekday near it a misread sign. */
+function isUnlikely({ start, end, weekday }: DateMention, { date }: Day, text: string, calendar: Calendar): boolean {
+  const written = text.slice(start, end);
+  if (weekday !== undefined) return false;
+  if (/^[一二十]日$/.test(written)) return calendar.month === null && !/^[はにのまか]/.test(text.slice(end));
+  return (
+    /^(?:1\/[2-68]|2\/3|3\/4)$/.test(written) && daysBetween(calendar.noticeDate ?? calendar.capturedOn, date) > 75
+  );
 }
 
 /** 明日26日(火), 今週の土曜(10/3): the written day stands for both. */
@@ -86,13 +104,25 @@ export function findDays(text: string, calendar: Calendar): DayMention[] {
     if (relatives.some(({ start, end }) => start < mention.start && mention.start < end)) continue;
     const month = days.findLast((day) => day.month)?.month ?? calendar.month;
     const day = resolve(mention, text, { ...calendar, month });
-    if (day) days.push(day);
+    if (day && !isUnlikely(mention, day, text, { ...calendar, month })) days.push(day);
   }
   const standsAlone = ({ start, end }: Stretch): boolean =>
     !days.some(
       (day) =>
         (day.start < end && start < day.end) || (day.start >= end && SAME_DAY_GAP.test(text.slice(end, day.start))),
     );
-  const unwritten = relatives.filter(standsAlone).map((relative) => ({ ...relative, endDate: null, others: [] }));
+  for (const day of days) {
+    day.start =
+      relatives.find(({ end }) => end <= day.start && /^[の、 ]?$/.test(text.slice(end, day.start)))?.start ??
+      day.start;
+  }
+  const unwritten = relatives
+    .filter(standsAlone)
+    .map((relative) => ({
+      ...relative,
+      endDate: null,
+      others: [],
+      surelyAhead: /^(?:明|あした|あさって|再?来)/.test(text.slice(relative.start)),
+    }));
   return [...days, ...unwritten].sort((a, b) => a.start - b.start);
 }

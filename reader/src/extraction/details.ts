@@ -52,7 +52,8 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
           !each.times.length),
     );
     for (const session of sessions) {
-      session.times = [...session.times, ...hours];
+      const knowsStart = session.times.some(({ role }) => role === 'start' || role === 'plain');
+      session.times = [...session.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
       if (statement.line.label && (field === 'place' || field === 'fee'))
         session.notes = [...session.notes, join([statement.line.label.span, statement.span], ': ')];
       if (field === 'fee') session.amountYen ??= findAmounts(statement.span.text)[0]?.yen;
@@ -61,6 +62,16 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
   for (const finding of findings) {
     const { kind, role, name, subject, statement, day } = finding;
     if (role === 'rainDate') {
+      const above = findings.find((each) => each.statement.order === statement.order - 1 && each.statement.row);
+      if (above?.kind === 'submit') {
+        Object.assign(finding, {
+          kind: 'submit',
+          subject: above.name,
+          name: statement.label?.span ?? name,
+          parent: above,
+        });
+        continue;
+      }
       const earlier = findings.filter(
         (each) => each.kind === 'event' && !each.role && (each.day?.date ?? '') < (day?.date ?? ''),
       );

@@ -4,7 +4,8 @@ import { RULED_OUT } from '../language/cues';
 import { EARLY_DISMISSAL, isEventName, isRoutine, PACKED_LUNCH } from '../language/events';
 import { ORNAMENT } from '../language/headings';
 import { APPLYING, DEADLINE_WORD, DEBIT, FORM, PAYMENT } from '../language/paperwork';
-import { ASIDE } from '../language/phrases';
+import { blotted } from '../language/pattern';
+import { ASIDE, isEnglish } from '../language/phrases';
 import { isThing } from '../language/things';
 import { findTimes, type TimeMention } from '../language/times';
 import { around, join, type Span, slice, split, stretchesOf, trim, without } from './span';
@@ -21,7 +22,7 @@ export interface Piece {
 const HOUR_WORDS =
   /(?<=〓)[ ~]*(?:から|より|まで|頃|ごろ|に|の間)*(?: ?(?:現地|園庭|校庭)?(?:集合|開[始場演会式所]|受付|解散|出発|終了|登[校園]|スタート|キックオフ)(?:予定|時[間刻])?)?(?:です)?|(?:集合|開[始場演会式]|受付|解散|出発|終了|\b(?:at|from|by))(?:時[間刻])?[は :]*(?=〓)/i;
 const NO_NAME =
-  /^(?:[^\p{L}]|午[前後]中?|予定|まで[にの]?|から|より|です|雨天決行|雨天中止|小雨決行|厳守|[1-6・~]+(?:校時|時間目|時限目?)|\d泊\d日|全\d+回|\d日間|[ぁ-んァ-ヺ]|[a-z]{1,2}$)*$/iu;
+  /^(?:[^\p{L}]|午[前後]中?|予定|まで[にの]?|から|より|です|くらい|雨天決行|雨天中止|小雨決行|厳守|先着順|開催|翌|(?:通常|平常)(?:どおり|通り)|[1-6・~]+(?:校時|時間目|時限目?)|\d泊\d日|全\d+回|\d日間|第\d+週|start)*(?:[ぁ-んァ-ヺ]|[a-z]{1,3})?$/iu;
 const BROUGHT = /持参|持って|持たせ|着用|を?忘れず|\b(?:bring|wear)\b/i;
 const HANDED_IN = /提出|集金|納入|支払|振込|回収日?$|申込/;
 const NOT_HANDED_IN = /資源回収|廃品回収|配[布付]|開始|説明会|始まり/;
@@ -45,10 +46,7 @@ function kindOf(text: string): Piece['kind'] {
 
 function withoutHours(span: Span): Span {
   const hours = findTimes(span.text);
-  const guide = hours.reduce(
-    (text, { start, end }) => text.slice(0, start) + '〓'.repeat(end - start) + text.slice(end),
-    span.text,
-  );
+  const guide = blotted(span.text, hours);
   const gone = [...hours, ...stretchesOf(guide, HOUR_WORDS)]
     .filter(({ start, end }) => end > start)
     .sort((a, b) => a.start - b.start);
@@ -74,18 +72,16 @@ function readAsides(chunk: Span): { name: Span; notes: Span[]; things: Span[] } 
 }
 
 function chunksOf(span: Span): Span[] {
-  const text = findTimes(span.text).reduce(
-    (rest, { start, end }) => rest.slice(0, start) + '〓'.repeat(end - start) + rest.slice(end),
-    span.text,
-  );
+  const text = blotted(span.text, findTimes(span.text));
   const guide = text.replace(ASIDE, (aside) => `${'〼'.repeat(aside.length - 1)})`);
-  const isEnglish = /[a-z]{2} [a-z]/i.test(guide);
-  return split(span, isEnglish ? / [-–—] |;|: / : / (?!〼)|[、/]|(?<=\))(?=[^ のはがをに・~])/, guide);
+
+  return split(span, isEnglish(guide) ? / [-–—] |;|: / : / (?!〼)|[、/]|(?<=\))(?=[^ のはがをに・~])/, guide);
 }
 
 /** Whether a piece is an item of its own beside the one before, and not the rest of that one's name. */
 function standsApart(piece: Piece, previous: Piece): boolean {
   const [a, b] = [previous.name.text, piece.name.text];
+  if (/^(?:提出|申込)?(?:締切|期限|提出)日?$/.test(b) && !isEventName(a)) return false;
   if (piece.kind === 'bring' || previous.kind === 'bring') return true;
   if (piece.kind !== previous.kind) {
     const [event, other] = piece.kind === 'event' ? [b, a] : [a, b];
@@ -95,7 +91,7 @@ function standsApart(piece: Piece, previous: Piece): boolean {
       APPLYING.test(other.slice(2));
     return isEventName(event) && !FORM.test(event) && !PAYMENT.test(event) && namesItself;
   }
-  if (/ため$|[のとやにへは]$/.test(a) || piece.kind === 'submit') return false;
+  if (/ため$|[のとやにへは]$/.test(a) || isEnglish(a) || piece.kind === 'submit') return false;
   const isWhole = (name: string): boolean => isEventName(name.replace(ASIDE, '')) || isRoutine(name);
   if (!isWhole(a) || !isWhole(b) || isDismissalHour(b))
     return isRoutine(a) !== isRoutine(b) && !isDismissalHour(b) && b.length > 3 && a.length > 3;
@@ -136,7 +132,9 @@ export function piecesOf(spans: readonly Span[]): Piece[] {
         if (!isNameless)
           Object.assign(previous, {
             name: join([previous.name, name]),
-            kind: piece.kind === 'submit' ? 'submit' : previous.kind,
+            kind: [piece.kind, kindOf(`${previous.name.text} ${name.text}`)].includes('submit')
+              ? 'submit'
+              : previous.kind,
           });
         previous.times.push(...piece.times);
         previous.notes.push(...piece.notes);

@@ -21,7 +21,8 @@ import { merge } from './merge';
 import { subjectOf } from './naming';
 import { Occasions } from './occasions';
 import { outlineOf } from './outline';
-import { readProseEvents } from './prose-events';
+import { readPaperLists } from './paper-lists';
+import { readProseEvents, readUndatedEvents } from './prose-events';
 import { readRows } from './rows';
 import { NO_SPAN, printed } from './span';
 import { tableLines } from './table-lines';
@@ -63,7 +64,12 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
   );
   const occasions = new Occasions(dated, notice);
   addDetails(dated, notice, occasions);
-  return merge(stillToCome([...dated, ...readThings(notice, occasions, calendar)], calendar));
+  const undated = [
+    ...readUndatedEvents(notice, occasions),
+    ...readPaperLists(notice, dated, occasions),
+    ...readThings(notice, occasions, calendar),
+  ];
+  return merge(stillToCome([...dated, ...undated], calendar));
 }
 
 /** Reads a notice from the text of its pages. docs/reading.md describes the steps. */

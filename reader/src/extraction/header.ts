@@ -2,11 +2,19 @@ import { addDays, addMonths, type CalendarDate, calendarDate, partsOf } from '@o
 import { type DateStyle, findDates } from '../language/dates';
 import { isEventName } from '../language/events';
 import { labelOf } from '../language/fields';
-import { ADDRESSEE, EMPTY_HEADING, ORGANISATION, ORNAMENT, PERIODICAL, TITLE_WORD } from '../language/headings';
+import {
+  ADDRESSEE,
+  EMPTY_HEADING,
+  OFFICE_HOLDER,
+  ORGANISATION,
+  ORNAMENT,
+  PERIODICAL,
+  TITLE_WORD,
+} from '../language/headings';
 import { findTimes } from '../language/times';
 import type { Paragraph } from '../layout/blocks';
-import { isSentence } from './lines';
-import { join, type Span, slice, spanOf, split, stretchesOf, trim, without } from './span';
+import { isSentence, labelIn } from './lines';
+import { join, NO_SPAN, type Span, slice, spanOf, split, stretchesOf, trim, without } from './span';
 
 export interface Header {
   title: Span | null;
@@ -26,8 +34,8 @@ interface Candidate {
 const best = <T>(scored: [T, number][]): T | undefined =>
   scored.filter(([, score]) => score > 0).sort((a, b) => b[1] - a[1])[0]?.[0];
 const ISSUED = /発行|公開日?|更新日?|掲載日?|配信|送信|投稿|作成|受信|配[布付]|^date:|sent:|posted|published/i;
+const MASTHEAD_OWNER = /(?:^|[ 覧])([^ 覧]{2,10}(?:公民館|児童館|図書館|センター))だより/d;
 const ISSUE_NUMBER = /(?:No|vol)\.? ?\d+|第? ?[\d一二三四五六七八九十]+ ?号/i;
-const PERSON = /(?:校|園|所|会|館|室|塾)長|主任|教諭|担任|講師|代表|主宰|文責/;
 
 function noticeDateOf(
   candidates: Candidate[],
@@ -52,7 +60,8 @@ function noticeDateOf(
       if (!date || isLabelled || (!mention.year && date < addMonths(capturedOn, -2))) return [];
       const isEventLike =
         date > capturedOn && (mention.weekday !== undefined || findTimes(text).length > 0 || paragraph.size > 1.3);
-      const isMasthead = PERIODICAL.test(rest) || PERSON.test(rest) || ADDRESSEE.test(rest.trim());
+      const isMasthead =
+        ISSUE_NUMBER.test(text) || PERIODICAL.test(rest) || OFFICE_HOLDER.test(rest) || ADDRESSEE.test(rest.trim());
       const score =
         (isIssued ? 3 : isAlone || isMasthead ? 2 : -2) +
         (mention.year ? 2 : 0) -
@@ -64,14 +73,19 @@ function noticeDateOf(
 }
 
 function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span | undefined {
+  // 中央公民館だより is the paper of 中央公民館.
+  const masthead = candidates.find(({ paragraph }) => paragraph === title)?.span ?? NO_SPAN;
+  const owner = MASTHEAD_OWNER.exec(masthead.text)?.indices?.[1];
+  if (owner) return slice(masthead, ...owner);
   return best(
-    candidates.flatMap(({ paragraph, span, depth }): [Span, number][] => {
+    candidates.flatMap(({ paragraph, span, depth }, at): [Span, number][] => {
       const { text } = span;
       if (isSentence(text) || /^(?:場所|会場|ところ|行き?先|協賛|後援|共催|協力)/.test(text)) return [];
+      if (labelIn(candidates[at - 1]?.span ?? NO_SPAN)?.field === 'place') return [];
       const body = without(
         without(
           span,
-          /^.{0,24}?(?:発行[者元]?|主催|差出人|送信者|from|問合せ先?)[ :;】]+|(?:令和|R|20)[\d元.年月日/ ]+(?:度|発行)?|©/i,
+          /^.{0,24}?(?:発行[者元]?|主催|差出人|送信者|from|問合せ先?)[ :;】]+|(?:令和 ?|\bR|\b20)[\d元][\d.年月日/ ]+(?:度|発行)?|©/i,
           ' ',
         ),
         ORNAMENT,
@@ -84,10 +98,14 @@ function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span |
         const score =
           2 +
           (isSchool ? 2 : 0) +
-          (isAlone || PERSON.test(after.slice(0, 6)) || /^長/.test(after) ? 2 : 0) +
-          (/発行|主催|差出人|from/i.test(text) ? 2 : 0) +
+          (isAlone || OFFICE_HOLDER.test(after.slice(0, 6)) || /^長/.test(after) ? 2 : 0) +
+          (/発行|主催|差出人|from/i.test(text) && start < 4 ? 3 : 0) +
           (/立|PTA|父母/.test(name.text) ? 0.5 : 0) -
-          (ADDRESSEE.test(text) || /^の|^保護者/.test(after) ? 4 : 0) -
+          (ADDRESSEE.test(text) ||
+          /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラウンド|にて|\d階)/.test(after) ||
+          (/^[ぁ-ん]{0,4}の/.test(name.text) && name.text.length < 7)
+            ? 4
+            : 0) -
           (paragraph === title && !isSchool ? 2.5 : 0) -
           (findDates(text).some(({ year }) => !year) && !ISSUED.test(text) ? 3 : 0) -
           Math.min(depth, 0.4) * 4;
@@ -112,7 +130,7 @@ function titleScore({ paragraph, span: { text }, depth }: Candidate): number {
   const isOrganisation = (ORGANISATION.exec(bare)?.[0].length ?? 0) >= bare.length - 1;
   const isDate = findDates(bare).some(({ start, end }) => end - start > bare.length / 2);
   const isStamp = /^(?:記|重要|回覧|家庭数|保存版?|至急|事務連絡|以上)$/.test(bare.replaceAll(' ', ''));
-  if (isDate || isStamp || (PERSON.test(bare) && !TITLE_WORD.test(bare))) return 0;
+  if (isDate || isStamp || (OFFICE_HOLDER.test(bare) && !TITLE_WORD.test(bare))) return 0;
   const wording = TITLE_WORD.test(bare) ? (EMPTY_HEADING.test(bare) ? 1 : 2) : isEventName(bare) ? 1 : 0;
   return (
     1 +

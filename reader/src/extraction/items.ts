@@ -2,7 +2,8 @@ import { LIMITS } from '@otayori/core/limits';
 import type { Doubt, ItemRole, ReadItem } from '@otayori/core/wire/reading';
 import { type AudienceContext, findAudience } from '../language/audience';
 import { IF_NEEDED } from '../language/cues';
-import { CLOSURE, EARLY_DISMISSAL, isRoutine } from '../language/events';
+import { EARLY_DISMISSAL, isClosure, isRoutine } from '../language/events';
+import { isEnglish } from '../language/phrases';
 import { ARRIVAL_ORDER } from '../language/times';
 import type { Finding } from './finding';
 import { confidenceOf, join, NO_SPAN, placeOfSpan, printed } from './span';
@@ -20,12 +21,10 @@ export function storable(text: string, limit: number): string {
   return clean.length <= limit ? clean : `${clean.slice(0, limit - 1).replace(/\p{Surrogate}$/u, '')}…`;
 }
 
-const isEnglish = (text: string): boolean => /^[ -~]+$/.test(text);
-
 function titleOf(finding: Finding): string {
   const [name, subject] = [printed(finding.name), printed(finding.subject ?? NO_SPAN)];
   const inEnglish = isEnglish(finding.statement.line.span.text);
-  if (finding.role === 'rainDate') {
+  if (finding.role === 'rainDate' && finding.kind === 'event') {
     const event = finding.parent ? printed(finding.parent.name).slice(0, 24) : '';
     if (inEnglish) return `${event} (rain date)`;
     return /予備/.test(name) && name.length > 5
@@ -39,8 +38,8 @@ function titleOf(finding: Finding): string {
 
 function roleOf({ kind, role, name, times, notes, parent }: Finding): ItemRole | null {
   if (kind !== 'event' || role) return role ?? (parent?.role === 'rainDate' ? 'rainDate' : null);
-  if (isRoutine(name.text) && !CLOSURE.test(name.text) && !EARLY_DISMISSAL.test(name.text)) return 'routine';
-  if (CLOSURE.test(name.text)) return 'closure';
+  if (isRoutine(name.text) && !isClosure(name.text) && !EARLY_DISMISSAL.test(name.text)) return 'routine';
+  if (isClosure(name.text)) return 'closure';
   const endsEarly =
     times.some((hour) => hour.role === 'end') && EARLY_DISMISSAL.test(join(notes).text) && times.length === 1;
   return EARLY_DISMISSAL.test(name.text) || endsEarly ? 'earlyDismissal' : null;
@@ -85,6 +84,7 @@ function itemOf(finding: Finding, all: readonly Finding[], context: AudienceCont
     role,
     audience:
       findAudience(`${finding.name.text} ${addressed}`, context) ??
+      findAudience(statement.line.audience ?? '', context) ??
       (parent ? findAudience(parent.name.text, context) : null),
     movedFrom: day?.movedFrom ?? null,
     doubt: doubtOf(finding),

@@ -1,10 +1,13 @@
 import { findDates } from '../language/dates';
 import { isEventName } from '../language/events';
-import { EMPTY_HEADING, ORNAMENT, TITLE_WORD } from '../language/headings';
+import { EMPTY_HEADING, IDLE_HEADING, ORNAMENT, TITLE_WORD } from '../language/headings';
+import { blotted } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
-import { isThing } from '../language/things';
+import { isThing, THING_WORD } from '../language/things';
 import { findTimes } from '../language/times';
+import type { DatedPart } from './dated-lines';
 import { isSentence, type Line } from './lines';
+import type { Row } from './statement';
 
 const LARGE_TYPE = 1.13;
 const HEADING_BULLET = /[■◆◎●◇○〇★☆▼▶♪\d①-⑳]|\p{Extended_Pictographic}/u;
@@ -29,6 +32,29 @@ export function isNote(line: Line): boolean {
   return NOTE_BULLET.test(line.bullet);
 }
 
+/** A line of a packing list. */
+export function isThingLine(line?: Line): boolean {
+  return (
+    line !== undefined &&
+    !line.label &&
+    !line.day &&
+    !isSentence(line.span.text) &&
+    !hasFigures(line.span.text) &&
+    THING_WORD.test(line.span.text)
+  );
+}
+
+/** A date, perhaps with its hours, and no name. */
+function isDayAlone({ span: { text }, label, day }: Line): boolean {
+  const dates = findDates(text);
+  return (
+    !label &&
+    !day &&
+    dates[0]?.start === 0 &&
+    !/\p{L}{3}/u.test(blotted(text, [...dates, ...findTimes(text)]).replace(/集合|開始|[くぐ]らい|ごろ|から|まで/g, ''))
+  );
+}
+
 /** Where a line stands, as far as telling a heading from an entry needs it. */
 export interface Neighbours {
   previous?: Line;
@@ -37,25 +63,34 @@ export interface Neighbours {
   awaitsValue: boolean;
   inThingList: boolean;
   inRow: boolean;
+  rowAwaitsName: boolean;
 }
 
 /** A heading is short and no sentence; its type, its wording or what follows it tells it from an entry of a list. */
-export function isHeading(line: Line, { previous, next, awaitsValue, inThingList, inRow }: Neighbours): boolean {
+export function isHeading(
+  line: Line,
+  { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName }: Neighbours,
+): boolean {
   const text = wordsOf(line);
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
   if (findDates(text).length && !/予定|行事/.test(text)) return false;
+  if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
   if (line.heading) return !(inThingList && !isEventName(text) && !TITLE_WORD.test(text) && !EMPTY_HEADING.test(text));
   if (line.hanging || isNote(line) || text.includes('。') || findTimes(text).length) return false;
   const isLarger = line.paragraph.size >= LARGE_TYPE && line.paragraph.size > 1.08 * (next?.paragraph.size ?? 1);
+  if (isLarger && isSentence(text) && !/ました|、/.test(text)) return true;
   if (isSentence(text) && !/^[^、]{2,16}(?:ます|しょう|う!?|!)$/.test(text)) return false;
-  if (awaitsValue) return false;
+  if (awaitsValue || (rowAwaitsName && previous && follows(line, previous))) return false;
+  if (inThingList && isThingLine(next) && line.paragraph.size < LARGE_TYPE && !isEventName(text)) return false;
+  if (next && isDayAlone(next) && follows(next, line) && !line.bullet.startsWith('・') && !isSentence(text))
+    return !(inRow && previous && follows(line, previous));
   const sameBullet = previous?.bullet.replace(/[\d①-⑳]/g, '0') === line.bullet.replace(/[\d①-⑳]/g, '0');
   if (inThingList && (isThing(text) || (sameBullet && line.bullet !== '' && !previous?.label)))
     return TITLE_WORD.test(text);
   if (
     isLarger ||
     (!isSentence(text) &&
-      (EMPTY_HEADING.test(text) || /(?:について|お知らせ|お願い|ご案内|予定|から|より|[方様]へ)$/.test(text)))
+      (EMPTY_HEADING.test(text) || /(?:について|お知らせ|お願い|ご案内|予定|の行事|から|より|[方様]へ)$/.test(text)))
   )
     return true;
   if (!next || /^[・•\-□☐]/.test(line.bullet)) return false;
@@ -64,4 +99,38 @@ export function isHeading(line: Line, { previous, next, awaitsValue, inThingList
   if (isSentence(text) || (inRow && previous && follows(line, previous) && !(leadsText && follows(next, line))))
     return false;
   return (leadsText && !isNote(next)) || (hasFigures(next.span.text) && isEventName(text) && !inRow);
+}
+
+/** 親子遠足(5月22日) over a paragraph is that paragraph's heading, as well as an entry. */
+export function headsText(line: Line, { words }: DatedPart, previous?: Line, next?: Line): boolean {
+  if (line.label || line.hanging || line.day || !next || isSentence(line.span.text) || !/\p{L}{2}/u.test(words.text))
+    return false;
+  const endsList =
+    previous !== undefined &&
+    !isSentence(previous.span.text) &&
+    (findDates(previous.span.text).length > 0 || previous.label !== null);
+  const isSetOff =
+    line.heading ||
+    line.paragraph.size >= LARGE_TYPE ||
+    HEADING_BULLET.test(line.bullet) ||
+    /について/.test(words.text) ||
+    !line.span.text.endsWith(words.text.slice(-2));
+  return (
+    !endsList &&
+    isSetOff &&
+    isEventName(words.text.replace(/について| .*/g, '')) &&
+    (isSentence(next.span.text) || next.label !== null) &&
+    !isNote(next)
+  );
+}
+
+/** The next line of a list's entry is indented, in brackets, an hour, or the words that a lone date waits for. */
+export function continuesRow(line: Line, previous: Line, row: Row): boolean {
+  if (line.hanging) return true;
+  if (!follows(line, previous) || isNote(line) || line.label || row.section.isSlip) return false;
+  const { text } = line.span;
+  if (/^\(.*\)$/.test(text) || row.statements.every(({ span }) => !span.text)) return true;
+  const [first, own] = [row.statements[0]?.line.paragraph ?? line.paragraph, line.paragraph];
+  const indent = own.vertical ? own.box.y - first.box.y : own.box.x - first.box.x;
+  return !isSentence(text) && (indent > 1.5 * (own.glyphs[0]?.box.height ?? 0) || findTimes(text)[0]?.start === 0);
 }

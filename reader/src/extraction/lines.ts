@@ -1,7 +1,9 @@
 import { SENTENCE_END } from '../language/cues';
+import { findDates } from '../language/dates';
 import { type Field, labelOf } from '../language/fields';
 import { BULLET, ORNAMENT } from '../language/headings';
 import { ASIDE } from '../language/phrases';
+import { findTimes } from '../language/times';
 import type { Paragraph } from '../layout/blocks';
 import type { Day } from './days';
 import { join, NO_SPAN, type Span, slice, spanOf, stretchesOf, trim, without } from './span';
@@ -11,6 +13,8 @@ export interface LineLabel {
   span: Span;
   /** The words that say whose label it is: 遠足の, (初回から). */
   qualifier: Span;
+  /** Where a sentence stands for the label (次の物をお持ちください), its place among the statements. */
+  lead?: number;
 }
 
 /** A paragraph, a part of one, or a table's cell, less its bullet and label. */
@@ -25,6 +29,8 @@ export interface Line {
   heading?: boolean;
   /** What a packing list says beside the thing. */
   remark?: Span;
+  /** Whom a table's row or column is for. */
+  audience?: string;
   /** The day that its place in a calendar gives it. */
   day?: Day;
 }
@@ -48,7 +54,7 @@ export function labelIn(span: Span): LineLabel | null {
   const whole = trim(without(span, ORNAMENT), EDGES);
   const bare = trim(without(whole, ASIDE));
   const label = labelOf(bare.text);
-  if (!label) return null;
+  if (!label || (label.field !== 'bring' && findDates(bare.text).length + findTimes(bare.text).length > 0)) return null;
   const asides = stretchesOf(whole.text, ASIDE).map(({ start, end }) => slice(whole, start + 1, end - 1));
   return { field: label.field, span: bare, qualifier: join([slice(bare, 0, label.qualifierLength), ...asides]) };
 }
@@ -85,7 +91,10 @@ function partsOf(span: Span, line: Line): Line[] {
   const bullet = BULLET.exec(span.text)?.[0] ?? '';
   const body = slice(span, bullet.length);
   const own = { ...line, bullet: bullet.trim() };
-  const field = leadingLabel(body);
+  const found = leadingLabel(body);
+  // In a calendar 給食費引落日 is the entry itself.
+  const field =
+    line.day && found?.label.field !== 'bring' && (!found?.value.text || found.label.qualifier.text) ? null : found;
   const runIn = field ? undefined : RUN_IN_HEADING.exec(body.text)?.[0];
   if (runIn && !line.day) {
     const heading = { ...own, span: trim(slice(body, 0, runIn.length), EDGES), heading: true };
@@ -105,5 +114,5 @@ function partsOf(span: Span, line: Line): Line[] {
 /** A paragraph's lines: one, or several where it holds a heading and its text, or two fields. */
 export function linesOf(paragraph: Paragraph, span = spanOf(paragraph), given: Partial<Line> = {}): Line[] {
   const line = { span: NO_SPAN, paragraph, bullet: '', label: null, hanging: paragraph.hanging ?? false, ...given };
-  return partsOf(span, line).filter((part) => part.span.text || part.label);
+  return partsOf(span, line).filter((part) => part.span.text || part.label || (part.day && part.bullet));
 }

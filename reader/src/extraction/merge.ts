@@ -27,7 +27,7 @@ function isSameEvent(kept: Finding, later: Finding): boolean {
 
 function isSameDeadline(kept: Finding, later: Finding): boolean {
   const [a, b] = [plainName(kept), plainName(later)];
-  if (a.includes(b) || b.includes(a)) return true;
+  if (a.includes(b) || b.includes(a) || (kept.borrowedName && later.statement.label?.field === 'handIn')) return true;
   if (kept.statement.row && later.statement.row && kept.statement.section === later.statement.section) return false;
   if (isPayment(kept) && isPayment(later))
     return (
@@ -40,7 +40,9 @@ function isSameDeadline(kept: Finding, later: Finding): boolean {
 }
 
 function isSame(kept: Finding, later: Finding): boolean {
-  if (kept.kind !== later.kind) return false;
+  const isMention = later.kind === 'event' && later.doubt === 'maybeNotAnItem' && !later.statement.row;
+  if (kept.kind !== later.kind)
+    return isMention && kept.kind === 'submit' && kept.day?.date === later.day?.date && Boolean(kept.statement.row);
   const [from, to, date] = [kept.day?.date ?? '', kept.day?.endDate ?? '', later.day?.date ?? ''];
   if (kept.kind === 'bring')
     return (
@@ -65,12 +67,19 @@ function continues(kept: Finding, later: Finding): boolean {
 }
 
 function absorb(kept: Finding, later: Finding): void {
+  if (kept.kind !== later.kind) return;
   if (kept.day?.date === later.day?.date) kept.times = [...kept.times, ...later.times];
   kept.notes = [...kept.notes, ...later.notes];
   kept.amountYen ??= later.amountYen;
   if (!later.doubt && kept.doubt === 'maybeNotAnItem') kept.doubt = undefined;
-  if (kept.kind === 'submit' && BARE_NAME.test(kept.name.text) && !BARE_NAME.test(later.name.text))
-    Object.assign(kept, { name: later.name, subject: later.subject });
+  const isListed = later.statement.label?.field === 'handIn' && kept.borrowedName;
+  if (kept.kind === 'submit' && (isListed || (BARE_NAME.test(kept.name.text) && !BARE_NAME.test(later.name.text)))) {
+    Object.assign(kept, {
+      name: later.name,
+      subject: later.subject ?? (BARE_NAME.test(later.name.text) ? kept.subject : undefined),
+      borrowedName: false,
+    });
+  }
   if (!kept.day || !later.day) return;
   const lastDay =
     [kept.day.endDate, later.day.endDate, later.day.date]

@@ -1,6 +1,6 @@
 import { isEventName } from '../language/events';
-import { ADDRESSEE, EMPTY_HEADING, ORNAMENT, TITLE_FRAME } from '../language/headings';
-import { ASIDE, type Phrase } from '../language/phrases';
+import { ADDRESSEE, EMPTY_HEADING, OFFICE_HOLDER, ORGANISATION, ORNAMENT, TITLE_FRAME } from '../language/headings';
+import { ASIDE, isEnglish, type Phrase } from '../language/phrases';
 import type { Notice } from './finding';
 import { type Span, slice, trim, without } from './span';
 import type { Statement } from './statement';
@@ -13,8 +13,12 @@ const ENGLISH_FILLER =
   /^(?:the|and|for|day|school|year|grade|week|with|our|your|will|class|term|students?|parents?|child|children)$/;
 
 /** The length of the longest telling word that two texts share; 0 where they share none. */
-export function sharedWord(name: string, text: string): number {
-  if (/^[ -~]+$/.test(name)) {
+export function sharedWord(
+  name: string,
+  text: string,
+  counts = (_word: string, _start: number): boolean => true,
+): number {
+  if (isEnglish(name)) {
     const others = text.toLowerCase().match(/[a-z]{3,}/g) ?? ([] as string[]);
     const own = name.toLowerCase().match(/[a-z]{3,}/g) ?? [];
     return own.filter((word) => !ENGLISH_FILLER.test(word) && others.includes(word)).join('').length;
@@ -22,10 +26,25 @@ export function sharedWord(name: string, text: string): number {
   for (let length = Math.min(name.length, 12); length >= 2; length--) {
     for (let start = 0; start + length <= name.length; start++) {
       const word = name.slice(start, start + length);
-      if (text.includes(word) && (word === name || !(NOT_A_WORD.test(word) || COMMON_WORD.test(word)))) return length;
+      if (
+        text.includes(word) &&
+        (word === name || !(NOT_A_WORD.test(word) || COMMON_WORD.test(word))) &&
+        counts(word, start)
+      )
+        return length;
     }
   }
   return 0;
+}
+
+/** The same, where the word must be what the event is, and not merely its town or its school. */
+export function namedBy(name: string, text: string): number {
+  return sharedWord(
+    name,
+    text,
+    (word, start) =>
+      isEventName(word) || 2 * word.length >= name.length || !/^\p{L}/u.test(name.slice(start + word.length)),
+  );
 }
 
 /** What a title or a heading is about: 遠足 for 遠足のお知らせ; null for お願い. */
@@ -34,7 +53,14 @@ export function subjectOf(heading: Span | null): Span | null {
   const bare = trim(without(heading, ORNAMENT), ' ~-');
   const subject = trim(without(bare, TITLE_FRAME), ' 「」『』【】');
   const isEmpty = [bare, subject].some(({ text }) => EMPTY_HEADING.test(text.replace(ASIDE, '')));
-  return isEmpty || subject.text.length < 2 || ADDRESSEE.test(subject.text) ? null : subject;
+  return isEmpty ||
+    subject.text.length < 2 ||
+    ADDRESSEE.test(subject.text) ||
+    OFFICE_HOLDER.test(subject.text) ||
+    /\d{3}|[.@]/.test(subject.text) ||
+    (ORGANISATION.test(subject.text) && !isEventName(subject.text))
+    ? null
+    : subject;
 }
 
 /** What a statement is about when it does not say: its heading's subject, or else the notice's. */
@@ -79,7 +105,7 @@ export function nameAt(statement: Statement, phrase: Phrase): Span {
     before.end + 1 === phrase.start &&
     !IDLE_MODIFIER.test(span.text.slice(before.start, before.end));
   const start = modifies && phrase.end - before.start <= LONGEST_NAME ? before.start : phrase.start;
-  return without(slice(span, start, phrase.end), /[「」『』]/);
+  return without(slice(span, start, phrase.end), /[「」『』]|^(?:各自|必ず|全員|毎日|当日|再度)(?=..)/);
 }
 
 /** A phrase's own words, without quotation marks. */

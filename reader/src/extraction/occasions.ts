@@ -1,8 +1,12 @@
-import { CLOSURE } from '../language/events';
+import { PAST } from '../language/cues';
+import { isClosure } from '../language/events';
+import { announcedField } from '../language/fields';
+import { clausesOf } from './clauses';
 import type { Day } from './days';
 import type { Finding, Notice } from './finding';
-import { sharedWord, subjectOf } from './naming';
-import type { Statement } from './statement';
+import { isNote } from './line-roles';
+import { namedBy, sharedWord, subjectOf } from './naming';
+import type { Section, Statement } from './statement';
 
 /** The day that an undated statement speaks of, and the event on it. */
 export interface Occasion {
@@ -14,7 +18,11 @@ export interface Occasion {
 
 /** More days than this in a row are a schedule, to whose last or first day the next line has no tie. */
 const LONGEST_PROGRAMME = 4;
+const REHEARSAL = /予行|練習(?!試合)|リハーサル|説明会|事前|準備|振替|代休/;
 const POINTS_BACK = /当日|本番|この日|その日|初日|その際|on the day|that day/i;
+
+const occasionAt = (event?: Finding, guessed = false): Occasion | null =>
+  event?.day ? { day: event.day, event, guessed } : null;
 
 /** Finds the event that a statement is about, from its words, its neighbours, its heading and the notice's title. */
 export class Occasions {
@@ -22,15 +30,18 @@ export class Occasions {
   private readonly notice: Notice;
 
   constructor(findings: readonly Finding[], notice: Notice) {
-    this.events = findings.filter(({ kind, role, day }) => kind === 'event' && role !== 'rainDate' && day);
+    this.events = findings
+      .filter(({ kind, role, day }) => kind === 'event' && role !== 'rainDate' && day)
+      .sort((a, b) => a.statement.order - b.statement.order);
     this.notice = notice;
   }
 
   /** The event that a text names. Of 運動会 and 運動会総練習, 運動会 names the first. */
   named(text: string): Finding | undefined {
     const scored = this.events.map((event) => {
-      const shared = Math.max(sharedWord(event.name.text, text), sharedWord(event.subject?.text ?? '', text));
-      return { event, score: shared && shared + shared / event.name.text.length };
+      const shared = Math.max(namedBy(event.name.text, text), namedBy(event.subject?.text ?? '', text));
+      const isRehearsal = REHEARSAL.test(event.name.text) && !REHEARSAL.test(text);
+      return { event, score: shared && shared + shared / event.name.text.length - (isRehearsal ? 1.5 : 0) };
     });
     return scored.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score)[0]?.event;
   }
@@ -43,7 +54,7 @@ export class Occasions {
 
   /** What a letter is about: the event of its title, or else its first. */
   main(): Finding | undefined {
-    const held = this.events.filter(({ name }) => !CLOSURE.test(name.text));
+    const held = this.events.filter(({ name }) => !isClosure(name.text));
     if (this.notice.isPeriodical) return undefined;
     return (
       this.named(this.notice.subject?.text ?? '') ??
@@ -54,51 +65,76 @@ export class Occasions {
 
   /** The event last spoken of in the statement's section, or the first of a short run of rows. */
   private before(statement: Statement): Finding | undefined {
-    const earlier = this.events
-      .filter((event) => event.statement.section === statement.section && event.statement.order <= statement.order)
-      .sort((a, b) => a.statement.order - b.statement.order);
+    const earlier = this.events.filter(
+      (event) => event.statement.section === statement.section && event.statement.order <= statement.order,
+    );
     const last = earlier.at(-1);
     if (!last?.statement.row) return earlier.find((event) => event.statement === last?.statement);
     const start = this.notice.statements
       .slice(0, last.statement.order)
       .findLastIndex(({ row, label }) => !row || label?.field === 'bring');
     const run = earlier.filter((event) => event.statement.order > start);
-    return run.length > LONGEST_PROGRAMME && (this.notice.isPeriodical || !last.borrowedName) ? undefined : run[0];
+    const areSessions = run.every(
+      (event) => event.borrowedName || event.subject || sharedWord(event.name.text, last.name.text),
+    );
+    if (areSessions) return run[0];
+    const rowsGoOn = statement.section.statements.some(({ order, row }) => order > statement.order && row);
+    const isApart = last.statement.order < statement.order - 2 || isNote(statement.line);
+    if (rowsGoOn && !isApart) return last;
+    return run.length > LONGEST_PROGRAMME
+      ? undefined
+      : (run.find((event) => event === this.main()) ?? (this.notice.isPeriodical ? last : run[0]));
+  }
+
+  /** What the sentences just before, in the same paragraph, spoke of. */
+  private inParagraph(statement: Statement, words: string): Occasion | null {
+    const neighbours = this.notice.statements
+      .slice(Math.max(0, statement.order - 4), statement.order)
+      .filter(({ line }) => line === statement.line);
+    for (const neighbour of neighbours.reverse()) {
+      const day = clausesOf(neighbour).find(({ role }) => role === 'plain')?.day;
+      if (day && (this.on(day) || POINTS_BACK.test(words) || !neighbour.days[1]))
+        return { day, event: this.on(day, neighbour.span.text) };
+      const named = PAST.test(neighbour.span.text) ? null : occasionAt(this.named(neighbour.span.text));
+      if (named) return named;
+    }
+    return null;
+  }
+
+  /** The event of the statement's section. Under a heading such as お願い or 持ち物, that of the whole letter or of the section before. */
+  private inSection(statement: Statement): Occasion | null {
+    const { section } = statement;
+    const subject = subjectOf(section.heading);
+    const near = this.before(statement);
+    const lead = section.statements.findLast(
+      (each) => each.order < statement.order && each.days.length > 0 && announcedField(each.span.text),
+    );
+    if (lead?.days[0] && statement.label) return { day: lead.days[0], event: this.on(lead.days[0]) };
+    const isTitled = this.named(this.notice.subject?.text ?? '') !== undefined;
+    if (near && (subject || !isTitled || near.statement.row)) return occasionAt(near);
+    const isShort = ({ statements }: Section): boolean =>
+      new Set(statements.map(({ row }) => row)).size <= LONGEST_PROGRAMME + 1;
+    const firstOf = (each?: Section): Finding | undefined =>
+      each && isShort(each) ? this.events.find((event) => event.statement.section === each) : undefined;
+    const own = subject && (this.named(subject.text) ?? firstOf(section));
+    if (own) return occasionAt(own);
+    const main = this.main();
+    if (main) return occasionAt(main, subject !== null || this.events.length > LONGEST_PROGRAMME);
+    const isLabelled = !subject && statement.label !== null && !section.heading;
+    return occasionAt(
+      isLabelled ? firstOf(this.notice.sections[this.notice.sections.indexOf(section) - 1]) : undefined,
+      true,
+    );
   }
 
   /** `words` are the statement's words that may name an event: all but the things that it asks for. */
   of(statement: Statement, words: string): Occasion | null {
-    const at = (event?: Finding, guessed = false): Occasion | null =>
-      event?.day ? { day: event.day, event, guessed } : null;
-    if (statement.row)
-      return { day: statement.row.day, event: this.on(statement.row.day, statement.row.statements[0]?.span.text) };
-    const neighbours = this.notice.statements
-      .slice(Math.max(0, statement.order - 3), statement.order)
-      .filter(({ line }) => line === statement.line);
-    const headed = this.named(subjectOf(statement.section.heading)?.text ?? '');
+    const { row, label } = statement;
+    if (row) return { day: row.day, event: this.on(row.day, row.statements[0]?.span.text) };
+    const own = this.named(`${label?.qualifier.text ?? ''} ${words}`);
     const near = this.before(statement);
-    const own = this.named(`${statement.label?.qualifier.text ?? ''} ${words}`);
     const isNearer =
-      own &&
-      near &&
-      sharedWord(near.name.text, words) >= sharedWord(own.name.text, words) &&
-      !statement.label?.qualifier.text;
-    const inLine = near?.statement.line === statement.line ? near : undefined;
-    const mentioned = neighbours.flatMap(({ days }) => days).findLast((day) => POINTS_BACK.test(words) || this.on(day));
-    const later = this.events.find(
-      (event) => event.statement.section === statement.section && !event.statement.row?.inCalendar,
-    );
-    const isOwnSection = statement.section.statements.filter(({ row }) => row).length <= LONGEST_PROGRAMME;
-    const isApart = statement.section.heading !== null && subjectOf(statement.section.heading) !== null;
-    return (
-      at(isNearer ? near : own) ??
-      at(inLine) ??
-      (mentioned ? { day: mentioned, event: this.on(mentioned) } : null) ??
-      at(neighbours.map(({ span }) => this.named(span.text)).findLast(Boolean)) ??
-      at(near && !(near.statement.isSentence && !isApart && !this.notice.isPeriodical) ? near : undefined) ??
-      at(headed) ??
-      at(isOwnSection && isApart ? later : undefined) ??
-      at(this.main(), isApart || this.events.length > LONGEST_PROGRAMME)
-    );
+      own && near && !label?.qualifier.text && namedBy(near.name.text, words) >= namedBy(own.name.text, words);
+    return occasionAt(isNearer ? near : own) ?? this.inParagraph(statement, words) ?? this.inSection(statement);
   }
 }

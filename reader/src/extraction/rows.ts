@@ -1,14 +1,16 @@
 import { findAmounts } from '../language/amounts';
 import { AS_USUAL, CANCELLED, CONTACT, FORMER_BEFORE, PAST, RAIN } from '../language/cues';
-import { CLOSURE, isEventName } from '../language/events';
-import { APPLYING, DEADLINE_WORD, FORM, PAYMENT } from '../language/paperwork';
+import { CLOSURE, EVENT_WORD, isEventName } from '../language/events';
+import { APPLYING, DEADLINE_WORD, FORM, PAYMENT, WORK } from '../language/paperwork';
+import { ASIDE } from '../language/phrases';
 import { isThing } from '../language/things';
 import { deadlineNamed } from './deadlines';
 import { type Piece, piecesOf } from './entry';
 import type { Finding, Notice } from './finding';
-import { eventTopicOf, subjectOf } from './naming';
+import { isSentence } from './lines';
+import { eventTopicOf, sharedWord, subjectOf } from './naming';
 import { eventIn } from './prose-events';
-import { join, NO_SPAN, type Span } from './span';
+import { join, NO_SPAN, type Span, slice, stretchesOf } from './span';
 import type { Row, Statement } from './statement';
 import { listedThings } from './thing-lists';
 
@@ -17,17 +19,21 @@ const SESSION =
   /^(?:第?\d+(?:回目?|期|部|日目)|[A-Z]コース|前半|後半|午[前後]の部|[\d・~]+年生?|年[少中長]組?|[低中高]学年|.{1,4}組|[ ・])+$/;
 const OPENING = /(?:受付|申込|募集|販売|配[布付])(?:の?開始|スタート)/;
 
-const isEntry = ({ isSentence, label, row }: Statement): boolean =>
-  !isSentence && (label === row?.label || !label || label.field === 'name');
+const isEntry = ({ isSentence: isProse, label, row }: Statement): boolean =>
+  !isProse && (label === row?.label || !label || label.field === 'name');
 
 function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice): Finding {
   const { date, endDate } = row.day;
   const label = row.label && ['deadline', 'fee', 'handIn'].includes(row.label.field) ? row.label.span : NO_SPAN;
+  const isPaper =
+    [FORM, PAYMENT, WORK, APPLYING].some((sign) => sign.test(piece.name.text.replace(ASIDE, ''))) ||
+    statement.line.label !== row.label ||
+    row.label?.span.letters[0]?.paragraph !== statement.line.paragraph;
   const line = join(
     notice.statements.filter((each) => each.line === statement.line && each.row !== row).map(({ span }) => span),
   );
   return {
-    ...deadlineNamed(piece.name, label, statement, notice),
+    ...deadlineNamed(isPaper || !label.text ? piece.name : NO_SPAN, label, statement, notice),
     day: { ...row.day, date: endDate ?? date, endDate: null },
     times: piece.times,
     notes: piece.notes,
@@ -43,9 +49,16 @@ function eventName(row: Row, own: Span, statement: Statement, notice: Notice): P
   const topic = subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice);
   if (own.text && SESSION.test(own.text) && !row.inCalendar) return { name: own, subject: topic ?? undefined };
   const isBeside = statement.span.text !== '' && statement.times.length === 0;
-  if (own.text && (isEventName(own.text) || (!isLabelled && (inList || isBeside || !topic)))) return { name: own };
+  if (own.text && (isEventName(own.text) || (row.nameLeads && inList) || (!isLabelled && (inList || !topic))))
+    return { name: own };
+  if (own.text && (row.nameLeads || (isBeside && !isLabelled)))
+    return { name: own, subject: topic && !sharedWord(topic.text, own.text) ? topic : undefined };
   const told = row.statements.filter((each) => each.isSentence).flatMap((each) => eventIn(each)?.name ?? []);
-  if (told[0] && !isLabelled) return { name: told[0] };
+  const bracketed = row.statements.flatMap(({ span }) =>
+    stretchesOf(span.text, ASIDE).map(({ start, end }) => slice(span, start + 1, end - 1)),
+  );
+  const name = told[0] ?? bracketed.find(({ text }) => EVENT_WORD.test(text) && !isSentence(text));
+  if (name && !isLabelled && (row.inCalendar || !topic)) return { name };
   const isBlank = !isLabelled && (row.inCalendar || (inList && notice.isPeriodical && !isEventName(topic?.text ?? '')));
   return topic && !isBlank ? { name: topic, borrowedName: true, notes: own.text ? [own] : [] } : null;
 }
@@ -63,20 +76,35 @@ function findingsAt(row: Row, notice: Notice): Finding[] {
   return piecesOf(entries.length ? entries.map(({ span }) => span) : [NO_SPAN]).flatMap((piece, at): Finding[] => {
     const text = piece.name.text;
     const statement = entries.find(({ span }) => span.letters.includes(piece.name.letters[0] as never)) ?? first;
-    const base = { statement, day: row.day, times: piece.times, notes: piece.notes };
+    const base = {
+      statement,
+      day: row.day,
+      times: piece.times,
+      notes: [...piece.notes, statement.line.remark ?? NO_SPAN],
+    };
     if (piece.kind === 'bring' || (field === 'bring' && isThing(text))) {
       return field === 'bring'
         ? []
         : listedThings(piece.name).map((thing) => ({ ...base, ...thing, kind: 'bring', times: [] }));
     }
+    if (
+      /^(?:も|が)?(?:雨|荒)天の(?:場合|時|とき)$/.test(text) &&
+      first.span.text.startsWith(text) &&
+      first.line.span.text.endsWith(text)
+    )
+      return [];
     if (field === 'rainDate' || RAIN.test(text))
       return [{ ...base, kind: 'event', name: piece.name, role: 'rainDate' }];
-    const isPeriodToApply = row.day.endDate !== null && APPLYING.test(text || (row.section.heading?.text ?? ''));
+    const isPeriodToApply =
+      row.day.endDate !== null &&
+      APPLYING.test(
+        text || `${row.section.heading?.text} ${notice.statements[first.order - 1]?.line.paragraph.text.slice(-12)}`,
+      );
     const isPaperwork = (FORM.test(text) || PAYMENT.test(text)) && !isEventName(text.slice(-4));
     const isLimit = row.isLimit && !CLOSURE.test(text) && (field !== 'when' || isPaperwork || row.section.isSlip);
     const isDue =
       ['deadline', 'fee', 'handIn'].includes(field ?? '') && (row.label === first.line.label || !isEventName(text));
-    if (OPENING.test(text) && !row.day.endDate)
+    if (OPENING.test(text || all) && !row.day.endDate)
       return row.inCalendar ? [{ ...base, kind: 'event', name: piece.name }] : [];
     if (
       piece.kind === 'submit' ||

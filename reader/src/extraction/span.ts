@@ -52,7 +52,10 @@ export function spanOf(paragraph: Paragraph): Span {
   const whole = { text, letters: text.split('').map((char, at) => ({ printed: char, paragraph, at })) };
   const labelEnd = SPACED_LABEL.exec(text)?.[0].length ?? 0;
   const closed = join([without(slice(whole, 0, labelEnd), /(?<=[^\d .]) /), slice(whole, labelEnd)], '');
-  const single = without(closed, /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/);
+  const single = without(
+    closed,
+    /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
+  );
   return trim(respell(single, OTHER_SPELLING, respelled));
 }
 
@@ -117,4 +120,15 @@ export function confidenceOf({ text, letters }: Span): number {
     /[\p{L}\p{N}]/u.test(text.charAt(index)) ? (paragraph.glyphs[at]?.confidence ?? 1) : 1,
   );
   return sure.reduce((least, each) => Math.min(least, each), 1);
+}
+
+/** The span with a word of the reader's own after it. */
+export function withWord(span: Span, word: string): Span {
+  const last = span.letters.at(-1);
+  return last
+    ? {
+        text: span.text + word,
+        letters: [...span.letters, ...word.split('').map((char) => ({ ...last, printed: char }))],
+      }
+    : span;
 }

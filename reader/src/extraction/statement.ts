@@ -19,6 +19,8 @@ export interface Row {
   label: LineLabel | null;
   /** Whether "まで" or "by" stood at the date. */
   isLimit: boolean;
+  /** Whether words stand before the date: リハーサル 11/14. */
+  nameLeads?: boolean;
   inCalendar: boolean;
   /** The date as printed, where it is. */
   dateSpan: Span;

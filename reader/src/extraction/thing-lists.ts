@@ -1,6 +1,6 @@
 import { RULED_OUT, SUPPLIED } from '../language/cues';
 import { ORNAMENT } from '../language/headings';
-import { ASIDE, skeletonOf } from '../language/phrases';
+import { ASIDE, isEnglish, skeletonOf } from '../language/phrases';
 import { isThing, NO_THING } from '../language/things';
 import { type Span, slice, split, stretchesOf, trim, without } from './span';
 
@@ -10,7 +10,7 @@ export interface Thing {
 }
 
 const SEPARATOR =
-  /[、,;/□☐■○●◯・+&①-⑳]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
+  /[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
 const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
 /** 2枚, 1人2本ずつ, ×2 */
 const QUANTITY =
@@ -18,19 +18,17 @@ const QUANTITY =
 const FRAME =
   /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です)$/i;
 const NOT_LISTED =
-  /^(?:特に)?(?:なし|ありません)|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|[はもで]))$|[:@]|https?|\d{3}/;
+  /^(?:特に)?(?:なし|ありません)|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
 
 /** The things of a list: お弁当、水筒(お茶か水)・着替え1組. Brackets and quantities become notes. */
 export function listedThings(list: Span): Thing[] {
-  const isEnglish = /[a-z]{2} [a-z]/i.test(list.text);
+  const inEnglish = isEnglish(list.text);
   const whole = /^\([^()]*\)$/.test(list.text) ? slice(list, 1, -1) : list;
-  const guide = skeletonOf(whole.text, [])
-    .replace(/〼+/g, (aside) => aside)
-    .replace(/(?<=[\d大小白黒赤青])[・,](?=[\d大小白黒赤青])/g, '名');
+  const guide = skeletonOf(whole.text, []).replace(/(?<=[\d大小白黒赤青])[・,](?=[\d大小白黒赤青])/g, '名');
   const members = split(
     whole,
-    isEnglish ? ENGLISH_SEPARATOR : SEPARATOR,
-    isEnglish ? whole.text.replace(ASIDE, (aside) => '〼'.repeat(aside.length)) : guide,
+    inEnglish ? ENGLISH_SEPARATOR : SEPARATOR,
+    inEnglish ? whole.text.replace(ASIDE, (aside) => '〼'.repeat(aside.length)) : guide,
   );
   return members.flatMap((member) => {
     const asides = stretchesOf(member.text, ASIDE).map(({ start, end }) => slice(member, start + 1, end - 1));
@@ -42,12 +40,12 @@ export function listedThings(list: Span): Thing[] {
       RULED_OUT.test(bare.text) ||
       asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
     const isPlausible =
-      isThing(name.text) ||
+      (isThing(name.text) && !/ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
       (name.text.length >= 2 &&
-        name.text.length <= (isEnglish ? 30 : 14) &&
+        name.text.length <= (inEnglish ? 30 : 14) &&
         !NO_THING.test(name.text) &&
         /\p{L}{2}/u.test(name.text) &&
-        !/[てたるすいずに]$/.test(name.text));
+        !/[てたるすいずにん]$|[をがは]./.test(skeletonOf(name.text, []).replace(/^[ぁ-んー]{2,6}$/, '')));
     return isPlausible && !isRuledOut && !NOT_LISTED.test(name.text)
       ? [{ name, notes: [...quantities, ...asides] }]
       : [];

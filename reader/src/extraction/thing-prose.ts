@@ -2,7 +2,7 @@ import { BRINGING, NOT_AFTER_ALL, PAST, RULED_OUT, SUPPLIED, WEARING } from '../
 import { isEventName } from '../language/events';
 import { HANDING_IN } from '../language/paperwork';
 import { anyOf, type Stretch } from '../language/pattern';
-import { LIST_PARTICLE, type Phrase } from '../language/phrases';
+import { ASIDE, isEnglish, LIST_PARTICLE, type Phrase } from '../language/phrases';
 import { isThing, NO_THING } from '../language/things';
 import { nameAt, wordsAt } from './naming';
 import { slice, stretchesOf } from './span';
@@ -17,7 +17,7 @@ export interface AskedThing extends Thing {
 const REQUEST = anyOf([BRINGING, WEARING, /(?<=まで[にの][^。]{0,12})(?:提出|お出し|出して|お届け|お願い)/]);
 /** Requests that are as often about something else, and so count only for a known thing. */
 const WEAK_REQUEST =
-  /^(?:お?忘れ|必要|いります|要ります|使|集め|登|お越し|ご?参加|来|き|集合|おいで|提出|お出し|出して|お届け|お願い|ご?準備|返却)/;
+  /^(?:お?忘れ|必要|いります|要ります|使|集め|登|お越し|ご?参加|来|き|集合|おいで|提出|お出し|出して|お届け|お願い|ご?準備|返却|お戻し|戻して|届けて|運|搬入)/;
 /** What comes before this is the reason or the occasion, not the request. */
 const REASON_END = /(?:ので|ため(?:に|、)|ますが|ですが|ますから|ですから|ません[がの]?、|不要で|なく、)/;
 /** After an object, a verb that makes it part of the next noun: くつを入れる袋, 名前を書いた. */
@@ -46,6 +46,8 @@ function thingsBefore(statement: Statement, request: Stretch, from: number): Phr
     const takes = WEARING.test(`で${verb}`) ? /^[をはもで]$/ : /^(?:[をはもが]|について)$/;
     const isObject = (phrase: Phrase): boolean =>
       takes.test(phrase.particle) ||
+      (phrase.particle === 'に' &&
+        /^〼*には?(?:必ず|大きく|すべて)?(?:名前|なまえ|記名)/.test(skeleton.slice(phrase.end))) ||
       (phrase.particle === 'の' && request.start - phrase.end <= 2) ||
       (isKnown(phrase) && /^[ 、]$/.test(phrase.particle));
     const isPossible = (phrase: Phrase): boolean =>
@@ -63,7 +65,9 @@ function thingsBefore(statement: Statement, request: Stretch, from: number): Phr
     const topic =
       known.length || direct
         ? undefined
-        : phrases.findLast((phrase) => /^[をは]$/.test(phrase.particle) && isPossible(phrase));
+        : ['は', 'を']
+            .map((particle) => phrases.findLast((phrase) => phrase.particle === particle && isPossible(phrase)))
+            .find(Boolean);
     const chosen = new Set([
       ...known,
       ...(knownOnly ? [] : [direct ?? topic].filter((phrase) => phrase !== undefined)),
@@ -83,8 +87,17 @@ function thingsBefore(statement: Statement, request: Stretch, from: number): Phr
   return own.length ? own : pick(from, true);
 }
 
+/** 記名して持たせてください names nothing: the thing is that of the sentence before. */
+function spokenOf(previous: Statement, at: number): AskedThing[] {
+  if (RULED_OUT.test(previous.span.text) || askedThings(previous).length) return [];
+  const thing = previous.phrases.findLast(
+    (phrase) => /^(?:[をはが]|について)$/.test(phrase.particle) && isThing(wordsAt(previous, phrase)),
+  );
+  return thing ? [{ name: nameAt(previous, thing), notes: [], at }] : [];
+}
+
 const ENGLISH_REQUEST =
-  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b[^.;]{0,50}? with|send(?: in)?|dress(?:ed)? (?:up )?in|(?:don't|not) forget|remember|come in)\b(?! to\b)/i;
+  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up )?in|(?:don['’]t|not) forget|remember|come in)\b(?! to\b)/i;
 const ENGLISH_LIST_END =
   /[.;:!]|,? \b(?:to|for|on|by|so|as|because|if|when|that|which|each|every|from|at|in|but|is|are|will)\b(?![^(]*\))|$/i;
 
@@ -101,15 +114,15 @@ function englishThings({ span }: Statement): AskedThing[] {
 }
 
 /** The things that a sentence asks to be brought or worn. */
-export function askedThings(statement: Statement): AskedThing[] {
+export function askedThings(statement: Statement, previous?: Statement): AskedThing[] {
   const { span, skeleton } = statement;
   if (PAST.test(span.text)) return [];
-  if (/^[ -~¥]+$/.test(span.text.replace(/[—–]/g, ''))) return englishThings(statement);
+  if (isEnglish(span.text)) return englishThings(statement);
   const requests = stretchesOf(span.text, REQUEST).filter(
     ({ start }) => skeleton[start] !== '〼' || /^〼+$/.test(skeleton),
   );
   const found = requests.flatMap((request, at) => {
-    const after = span.text.slice(request.end);
+    const after = span.text.slice(request.end).replace(ASIDE, '');
     const isAsked = /^お?忘れ/.test(span.text.slice(request.start)) || !NOT_AFTER_ALL.test(after);
     const supplied = stretchesOf(span.text.slice(0, request.end + 4), SUPPLIED).at(-1);
     const from = Math.max(requests[at - 1]?.end ?? 0, supplied?.end ?? 0);
@@ -118,6 +131,14 @@ export function askedThings(statement: Statement): AskedThing[] {
       ? thingsBefore(statement, request, from).map((phrase) => ({ phrase, at: request.start }))
       : [];
   });
+  const [request] = requests;
+  const isOpen =
+    request &&
+    !found.length &&
+    !WEAK_REQUEST.test(span.text.slice(request.start)) &&
+    !NOT_AFTER_ALL.test(span.text.slice(request.end));
+  if (isOpen && previous?.line === statement.line && !/[をも]/.test(skeleton.slice(0, request.start).slice(-6)))
+    return spokenOf(previous, request.start);
   return found.flatMap(({ phrase, at }) => {
     const whole = statement.phrases.find(({ start }) => start === phrase.start) as Phrase;
     const name = whole.end === phrase.end ? nameAt(statement, whole) : slice(span, phrase.start, phrase.end);

@@ -1,5 +1,6 @@
 import { addDays } from '@otayori/core/dates';
-import { BRINGING, CONTACT } from '../language/cues';
+import { CONTACT, RULED_OUT } from '../language/cues';
+import { announcedField } from '../language/fields';
 import { FORM, PAYMENT } from '../language/paperwork';
 import { isThing } from '../language/things';
 import { type Clause, clausesOf } from './clauses';
@@ -13,40 +14,39 @@ import type { Statement } from './statement';
 import { listedThings } from './thing-lists';
 import { type AskedThing, askedThings } from './thing-prose';
 
-/** A sentence that announces a list: 持ち物は次のとおりです, please send your child with: */
-const LIST_FOLLOWS =
-  /(?:次|以下|下記|左記)の(?:とおり|通り|もの|物|品|持ち物)|(?:the following|with|bring|need|wear)[^.]{0,20}:$/i;
 const LIST_IN_SENTENCE =
   /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装)(?:は|として)、?(.{2,}?)(?:です|になります|となります|を|$)/d;
 
-const announcesList = ({ span }: Statement): boolean =>
-  LIST_FOLLOWS.test(span.text) && (BRINGING.test(span.text) || /持ち物|:$/.test(span.text));
-
-/** The sentence that announces the list in which a statement stands. */
-function leadOf(statement: Statement, notice: Notice): Statement | undefined {
-  const earlier = notice.statements.slice(Math.max(0, statement.order - 30), statement.order);
-  const lead = earlier.findLast(
-    (each) => (each.isSentence && each.line.bullet !== statement.line.bullet) || announcesList(each),
+/** 上靴、水筒、タオル is a list of things with or without its label. */
+function isBareList({ span, label, row, isSentence, section }: Statement): boolean {
+  if (isSentence || row || (label && label.field !== 'when') || section.isSlip || !/[、・]/.test(span.text))
+    return false;
+  const members = listedThings(span);
+  return (
+    members.length >= 3 &&
+    members.every(({ name }) => isThing(name.text)) &&
+    !RULED_OUT.test(section.heading?.text ?? '')
   );
-  const sameLine = earlier.filter((each) => each.line === lead?.line);
-  return sameLine.find((each) => announcesList(each) && each.section === statement.section);
 }
 
-function thingsOf(statement: Statement, lead: Statement | undefined): AskedThing[] {
+function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
   const { span, label, line } = statement;
-  if (label?.field === 'leaveAtHome' || announcesList(statement)) return [];
-  const inList = label?.field === 'bring' || (lead !== undefined && !label && !statement.row);
+  if (label?.field === 'leaveAtHome' && !statement.isSentence) return [];
+  if (announcedField(span.text)) return [];
+  const inList = label?.field === 'bring' || isBareList(statement);
   const told = LIST_IN_SENTENCE.exec(span.text)?.indices?.[1];
   if (told) return listedThings(slice(span, ...told)).map((thing) => ({ ...thing, at: told[0] }));
-  const isNoteInLine =
+  const isRemark =
     isNote(line) || line.span.text.slice(0, Math.max(0, line.span.text.indexOf(span.text))).includes('※');
-  const asked = !inList || statement.isSentence || isNoteInLine ? askedThings(statement) : [];
+  const asked =
+    !inList || statement.isSentence || isRemark ? askedThings(statement, notice.statements[statement.order - 1]) : [];
   const isList =
     inList &&
     !asked.length &&
-    !isNoteInLine &&
-    !CONTACT.test(span.text) &&
-    !/(?:ます|ません|ください|ましょう|です)/.test(statement.skeleton);
+    !isRemark &&
+    !CONTACT.test(span.text.replace(/携帯電話/, '')) &&
+    !/ます|ません|ください|ましょう|です/.test(statement.skeleton.replace(/^([^はをが]*[、 ☑□])[^、☑□]*$/, '$1'));
+  // The words at a row's day have been read as its entry.
   if (!isList) return statement.row && !statement.isSentence && statement.label === statement.row.label ? [] : asked;
   const things = listedThings(span).map((thing) => ({
     ...thing,
@@ -59,6 +59,14 @@ function thingsOf(statement: Statement, lead: Statement | undefined): AskedThing
 
 const holds = ({ role }: Clause): boolean => role !== 'former' && role !== 'idle' && role !== 'rain';
 
+/** A legend such as "★はお弁当の日です" speaks of every day that bears its mark. */
+function markedDays({ line }: Statement, notice: Notice): Occasion[] {
+  const mark = [...line.bullet][0];
+  if (!mark || line.day || !/^(?:[…=:は]|・・|印|マーク|の(?:日|ついた|付いた))/.test(line.span.text)) return [];
+  const marked = notice.rows.filter((row) => row.statements.some((each) => each.line.paragraph.text.includes(mark)));
+  return marked.map(({ day }) => ({ day }));
+}
+
 function occasionOf(
   statement: Statement,
   things: AskedThing[],
@@ -69,36 +77,48 @@ function occasionOf(
   const clauses = clausesOf(statement).filter(holds);
   const clause = clauses.findLast(({ day }) => day.start < at) ?? clauses[0];
   const day = clause?.day ?? findDays(statement.label?.qualifier.text ?? '', calendar)[0];
-  const lastDay = day && clause?.role !== 'plain' && clause ? { ...day, date: day.endDate ?? day.date } : day;
-  if (lastDay)
-    return { day: lastDay, event: clause?.role === 'limit' ? undefined : occasions.on(lastDay, statement.span.text) };
   const words = things.reduce(
     (text, { name }) => text.replace(name.text, ' '),
     statement.isSentence ? statement.span.text : '',
   );
-  const occasion = occasions.of(statement, words);
-  return occasion && /前日(?:まで)?に/.test(words)
-    ? { ...occasion, day: { date: addDays(occasion.day.date, -1), endDate: null } }
-    : occasion;
+  const isDue = clause !== undefined && clause.role !== 'plain';
+  const occasion = day
+    ? {
+        day: { ...day, date: isDue ? (day.endDate ?? day.date) : day.date },
+        event: isDue ? undefined : occasions.on(day, words),
+      }
+    : occasions.of(statement, words);
+  const isEarlier = occasion && !isDue && /前日(?:まで)?に/.test(words);
+  return isEarlier ? { ...occasion, day: { date: addDays(occasion.day.date, -1), endDate: null } } : occasion;
 }
 
 /** Things to bring or wear, from lists and from prose, each on the day of the event that it belongs to. */
 export function readThings(notice: Notice, occasions: Occasions, calendar: Calendar): Finding[] {
   return notice.statements.flatMap((statement) => {
-    const lead = statement.isSentence ? undefined : leadOf(statement, notice);
+    const lead = statement.isSentence || statement.row ? undefined : notice.statements[statement.label?.lead ?? -1];
     const isDeadline = clausesOf(statement).some((clause) => asksForPaperwork(statement, clause));
-    const things = thingsOf(statement, lead).filter(
-      ({ name }) => !isDeadline || !(FORM.test(name.text) || PAYMENT.test(name.text) || statement.days.length === 1),
-    );
-    return things.map(({ name, notes, at }): Finding => {
-      const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);
-      const day = occasion && { ...occasion.day, endDate: null };
-      const doubt = occasion?.guessed
-        ? 'guessedDate'
-        : isThing(name.text) || statement.label?.field === 'bring'
-          ? undefined
-          : 'maybeNotAnItem';
-      return { kind: 'bring', name, notes, statement, day, times: [], parent: occasion?.event, doubt };
+    const isPaper = ({ name }: AskedThing): boolean =>
+      FORM.test(name.text) || PAYMENT.test(name.text) || statement.days.length === 1;
+    const things = thingsOf(statement, notice).filter((thing) => !(isDeadline && isPaper(thing)));
+    const marked = things.length ? markedDays(statement, notice) : [];
+    return things.flatMap(({ name, notes, at }) => {
+      const days = marked.length
+        ? marked
+        : [occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar)];
+      return days.map((occasion): Finding => {
+        const isSure = isThing(name.text) || statement.label?.field === 'bring';
+        const doubt = occasion?.guessed ? 'guessedDate' : isSure ? undefined : 'maybeNotAnItem';
+        return {
+          kind: 'bring',
+          name,
+          notes,
+          statement,
+          day: occasion && { ...occasion.day, endDate: null },
+          times: [],
+          parent: occasion?.event,
+          doubt,
+        };
+      });
     });
   });
 }

@@ -3,8 +3,8 @@ const KEPT = /[①-⑳㊊-㊐㊀-㊉…‥]/u;
 
 /** Each character of the first string stands for the one below it. */
 const LOOK_ALIKES = [
-  // Dashes and quotes
-  ['〜∼˜‐‑‒−–﹣’‘“”･∶', '~~~------\'\'""・:'],
+  // Dashes and dots
+  ['〜∼˜‐‑‒−–﹣･·∶', '~~~------・・:'],
   // Radicals that NFKC leaves alone, which some PDF writers put in place of kanji
   ['⻑⻄⻘⻝⻤⻩⻫⻭⻲⺠⻨⻯⺟⻁', '長西青食鬼黄斉歯亀民麦竜母虎'],
   // Chinese forms, which a recogniser trained on both scripts returns for Japanese ones
@@ -28,7 +28,10 @@ const LOOK_ALIKES = [
     '內每步歲戶稅說銳綠錄黑姬晚增德卷值污涉溫狀產絕脫舍吳强别单带收假',
     '内毎歩歳戸税説鋭緑録黒姫晩増徳巻値汚渉温状産絶脱舎呉強別単帯収仮',
   ],
-  ['曰遗赠额频颜风飞马鱼鸟东丽为举义乡亚产众优传伤们价仪', '日遺贈額頻顔風飛馬魚鳥東麗為挙義郷亜産衆優伝傷們価儀'],
+  [
+    '曰师產贊遗赠额频颜风飞马鱼鸟东丽为举义乡亚产众优传伤们价仪',
+    '日師産賛遺贈額頻顔風飛馬魚鳥東麗為挙義郷亜産衆優伝傷們価儀',
+  ],
 ] as const;
 
 const PLAIN_FORM = new Map(LOOK_ALIKES.flatMap(([odd, plain]) => [...odd].map((char, at) => [char, plain[at]])));
@@ -52,6 +55,11 @@ const MISREADINGS: [RegExp, (found: string) => string][] = [
   [/(?<=[\d日] ?\()本(?=\))/gu, () => '木'],
   [/(?<=[\d日] ?\()全(?=\))/gu, () => '金'],
   [/(?<=[\d日] ?\()永(?=\))/gu, () => '水'],
+  [
+    /[へべぺ](?=[ァ-ヺ]{2}(?<!バス))(?<![^ -~、。].)|(?<=[ァ-ヺー])[べぺ](?=[ァ-ヺー])/gu,
+    (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60),
+  ], // べスト
+  [/<(?=らい|ださい)/gu, () => 'く'],
   [/[メ×✕](?=切)/gu, () => '〆'],
   [/(?<=\d);(?=\d\d)/gu, () => ':'],
 ];

@@ -3,9 +3,9 @@ import { anyOf } from './pattern';
 /** Asking that something be brought. The request form matters: 園で用意します asks for nothing. */
 export const BRINGING = anyOf([
   /持たせ|持って(?:き|来|くる|こ[さら]|いき|行き|いく|行く|登[校園]|集合|参加|お越し|ください)|お持ち(?!帰|の|で|し)|ご?持参|携行/,
-  /ご?(?:用意|準備)(?:を?して(?!い[まる]|おり|あり|くれ)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|が必要|をお忘れ)/,
-  /お?忘れ(?:ず|な[いく]|た場合|ると)|お預け|返却|(?:かばん|カバン|リュック|ランドセル|バッグ)に入れて/,
-  /(?<=[がも])(?:必要(?:です|と|に)|いります|要ります)|(?<=を[^を、]{0,8})(?:使います|使用します|集めて(?:い|お))/,
+  /ご?(?:用意|準備)(?:を?して(?=、|くだ|お[いき]|いただ|[き来]|持|ほし|ね|あげ|もら)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|が必要|をお忘れ)/,
+  /お?忘れ(?:ず|な[いく]|た場合|ると)|お預け|返却|お戻し|戻して|運んで|運び込|搬入|お届け|届けて|(?:かばん|カバン|リュック|ランドセル|バッグ)に入れて/,
+  /(?<=を[^を、]{0,8})お願い|(?<=[がも])(?:必要(?:です|と|に)|いります|要ります)|(?<=を[^を、]{0,8})(?:使います|使用します|集めて(?:い|お))/,
 ]);
 
 /** Asking that something be worn. Its thing may take で: 運動靴で登園. */
@@ -18,7 +18,7 @@ export const NOT_AFTER_ALL =
 
 /** A thing or an event that is ruled out. */
 export const RULED_OUT =
-  /不要|禁止|不可|厳禁|いりません|要りません|必要(?:は|も)?(?:ありません|ございません|なし|ない)|なし|無し|ご遠慮|使いません|使えません|できません|\b(?:no|not|never|without)\b|n't\b/i;
+  /不要|禁止|不可|厳禁|いりません|要りません|必要(?:は|も)?(?:ありません|ございません|なし|ない)|なし|無し|ご遠慮|使いません|使えません|できません|\b(?:no|not|never|without)\b|n['’]t\b/i;
 
 /** A thing that the school hands out. */
 export const SUPPLIED =
@@ -38,7 +38,7 @@ export const CANCELLED =
 
 /** A day kept free in case of bad weather. */
 export const RAIN =
-  /雨天(?!決行|中止|でも)|荒天(?!中止)|悪天候|雨の(?:場合|とき|時|際)|雨が降|雨なら|あめの(?:ばあい|とき)|予備日|順延|\brain date|\bif it rains|in (?:case|the event) of (?:rain|(?:bad|wet|inclement) weather)|(?:reserve|back-?up) date/i;
+  /雨天(?!決行|中止|でも)|荒天(?!中止)|悪天候|[雨雪](?:など|等)?の(?:場合|とき|時|際)|雨が降|雨なら|あめの(?:ばあい|とき)|予備日|順延|\brain date|\bif it rains|in (?:case|the event) of (?:rain|(?:bad|wet|inclement) weather)|(?:reserve|back-?up) date/i;
 
 /** A date that has changed. */
 export const CHANGE =

@@ -49,10 +49,12 @@ export const DATE_FORMS: RegExp[] = [
   pattern`${LEADING_WEEKDAY}?(?<![\d/.-])(?<month>\d{1,2})(?<slash>[/.])(?<day>\d{1,2})\k<slash>(?<year>20\d\d|(?<=/)[23]\d)(?![\d/.]\d|\d)`,
   // 5/22, 2026年5/22, Wed 10/21
   pattern`${LEADING_WEEKDAY}?(?<![\d/]|\d[:.])${YEAR_PART}(?<month>\d{1,2}) ?(?<slash>/) ?(?<day>\d{1,2})${NO_FRACTION}(?!:\d)日?`,
+  // 2026 5.22
+  pattern`(?<!\d)(?<year>20\d\d) (?<month>\d{1,2})[./] ?(?<day>\d{1,2})(?![\d.:])`,
   // 5.22(金)
-  pattern`(?<![\d.])${YEAR_PART}(?<month>\d{1,2})\.(?<day>\d{1,2})${WEEKDAY_AHEAD}`,
+  pattern`(?<![\d.])${YEAR_PART}(?<month>\d{1,2})\. ?(?<day>\d{1,2})(?:${WEEKDAY_AHEAD}|(?= ?(?:[月火水木金土日](?:曜| |$)|${ENGLISH_WEEKDAY})))`,
   // 22日, 4.11.18.25日; never 2泊3日, 週3日 or 一日
-  pattern`${NO_NUMBER_BEFORE}(?<![泊約全計]|(?<![先今来翌])週|\d[:.,])(?!一日(?! ?[(㈪-㈰]))(?<day>${N})(?:${NICHI}${NO_DATE_AFTER}|(?<=\d)${MORE_DAYS_AHEAD})`,
+  pattern`${NO_NUMBER_BEFORE}(?<![泊約全計]|残り ?|あと ?|(?<![先今来翌])週|\d[:.,])(?!一日(?! ?[(㈪-㈰]))(?<day>${N})(?:${NICHI}${NO_DATE_AFTER}|(?<=\d)${MORE_DAYS_AHEAD})`,
   // 29(水)
   pattern`${NO_NUMBER_BEFORE}(?<!\d[:/])(?<day>${N})${WEEKDAY_AHEAD}`,
   // "2 水 はじまりの会", a row of a list without rules
@@ -65,7 +67,7 @@ export const DATE_FORMS: RegExp[] = [
 export const FURTHER_DAY = pattern`(?<day>${N})(?:${NICHI}${NO_DATE_AFTER}|${ORDINAL}|(?![\d:時年組名人円歳才回校/月分個枚本階]|\.\d\d ?[ap]| ?[ap]\.?m|じ|がつ|日|[・~]\d[年歳]))`;
 
 /** The weekday after a day, with either bracket perhaps lost. */
-export const TRAILING_WEEKDAY = pattern`^(?: ?[(\[【〈<] ?(?<bracketed>${WEEKDAY})(?:${YOUBI}|\.)?(?:[・/、, ]?(?:祝日?|休日?|振休?))? ?[)\]】〉>]| ?\(${WEEKDAY}(?:[・、,~]${WEEKDAY}){1,6}\)| ?\((?:祝日?|休)?(?:[・/ ]?(?<afterHoliday>[月火水木金土日]))?\)| ?(?<named>${WEEKDAY})${YOUBI}| ?(?<sign>[㈪-㈰㊊-㊐])| ?\((?<unclosed>[月火水木金土日])(?![^()]{0,12}\))| ?(?<unopened>[月火水木金土日])(?:\)|(?= |$|\d|~|まで))| (?<english>${ENGLISH_WEEKDAY})(?!,? ?\d)| ?\([^\d()]\))`;
+export const TRAILING_WEEKDAY = pattern`^(?: ?[(\[【〈<] ?(?<bracketed>${WEEKDAY})(?:${YOUBI}|\.)?(?:[・/、, ]?(?:祝日?|休日?|振休?))? ?[)\]】〉>]| ?\(${WEEKDAY}(?:[・、,~]${WEEKDAY}){1,6}\)| ?\((?:祝日?|休)?(?:[・/ ]?(?<afterHoliday>[月火水木金土日]))?\)|[ ・、]?(?<named>${WEEKDAY})${YOUBI}| ?(?<sign>[㈪-㈰㊊-㊐])| ?\((?<unclosed>[月火水木金土日])(?![^()]{0,12}\))| ?(?<unopened>[月火水木金土日])(?:\)|(?= |$|\d|~|まで))| ?(?<english>(?:sun|mon|tue|wed|thu|fri|sat)\b|${ENGLISH_WEEKDAY})(?!,? ?\d)| ?\([^\d()]\))`;
 
 export function yearOf(written: string): number {
   const era = ERA_OFFSETS.find(([name]) => name.test(written));

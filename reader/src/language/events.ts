@@ -9,7 +9,9 @@ const OCCASIONS = `
   奉仕作業 資源回収 廃品回収 いもほり 芋掘り 芋ほり いも掘り 田植え 稲刈り もちつき 餅つき 豆まき ひな祭り 七夕 たなばた クリスマス ハロウィン
   夕涼み すいか割り 焼きいも やきいも たこあげ 書き初め 書きぞめ かきぞめ 衣替え 衣がえ 引き渡し 保育参加 一日保育 登校日 登園日 出校日
   つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
-  給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種`;
+  給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種
+  稽古 特訓 訪問 打合 衣装合わせ ごっこ 月見 節分 水泳 スケート スキー 登山 散歩 さんぽ 点検 開園 開校 観察会 講話 学級会 公演 本番 選考 入試
+  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育`;
 const ENGLISH_OCCASIONS = `
   trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
   bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
@@ -21,6 +23,8 @@ export const CLOSURE = anyOf([
   pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|休み(?!時間|明け|中|前)`,
   /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
+
+const CLOSURE_ITSELF = pattern`${CLOSURE}(?:日|期間|開始|です|の日)?(?:$|[ (・、)~]|[にとで])`;
 
 /** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
 export const EARLY_DISMISSAL = anyOf([
@@ -35,7 +39,7 @@ export const ENGLISH_EVENT_WORD = pattern`\b${words(ENGLISH_OCCASIONS)}s?\b`;
 
 /** Endings that make a phrase an event's name: お楽しみ会, 離任式, 創立記念日. */
 const EVENT_ENDING =
-  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター)$/;
+  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談)$/;
 
 export function isEventName(name: string): boolean {
   return [EVENT_WORD, EVENT_ENDING, CLOSURE, EARLY_DISMISSAL, ENGLISH_EVENT_WORD].some((sign) => sign.test(name));
@@ -65,3 +69,8 @@ export const LESSON = pattern`^(?:${words(`
 
 /** What a lunch menu or a timetable says of a day without school lunch. */
 export const PACKED_LUNCH = /お?弁当(?!箱|給食|なし|不要|[はも]?(?:いり|要り|必要あり|不要))/;
+
+/** A name that is a closure, and not one that mentions it: 夏休み, but not 夏休みプール教室. */
+export function isClosure(name: string): boolean {
+  return CLOSURE_ITSELF.test(name);
+}

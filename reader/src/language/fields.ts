@@ -1,3 +1,4 @@
+import { BRINGING } from './cues';
 import { pattern, words } from './pattern';
 
 /** What a label, or a column's heading, says of the text beside or under it. */
@@ -56,13 +57,13 @@ const LABELS: [Field, RegExp][] = [
   ['remark', /備考|その他|注意(?:事項|点)?|留意(?:事項|点)|お願い|連絡(?:事項)?|notes?|details/],
 ];
 const WHOLE_LABELS = LABELS.map(
-  ([field, label]) => [field, pattern`^(?<qualifier>[^。、:]{0,16}?) ?[おご]?${label}$`] as const,
+  ([field, label]) => [field, pattern`^(?<qualifier>[^。、:]{0,16}?) ?[おご]?(?<word>${label})$`] as const,
 );
 
 /** These are everyday words too, so they are labels only alone: 内容, but not 学習の内容 or 5月の予定. */
 const UNQUALIFIED: readonly Field[] = ['name', 'audience', 'remark', 'fee'];
-const LOOSE_ENDING =
-  /(?:とき|ところ|時間|開始|集合|受付|登[校園]|下校|降園|解散|申込|提出|支払|集金|数|電話|担当|交通|期間|[a-z])$/i;
+const EVERYDAY_WORD =
+  /^(?:とき|ところ|時間|開始|開演|開場|出発|集合|受付|登[校園]|下校|降園|解散|申込|提出|支払|集金|数|電話|担当|交通|期間|[a-z ]+)$/i;
 const USUAL_QUALIFIER =
   /^(?:集合|開始|受付|終了|解散|出発|登[校園]|下校|降園|開催|実施|開講|開演|活動|参加|児童|園児|保護者|お迎え|お|ご|start|arrival|meeting|event|trip)$/i;
 
@@ -76,10 +77,21 @@ export interface Label {
 export function labelOf(text: string): Label | null {
   if (text.length > 32) return null;
   for (const [field, label] of WHOLE_LABELS) {
-    const qualifier = label.exec(text)?.groups?.qualifier;
+    const { qualifier, word = '' } = label.exec(text)?.groups ?? {};
     if (qualifier === undefined) continue;
     if (!qualifier || USUAL_QUALIFIER.test(qualifier)) return { field, qualifierLength: 0 };
-    if (!UNQUALIFIED.includes(field) && !LOOSE_ENDING.test(text)) return { field, qualifierLength: qualifier.length };
+    if (!UNQUALIFIED.includes(field) && !EVERYDAY_WORD.test(word)) return { field, qualifierLength: qualifier.length };
   }
   return null;
+}
+
+const LIST_FOLLOWS =
+  /(?:次|以下|下記|左記|つぎ)の ?(?:とおり|通り|もの|物|品|持ち物|書類|\d[点つ]|用品|教材)|(?:the following|with|bring|need|wear|pack)[^.]{0,24}:$/i;
+
+/** The list that a sentence announces: 持ち物は次のとおりです, 次の書類をご提出ください, please send your child with: */
+export function announcedField(sentence: string): Field | null {
+  if (!LIST_FOLLOWS.test(sentence)) return null;
+  if (/持たせない|持ってこない|持ち帰|禁止|\bnot\b/i.test(sentence)) return 'leaveAtHome';
+  if (/書類|提出|\b(?:return|submit|forms)\b/i.test(sentence)) return 'handIn';
+  return BRINGING.test(sentence) || /持ち物|\b(?:with|bring|need|wear|pack)\b/i.test(sentence) ? 'bring' : null;
 }

@@ -25,15 +25,15 @@ export const PERIODICAL =
 export const TITLE_WORD = pattern`${PERIODICAL}|お知らせ|案内|について|お願い|のしおり|募集|始まります|要項|reminder|notice|information|letter`;
 
 /** Whom the letter addresses: 保護者各位, Dear Families. */
-export const ADDRESSEE = /(?:各位|[様殿]へ?|みなさまへ?|みなさんへ?|皆さまへ?|皆さんへ?)$|^(?:dear|to:|宛先)/i;
+export const ADDRESSEE = /(?:各位|[様殿]へ?|さまへ?|みなさんへ?|皆さまへ?|皆さんへ?)$|^(?:dear|to:|宛先)/i;
 
 /** The line along which a reply slip is cut off. */
 export const CUT_LINE =
-  /[きキ切] ?[りリ]? ?[とト取] ?[りリ] ?(?:線|せん)?(?![らっるれ]|り|、|のうえ|の上|[ぁ-ん]{2})|cut (?:here|along)|tear[- ]off|detach/i;
+  /(?<!\p{L})[きキ切] ?[りリ]? ?[とト取] ?[りリ] ?(?:線|せん)?(?![\p{L}、])|✂|cut (?:here|along)|tear[- ]off|detach/iu;
 
 /** Parts of a paper or a web page whose days and things are not the family's business. */
 export const IDLE_HEADING =
-  /最近の(?:記事|投稿)|新着(?:記事|情報)|関連記事|人気の?記事|アーカイブ|過去の|バックナンバー|(?:今月|\d月)の(?:おやつ|うた|歌|献立|メニュー)|生まれの|お誕生日?おめでとう|お誕生(?:日|児|月)の|おめでとう|(?:活動|行事)報告|(?:recent|related) (?:posts|news)|birthdays/i;
+  /最近の(?:記事|投稿)|新着(?:記事|情報)|関連記事|人気の?記事|アーカイブ|過去の|バックナンバー|(?:今月|\d月)の(?:おやつ|うた|歌|献立|メニュー)|生まれの|お誕生日?おめでとう|お誕生(?:日|児|月)の|おめでとう|(?:活動|行事)報告|(?:recent|related) (?:posts|news)|birthdays?/i;
 
 const SCHOOLS = words(`
   小学校 中学校 高等学校 高校 学校 学園 学院 幼稚園 幼稚舎 保育園 保育所 こども園 子ども園 こどもえん ナーサリー プリスクール 保育室 児童館 児童センター
@@ -43,4 +43,8 @@ const SCHOOLS = words(`
 const NAME_PART = '[^ 、。:;/|()「」【】<>]';
 
 /** An organisation's name, with its owner before it and its parents' association after. */
-export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父母の会|父母会|保護者会))?(?![だ通生]|活動)|(?:[a-z'.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
+export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{2,6}(?:教室|塾) ${NAME_PART}{2,8}[堂館舎園会]|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父母の会|父母会|保護者会))?(?![だ通生]|活動)|(?:[a-z'’.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
+
+/** A post, before or after a name: 校長, 養護教諭. */
+export const OFFICE_HOLDER =
+  /(?:校|園|所|会|館|室|塾)長(?!先生|室)|主任|教諭|^担任|^講師|代表|主宰|文責|コーチ$|監督$|先生$/;

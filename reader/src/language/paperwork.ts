@@ -17,10 +17,11 @@ export const ENGLISH_PAPERWORK = pattern`\b${words(`
 
 /** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
 export const DEBIT =
-  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|direct debit|debited|auto-?pay/i;
+  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|direct debit|debited|auto-?pay/i;
 
 /** Asking for money. */
-export const PAYING = /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|\bpa(?:y|id|yable)\b/i;
+export const PAYING =
+  /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|(?<=[費代料円金][^。]{0,30})集め(?:ます|させ)|\bpa(?:y|id|yable)\b/i;
 
 /** Asking for a reply or an application. */
 export const APPLYING =
@@ -37,4 +38,4 @@ export const HANDING_IN = anyOf([
 export const DEADLINE_WORD = /締切|期限|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
-export const BARE_NAME = pattern`^(?:[おご]|この|本)?(?:参加|出欠|出席|希望|利用|購入|注文|申込|確認|同意|承諾|調査|回答|受講|出演|提出|必要|応募|予約|申請|集金|費|代|料|金|用|書|票|届|表|紙|袋|類|の|残|会費|返事|フォーム|アンケート|カード|はがき|葉書|封筒|エントリー|受付|登録|支払|振込|納入|連絡|口座|振替|再|引落|日|締切|期限|期間|額|実)*$`;
+export const BARE_NAME = pattern`^(?:[おご]|この|本)?(?:参加|出欠|出席|希望|利用|購入|注文|申込|確認|同意|承諾|調査|回答|受講|出演|提出|必要|応募|予約|申請|集金|費|代|料|金|用|書|票|届|表|紙|袋|類|の|残|会費|返事|フォーム|アンケート|カード|はがき|葉書|封筒|エントリー|受付|登録|支払|振込|納入|連絡|申し出|口座|振替|再|引落|日|締切|期限|期間|額|実)*$`;

@@ -32,3 +32,11 @@ export interface Stretch {
 export function stretchOf(match: RegExpExecArray): Stretch {
   return { start: match.index, end: match.index + match[0].length };
 }
+
+/** The text with some stretches blotted out by 〓, so that it keeps its length. */
+export function blotted(text: string, stretches: readonly Stretch[]): string {
+  return stretches.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + '〓'.repeat(end - start) + rest.slice(end),
+    text,
+  );
+}

@@ -1,5 +1,5 @@
 import { CLOSURE, EVENT_WORD } from './events';
-import { everywhere, pattern, type Stretch, stretchOf, words } from './pattern';
+import { blotted, everywhere, pattern, type Stretch, stretchOf, words } from './pattern';
 import { THING_WORD } from './things';
 
 /** A compound noun, with the particle or mark that follows it. */
@@ -16,8 +16,8 @@ const KNOWN_WORDS = [
 const QUOTED = /「[^「」]{1,40}」|『[^『』]{1,40}』/g;
 export const ASIDE = /\([^()]{0,80}\)/g;
 
-/** Stand-ins that keep a text's length: a noun, a date or other figure, and a bracketed aside. */
-const [NOUN, FIGURE, SKIPPED] = ['名', '〓', '〼'];
+/** Stand-ins that keep a text's length: a noun and a bracketed aside. A date or other figure becomes 〓. */
+const [NOUN, SKIPPED] = ['名', '〼'];
 
 /**
  * A sentence with its known words, figures and asides blotted out, so that the hiragana left are grammar:
@@ -25,23 +25,20 @@ const [NOUN, FIGURE, SKIPPED] = ['名', '〓', '〼'];
  */
 export function skeletonOf(text: string, figures: readonly Stretch[]): string {
   const blot = (mark: string) => (found: string) => mark.repeat(found.length);
-  const withoutFigures = figures.reduce(
-    (rest, { start, end }) => rest.slice(0, start) + FIGURE.repeat(end - start) + rest.slice(end),
-    text,
-  );
-  const bare = withoutFigures.replace(ASIDE, blot(SKIPPED)).replace(QUOTED, blot(NOUN));
+
+  const bare = blotted(text, figures).replace(ASIDE, blot(SKIPPED)).replace(QUOTED, blot(NOUN));
   return KNOWN_WORDS.reduce((rest, word) => rest.replace(word, blot(NOUN)), bare);
 }
 
 const NOUN_LETTER = '[\\p{sc=Han}ァ-ヺーA-Za-z\\d々ヶ]';
 /** The kana inside 引き取り者 and at the end of 手洗い: okurigana, where no verb ending follows. */
 const OKURIGANA =
-  '(?<=\\p{sc=Han})(?:[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、]))(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
+  '(?<=\\p{sc=Han})(?:わせ|[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
 /** An unknown word in hiragana, which only its を gives away. */
-const KANA_OBJECT = '(?<=^|[、 はにのと])(?![はにのとも、])[ぁ-んー]{2,8}(?=を)';
+const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、)';
 const PHRASE = new RegExp(`(?:[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}|${KANA_OBJECT}`, 'gu');
 const PARTICLE =
-  /^〼* ?〓*(?:など|等|ずつ|のみ|だけ)?(について|として|には|では|から|まで|です|または|又は|および|及び|[はがをにでともへやのか、,・/。]|$)/;
+  /^〼* ?〓*(?:など|等|ずつ|のみ|だけ|のほか|の他)?(について|として|には|では|から|まで|です|または|又は|および|及び|[はがをにでともへやのか、,・/。]|$)/;
 
 const ENGLISH_GRAMMAR = pattern`^${words(`
   a an the our your their his her its this that these those all any each every some no not we you they it he she i there please kindly
@@ -58,7 +55,7 @@ export function isEnglish(text: string): boolean {
 /** In English a phrase is a run of words that are no grammar. */
 function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const { start, end } of [...skeleton.matchAll(/[a-z\d名][a-z\d名'&-]*/gi)].map(stretchOf)) {
+  for (const { start, end } of [...skeleton.matchAll(/[a-z\d名][a-z\d名'’&-]*/gi)].map(stretchOf)) {
     if (ENGLISH_GRAMMAR.test(text.slice(start, end))) continue;
     const last = phrases.at(-1);
     if (last && skeleton.slice(last.end, start) === ' ') last.end = end;

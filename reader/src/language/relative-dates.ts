@@ -56,7 +56,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`(?:(?<next>来月)|今月)の? ?(?<day>${SMALL_NUMBER})日(?:\(${WEEKDAY}\))?`, dayOfMonth], // 来月3日
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|迄|に|締切|必着|を|が|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,8}(?:提出|お願い|引落|振替)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe end of (?:the|this) month`, endOfMonth],

@@ -11,9 +11,9 @@ export interface TimeMention extends Stretch {
   role: TimeRole;
 }
 
-const HALF_OF_DAY = '午前|午後|ごぜん|ごご|朝|あさ|昼|夕方|夜|(?<![a-z])[ap]\\.?m\\.?';
+const HALF_OF_DAY = '午前|午後|ごぜん|ごご|朝|あさ|昼|夕方|夜|よる|ゆうがた|ひる|(?<![a-z])[ap]\\.?m\\.?';
 const AM_PM = '[ap]\\.?m\\b\\.?';
-const AFTERNOON = /午後|ごご|昼|夕方|夜|p/i;
+const AFTERNOON = /午後|ごご|昼|夕方|夜|よる|ゆうがた|ひる|p/i;
 const N = SMALL_NUMBER;
 
 const TIME = everywhere(
@@ -34,7 +34,7 @@ const ROLE_WORDS: [TimeRole, RegExp][] = [
   ['reception', /受付|受け付け|うけつけ|開場|開門|入場|doors|registration|check-in|gates/i],
   [
     'meeting',
-    /集合|しゅうごう|集ま|あつま|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
+    /集合|しゅうごう|集ま|あつま|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|預け|入り|at school|here by|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
   ],
   [
     'end',
@@ -116,7 +116,8 @@ export function findTimes(text: string): TimeMention[] {
       at > 0 && !leads
         ? before.replace(/^ ?[^\s、,。(/]{0,6}?(?:集合|開[始場演会式]|受付|解散|出発|終了|下校|登校)/, '')
         : before;
-    return { ...range, role: roleOf(ownBefore, text.slice(range.end, ranges[at + 1]?.start), leads) };
+    const after = text.slice(range.end, ranges[at + 1]?.start);
+    return { ...range, role: roleOf(ownBefore, range.until ? after.replace(/^ ?まで/, '') : after, leads) };
   });
 }
 
