@@ -14,6 +14,7 @@ export const common = defineStrings('common', {
   done: { en: 'Done', ja: '完了' },
   edit: { en: 'Edit', ja: '編集' },
   loading: { en: 'Loading', ja: '読み込み中' },
+  rename: { en: 'Rename', ja: '名前を変更' },
   retry: { en: 'Retry', ja: '再試行' },
   save: { en: 'Save', ja: '保存' },
   share: { en: 'Share', ja: '共有' },
@@ -25,6 +26,7 @@ export const common = defineStrings('common', {
   keepEditing: { en: 'Keep editing', ja: '編集を続ける' },
   required: { en: 'Please fill this in.', ja: '入力してください。' },
   tooLong: { en: 'Use at most {{most}} characters.', ja: '{{most}}文字以内で入力してください。' },
+  tooMany: { en: 'Give at most {{most}}.', ja: '{{most}}個までにしてください。' },
   invalid: { en: 'This cannot be saved as it is.', ja: 'この内容では保存できません。' },
 
   today: { en: 'Today', ja: '今日' },

@@ -6,7 +6,7 @@ import { themedStyles, useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 import { CORNER, SPACE, TARGET, type Tone } from './theme';
 
-const TONES = { primary: 'onAccent', secondary: 'accent', quiet: 'accent', danger: 'red' } as const;
+const TONES = { primary: 'onAccent', secondary: 'accent', quiet: 'accent', link: 'accent', danger: 'red' } as const;
 
 interface ButtonProps {
   label: string;
@@ -44,7 +44,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colours[tone]} />}
       {!busy && icon && !largeText && <Icon glyph={icon} tone={tone} size={20} />}
-      <Text variant="strong" tone={tone} centred>
+      <Text
+        variant={variant === 'link' ? 'caption' : 'strong'}
+        tone={tone}
+        centred
+        style={variant === 'link' && styles.underlined}
+      >
         {label}
       </Text>
     </Touchable>
@@ -84,6 +89,8 @@ const useStyles = themedStyles((colours) => ({
   primary: { backgroundColor: colours.accent },
   secondary: { borderWidth: 1, borderColor: colours.accent },
   quiet: { paddingHorizontal: SPACE.m },
+  link: { paddingHorizontal: SPACE.s },
+  underlined: { textDecorationLine: 'underline' },
   danger: { borderWidth: 1, borderColor: colours.red },
   iconButton: {
     width: TARGET,

@@ -18,9 +18,11 @@ interface ChipProps {
   /** A child's or a tag's colour. */
   colour?: string;
   icon?: Glyph;
+  /** For screen readers, where several chips share a label. It should contain the label. */
+  fullLabel?: string;
 }
 
-export function Chip({ label, onPress, selected, radio, colour, icon }: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected, radio, colour, icon, fullLabel }: ChipProps): ReactNode {
   const styles = useStyles();
   const choice = radio ? 'radio' : 'checkbox';
   const glyph = selected ? Check : icon;
@@ -29,7 +31,7 @@ export function Chip({ label, onPress, selected, radio, colour, icon }: ChipProp
     <Touchable
       role={selected === undefined ? 'button' : choice}
       aria-checked={selected}
-      aria-label={label}
+      aria-label={fullLabel ?? label}
       filled
       onPress={onPress}
       style={styles.target}

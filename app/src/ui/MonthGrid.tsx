@@ -21,6 +21,14 @@ export function weekdayTone(weekday: number): Tone {
   return weekday === 6 ? 'accent' : 'ink';
 }
 
+export const GRID_DAYS = 42;
+
+/** The Sunday on or before the first of the month. */
+export function gridStartOf(month: CalendarDate): CalendarDate {
+  const first = addDays(month, 1 - partsOf(month).day);
+  return addDays(first, -weekdayOf(first));
+}
+
 interface MonthGridProps {
   /** Any day of the month that is shown. */
   month: CalendarDate;
@@ -29,18 +37,19 @@ interface MonthGridProps {
   onSelect: (date: CalendarDate) => void;
   today: CalendarDate;
   /** What a day holds, drawn under its numeral and said after its date. */
-  contentOf?: (date: CalendarDate) => { drawing: ReactNode; words: string } | undefined;
+  contentOf?: (date: CalendarDate) => { drawing: ReactNode; words: string };
+  contentHeight?: number;
 }
 
 /** Always six weeks, so that nothing moves under the thumb when the month turns. */
-export function MonthGrid({ month, onMonth, selected, onSelect, today, contentOf }: MonthGridProps): ReactNode {
+export function MonthGrid(props: MonthGridProps): ReactNode {
+  const { month, onMonth, selected, onSelect, today, contentOf, contentHeight } = props;
   const styles = useStyles();
-  const first = addDays(month, 1 - partsOf(month).day);
-  const start = addDays(first, -weekdayOf(first));
+  const start = gridStartOf(month);
 
   const dayAt = (date: CalendarDate): ReactNode => {
     const content = contentOf?.(date);
-    const inMonth = partsOf(date).month === partsOf(first).month;
+    const inMonth = partsOf(date).month === partsOf(month).month;
     const tone = inMonth ? weekdayTone(weekdayOf(date)) : 'pencil';
     return (
       <Touchable
@@ -59,7 +68,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, today, contentOf
             {partsOf(date).day}
           </Text>
         </View>
-        {contentOf && <View style={styles.content}>{content?.drawing}</View>}
+        {content && <View style={[styles.content, { height: contentHeight }]}>{content.drawing}</View>}
       </Touchable>
     );
   };
@@ -67,11 +76,11 @@ export function MonthGrid({ month, onMonth, selected, onSelect, today, contentOf
   return (
     <View>
       <View style={styles.turner}>
-        <IconButton icon={ChevronLeft} label={common('previousMonth')} onPress={() => onMonth(addMonths(first, -1))} />
+        <IconButton icon={ChevronLeft} label={common('previousMonth')} onPress={() => onMonth(addMonths(month, -1))} />
         <Text variant="heading" centred aria-live="polite">
-          {monthName(first)}
+          {monthName(month)}
         </Text>
-        <IconButton icon={ChevronRight} label={common('nextMonth')} onPress={() => onMonth(addMonths(first, 1))} />
+        <IconButton icon={ChevronRight} label={common('nextMonth')} onPress={() => onMonth(addMonths(month, 1))} />
       </View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {WEEK.map((weekday) => (
@@ -87,7 +96,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, today, contentOf
           </Text>
         ))}
       </View>
-      {WEEK.slice(0, 6).map((week) => (
+      {WEEK.slice(0, GRID_DAYS / 7).map((week) => (
         <View key={week} style={styles.week}>
           {WEEK.map((weekday) => dayAt(addDays(start, week * 7 + weekday)))}
         </View>
@@ -106,5 +115,5 @@ const useStyles = themedStyles((colours) => ({
   numeral: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
   today: { borderWidth: 1.5, borderColor: colours.red },
   selected: { backgroundColor: colours.accent, borderColor: colours.accent },
-  content: { minHeight: 14, alignSelf: 'stretch' },
+  content: { alignSelf: 'stretch' },
 }));

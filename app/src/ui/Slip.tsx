@@ -15,6 +15,16 @@ export function Slip({ label, colour }: { label: string; colour: string }): Reac
   );
 }
 
+/** A blank slip, before a name that stands as a line of its own. */
+export function Swatch({ colour }: { colour: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.slip, styles.edged, styles.blank, { borderLeftColor: colour, backgroundColor: `${colour}55` }]}
+    />
+  );
+}
+
 interface MarkProps {
   label: string;
   tone?: 'pencil' | 'accent' | 'amber' | 'red';
@@ -44,6 +54,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: CORNER.slip,
   },
   edged: { borderLeftWidth: 4, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  blank: { width: 34, height: 22, borderLeftWidth: 10 },
   pencil: { paddingHorizontal: 0 },
   accent: { backgroundColor: colours.accentWash },
   amber: { backgroundColor: colours.amberWash },

@@ -11,21 +11,25 @@ interface StampProps {
   name?: string;
   /** It was pressed just now, and lands with a small movement. */
   fresh?: boolean;
+  small?: boolean;
 }
 
 /** A 認印: the initial in a red ring, a little askew. */
-export function Stamp({ name, fresh = false }: StampProps): ReactNode {
+export function Stamp({ name, fresh = false, small }: StampProps): ReactNode {
   const styles = useStyles();
   const scale = useEntrance(fresh).interpolate({ inputRange: [0, 1], outputRange: [1.4, 1] });
   const [initial] = name ?? '';
   return (
-    <Animated.View aria-hidden style={[styles.ring, { transform: [{ rotate: '-10deg' }, { scale }] }]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.ring, small && styles.small, { transform: [{ rotate: '-10deg' }, { scale }] }]}
+    >
       {initial ? (
-        <Text variant="heading" tone="red" maxScale={1}>
+        <Text variant={small ? 'tiny' : 'heading'} tone="red" maxScale={1}>
           {initial.toUpperCase()}
         </Text>
       ) : (
-        <Icon glyph={Check} tone="red" size={18} />
+        <Icon glyph={Check} tone="red" size={small ? 12 : 18} />
       )}
     </Animated.View>
   );
@@ -41,4 +45,5 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 2,
     borderColor: colours.red,
   },
+  small: { width: 24, height: 24, borderWidth: 1.5 },
 }));

@@ -5,6 +5,7 @@ import type { Tone } from './theme';
 import { GOTHIC, MINCHO, textSize } from './typography';
 
 const TYPE = {
+  display: { size: 34, line: 44, fontFamily: MINCHO, fontWeight: '700' },
   title: { size: 24, line: 32, fontFamily: MINCHO, fontWeight: '700' },
   heading: { size: 18, line: 26, fontFamily: MINCHO, fontWeight: '700' },
   numeral: { size: 26, line: 30, fontFamily: MINCHO, fontWeight: '700' },

@@ -14,6 +14,7 @@ export const t = defineStrings('shell', {
     ja: '「{{subject}}」の変更は保存されませんでした。{{reason}}',
   },
   refusedUnnamed: { en: 'A change was not saved. {{reason}}', ja: '変更は保存されませんでした。{{reason}}' },
+  chooseNotice: { en: 'The notice that you choose opens here.', ja: '選んだおたよりが、ここに開きます' },
   open: { en: 'Open', ja: '開く' },
   notFound: { en: 'Page not found', ja: 'ページが見つかりません' },
   notFoundHint: { en: 'There is nothing at this address.', ja: 'このアドレスのページはありません。' },

@@ -1,0 +1,34 @@
+import { type CalendarDate, partsOf, weekdayOf } from '@otayori/core/dates';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { weekdayName } from '../../i18n/wording';
+import { weekdayTone } from '../../ui/MonthGrid';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/ThemeProvider';
+import { t } from './strings';
+
+/** The planner's date column, left of the red line. Screen readers get the date from the row. */
+export function DateMargin({ date }: { date: CalendarDate | null }): ReactNode {
+  const styles = useStyles();
+  const width = 62 * Math.max(1, useTheme().fontScale);
+  const tone = date ? weekdayTone(weekdayOf(date)) : undefined;
+  return (
+    <View aria-hidden style={[styles.margin, { width }]}>
+      {date && (
+        <>
+          <Text variant="numeral" tone={tone}>
+            <Text variant="tiny" tone="pencil">{`${partsOf(date).month}/`}</Text>
+            {partsOf(date).day}
+          </Text>
+          <Text variant="tiny" tone={tone}>
+            {t('weekday', { name: weekdayName(weekdayOf(date)) })}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  margin: { alignItems: 'flex-end', paddingTop: 7, paddingRight: 10, borderRightWidth: 1, borderColor: colours.margin },
+}));

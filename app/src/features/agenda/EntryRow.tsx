@@ -1,0 +1,115 @@
+import type { Entry } from '@otayori/core/agenda/entries';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { longDate, shortDate } from '../../i18n/wording';
+import { Checkbox } from '../../ui/Checkbox';
+import { KindLabel } from '../../ui/KindLabel';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/ThemeProvider';
+import { Touchable } from '../../ui/Touchable';
+import { SPACE } from '../../ui/theme';
+import { Checklist } from './Checklist';
+import { DateMargin } from './DateMargin';
+import { EntryFacts } from './EntryFacts';
+import { editEntry } from './open-entry';
+import { t } from './strings';
+import { useTick } from './use-tick';
+
+interface EntryRowProps {
+  entry: Entry;
+  /** What is to be brought to this event. */
+  things: Entry[];
+  onOpen: (entry: Entry) => void;
+  /** Left out in a list of one day. Only a day's first row writes the date in the margin. */
+  margin?: 'date' | 'ditto';
+  /** The last row of its day is ruled through the margin. */
+  endsDay?: boolean;
+  /** It is of the day that a reminder led to. */
+  pointedAt?: boolean;
+  testID: string;
+}
+
+function Row({ entry, things, onOpen, margin, endsDay, pointedAt, testID }: EntryRowProps): ReactNode {
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const tick = useTick(entry);
+  const { item, date, done } = entry;
+  const inMargin = margin !== undefined && !largeText;
+  return (
+    <View testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled, pointedAt && styles.pointedAt]}>
+      {inMargin && <DateMargin date={margin === 'date' ? date : null} />}
+      <View style={[styles.body, inMargin && !endsDay && styles.ruled]}>
+        <View style={styles.line}>
+          <Touchable
+            onPress={() => onOpen(entry)}
+            onLongPress={() => editEntry(entry)}
+            style={[styles.words, inMargin && styles.indented]}
+          >
+            {margin && date && (
+              <Text variant="label" style={inMargin && styles.unseen}>
+                {inMargin ? longDate(date) : shortDate(date)}
+              </Text>
+            )}
+            <Text variant="strong" tone={done ? 'pencil' : 'ink'} style={done && styles.struck}>
+              {item.title}
+            </Text>
+            <EntryFacts entry={entry} />
+            <View>
+              {/* The source keeps its room under who ticked, so that a tick changes no row's height. */}
+              <Text variant="caption" tone="pencil" aria-hidden={done} style={done && styles.covered}>
+                {entry.notice?.title ?? t('noPaper')}
+              </Text>
+              {done && (
+                <Text variant="caption" tone="red" numberOfLines={1} style={styles.cover}>
+                  {tick.stampedBy ? t('tickedBy', { name: tick.stampedBy }) : t('ticked')}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+          <View style={styles.tick}>
+            <Checkbox {...tick} />
+          </View>
+        </View>
+        {things.length > 0 && (
+          <View style={[styles.things, inMargin && styles.indented]}>
+            <KindLabel kind="bring" />
+            <Checklist entries={things} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const sameEntry = (a: Entry, b: Entry | undefined): boolean =>
+  a.key === b?.key &&
+  a.item === b.item &&
+  a.notice === b.notice &&
+  a.child === b.child &&
+  a.siblings.length === b.siblings.length;
+
+/** Entries are made afresh at every change, but the rows that they are made of keep their identity. */
+export const EntryRow = memo(
+  Row,
+  ({ entry, things, ...before }, after) =>
+    sameEntry(entry, after.entry) &&
+    things.length === after.things.length &&
+    things.every((thing, index) => sameEntry(thing, after.things[index])) &&
+    Object.entries(before).every(([name, value]) => after[name as keyof typeof before] === value),
+);
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row' },
+  ruled: { borderBottomWidth: 1, borderColor: colours.rule },
+  pointedAt: { backgroundColor: colours.accentWash },
+  body: { flex: 1 },
+  line: { flexDirection: 'row' },
+  words: { flex: 1, gap: 3, paddingVertical: 10 },
+  indented: { paddingLeft: SPACE.m },
+  tick: { paddingTop: SPACE.xs },
+  things: { paddingTop: 2 },
+  struck: { textDecorationLine: 'line-through' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  covered: { opacity: 0 },
+  cover: { position: 'absolute', left: 0, right: 0 },
+}));

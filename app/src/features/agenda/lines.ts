@@ -1,0 +1,16 @@
+import type { Entry } from '@otayori/core/agenda/entries';
+import { type NestedEntry, nestThings } from '@otayori/core/agenda/groups';
+
+export interface DatedLine extends NestedEntry {
+  margin: 'date' | 'ditto';
+  endsDay: boolean;
+}
+
+/** The rows of a list with a date column, in which each day is written once. */
+export function datedLines(entries: Entry[]): DatedLine[] {
+  return nestThings(entries).map((row, index, rows) => ({
+    ...row,
+    margin: rows[index - 1]?.entry.date === row.entry.date ? 'ditto' : 'date',
+    endsDay: rows[index + 1]?.entry.date !== row.entry.date,
+  }));
+}

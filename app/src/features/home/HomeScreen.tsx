@@ -1,0 +1,109 @@
+import type { Entry } from '@otayori/core/agenda/entries';
+import { router, useLocalSearchParams } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEngine } from '../../data/react/DataProvider';
+import { useHasNotices, useReplicaStage } from '../../data/react/row-hooks';
+import { longDate, shortDate } from '../../i18n/wording';
+import { Button, IconButton } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { SectionHeading } from '../../ui/Section';
+import { Inline, Stack } from '../../ui/Stack';
+import { EmptyState, Loading } from '../../ui/States';
+import { useTheme } from '../../ui/ThemeProvider';
+import { SPACE } from '../../ui/theme';
+import { EntryRow } from '../agenda/EntryRow';
+import { openEntry } from '../agenda/open-entry';
+import { useChildFilter } from '../agenda/use-child-filter';
+import { NoNotices } from '../notices/NoNotices';
+import { QueuePrompts } from '../queue/QueuePrompts';
+import { ReminderPrompt } from '../settings/ReminderPrompt';
+import { SideBySide, useNoticePane } from '../shell/SideBySide';
+import { t as shell } from '../shell/strings';
+import { BagMemo } from './BagMemo';
+import { RecoveryPrompt } from './RecoveryPrompt';
+import { t } from './strings';
+import { type HomeLine, useHome } from './use-home';
+import { useScrollToDay } from './use-scroll-to-day';
+
+function NothingListed(): ReactNode {
+  const stage = useReplicaStage();
+  const hasNotices = useHasNotices();
+  if (stage === 'loading' || (stage === 'current' && !hasNotices)) return <Loading />;
+  return hasNotices ? <EmptyState drawing="wellDone" title={t('allDone')} message={t('allDoneHint')} /> : <NoNotices />;
+}
+
+export function HomeScreen(): ReactNode {
+  const { refresh } = useEngine();
+  const { largeText } = useTheme();
+  const { date: remindedOf } = useLocalSearchParams<{ date?: string }>();
+  const hasNotices = useHasNotices();
+  const filter = useChildFilter();
+  const { today, lines, bag } = useHome(filter.passes);
+  const pane = useNoticePane();
+  const open = useCallback((entry: Entry) => openEntry(entry, pane.open), [pane.open]);
+  const scrolling = useScrollToDay(lines, remindedOf === bag?.day ? undefined : remindedOf);
+
+  const lineOf = ({ item: { group, row } }: { item: HomeLine }) =>
+    row ? (
+      <EntryRow {...row} testID={`entry-${group}`} pointedAt={row.entry.date === remindedOf} onOpen={open} />
+    ) : (
+      <View style={styles.group}>
+        <SectionHeading title={t(group)} tone={group === 'overdue' ? 'red' : 'ink'} />
+      </View>
+    );
+
+  const lead = (
+    <Stack gap="s">
+      {filter.chips && <View style={styles.filter}>{filter.chips}</View>}
+      <QueuePrompts />
+      {bag && (bag.bags.length > 0 || (bag.day > today && lines.length > 0)) && <BagMemo {...bag} today={today} />}
+      {hasNotices && <ReminderPrompt dismissible />}
+      {hasNotices && <RecoveryPrompt />}
+    </Stack>
+  );
+
+  const foot = (hasNotices || lines.length > 0) && (
+    <Inline style={styles.foot}>
+      <Button variant="quiet" icon={Pencil} label={t('addItem')} onPress={() => router.push('/item/new')} />
+      <Button variant="quiet" icon={CheckCheck} label={t('done')} onPress={() => router.push('/done')} />
+    </Inline>
+  );
+
+  return (
+    <SideBySide pane={pane}>
+      <Screen
+        title={largeText ? shortDate(today) : longDate(today)}
+        back={false}
+        scroll={false}
+        tools={
+          <>
+            <IconButton icon={Search} label={shell('search')} onPress={() => router.push('/search')} />
+            <IconButton icon={Settings} label={shell('settings')} onPress={() => router.push('/settings')} />
+          </>
+        }
+      >
+        <List
+          {...scrolling}
+          data={lines}
+          renderItem={lineOf}
+          onRefresh={refresh}
+          ListHeaderComponent={lead}
+          ListEmptyComponent={NothingListed}
+          ListFooterComponent={foot || null}
+        />
+      </Screen>
+    </SideBySide>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: -SPACE.l },
+  group: { paddingTop: SPACE.xl },
+  foot: { justifyContent: 'center', paddingTop: SPACE.l },
+});

@@ -1,0 +1,32 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const t = defineStrings('home', {
+  overdue: { en: 'Overdue', ja: '期限切れ' },
+  today: { en: 'Today', ja: '今日' },
+  thisWeek: { en: 'This week', ja: 'この1週間' },
+  later: { en: 'Later', ja: 'その先' },
+  noDate: { en: 'No date', ja: '日付なし' },
+  allDone: { en: 'Nothing left to do', ja: 'いまは、やることなし' },
+  allDoneHint: { en: 'When the next notice comes home, add it.', ja: '次のおたよりが届いたら、追加しましょう。' },
+  addItem: { en: 'Add an item', ja: '予定や持ち物を足す' },
+
+  bagTomorrow: { en: 'Tomorrow’s bag', ja: '明日のしたく' },
+  bagToday: { en: 'Today’s bag', ja: '今日のしたく' },
+  bagEmpty: { en: 'Nothing extra to pack.', ja: '特別な持ち物はありません。' },
+  bagReady: { en: 'All packed', ja: '準備できました' },
+  bagLeft: { en: '{{count}} left', ja: 'あと{{count}}つ' },
+  money: { en: 'Money to hand over: {{amount}}', ja: '持たせるお金 {{amount}}' },
+
+  recoveryPrompt: {
+    en: 'In case you lose this device, save a recovery code.',
+    ja: '機種変更や紛失に備えて、復元コードを保存しましょう。',
+  },
+  recoveryAction: { en: 'Get code', ja: '保存する' },
+
+  done: { en: 'Done items', ja: '完了したもの' },
+  doneEmpty: { en: 'Nothing is done yet', ja: '完了したものはまだありません' },
+  doneEmptyHint: {
+    en: 'What you tick on Home is kept here, and can be unticked.',
+    ja: 'ホームでチェックしたものがここに残ります。チェックは外せます。',
+  },
+});

@@ -1,0 +1,1 @@
+export { NoticeDetail as NoticeBeside } from '../notice/NoticeDetail';
