@@ -206,7 +206,8 @@ function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[]
 
 /** The text of a calendar's cells as lines that know their day. Of lessons, menus and hours, only what breaks the routine counts. */
 export function calendarLines(entries: readonly ScheduleEntry[], isMenu: boolean): Line[] {
-  const cells = entries.map((entry) => cellOf(entry, isMenu));
+  const listsDishes = entries.some(({ headings }) => headings.some(({ text }) => /献立|主[食菜]|おかず/.test(text)));
+  const cells = entries.map((entry) => cellOf(entry, isMenu || listsDishes));
   const days = new Map<CalendarDate, Cell[]>();
   for (const cell of cells) days.set(cell.entry.date, [...(days.get(cell.entry.date) ?? []), cell]);
   const early = earlyDismissals(cells);

@@ -4,6 +4,7 @@ import { isEventName } from '../language/events';
 import { isThing } from '../language/things';
 import { weekdayIn } from '../language/weekdays';
 import type { Cell, Table } from '../layout/blocks';
+import { DITTO } from '../layout/marks';
 import { isSentence, type Line, type LineLabel, labelIn, linesOf } from './lines';
 import { join, NO_SPAN, type Span, spanOf } from './span';
 
@@ -24,7 +25,8 @@ const labelsOf = (cells: (Cell | undefined)[]): (LineLabel | null)[] => cells.ma
 const count = (list: unknown[]): number => list.filter(Boolean).length;
 /** A tick box, a row's number, a dash or a quantity. */
 const SAYS_NOTHING = /^[^\p{L}]{0,3}$|^\d{1,2}[組式枚本個足着冊]$|^[ロ口レ]$/u;
-const DITTO = /^(?:〃|同上|")$/;
+
+const BRING: LineLabel = { field: 'bring', span: NO_SPAN, qualifier: NO_SPAN };
 
 /** A merged cell stands in every place that it covers, and 〃 stands for the cell above. */
 function gridOf(table: Table): Grid {
@@ -66,11 +68,13 @@ function datedRecord(values: Value[]): Line[] {
   );
   const naming = undated.filter(({ label }) => !label || ['name', 'handIn', 'audience'].includes(label.field));
   const headed = naming.filter(({ label }) => label && label.field !== 'audience');
-  const name = headed.length > 0 ? headed : naming;
+  const name = headed.length > 0 ? headed : naming.filter(({ span }, at) => at === 0 || !isSentence(span.text));
   const whom = naming.filter(({ label }) => label?.field === 'audience').map(({ span }) => span.text);
   const isDue = ({ label }: Value): boolean => label?.field === 'deadline' || label?.field === 'rainDate';
   const weekday = values.filter(({ span }) => weekdayIn(span.text) !== null).slice(0, 1);
-  const details = undated.filter((value) => !naming.includes(value)).flatMap((value) => cellLines(value, true));
+  const details = undated
+    .filter((value) => !name.includes(value) && value.label?.field !== 'audience')
+    .flatMap((value) => cellLines(value, true));
   const [main = dated[0]] = dated.filter((value) => !isDue(value));
   return dated.flatMap((value) => {
     const [oldDay] = findDates(former?.span.text ?? '');
@@ -163,6 +167,14 @@ export function tableLines(table: Table): Line[] {
     const areFields = down.slice(1).some((label) => label?.field === 'when');
     return areFields ? recordLines(byGrade, [null, ...down.slice(1)]) : recordLines(grid.slice(1), across, grades);
   }
+  // 身に着けるもの | □帽子 □手袋
+  const lists = grid.flatMap(([, cell]) =>
+    cell && table.columns === 2 ? [{ cell, span: textOf(cell), label: BRING }] : [],
+  );
+  const areThings = ({ span }: Value): boolean =>
+    count(span.text.split(/[ 、・□]/).map(isThing)) >= 2 && !isSentence(span.text);
+  if (lists.length > 0 && lists.every(areThings) && !down.some((label) => label?.field === 'leaveAtHome'))
+    return lists.flatMap((value) => cellLines(value, false));
   const headedAcross =
     count(across) >= Math.min(2, table.columns) || (count(across) === 1 && count(down) <= 1 && !across[0]);
   if (headedAcross && count(down) * 2 <= table.rows + 1) return recordLines(grid.slice(1), across);

@@ -17,7 +17,7 @@ interface Inset {
 }
 
 /** Lays out a page or the inside of a frame, given the figures that stand in it. */
-export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region: number): Block[] {
+export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region: number, frame?: Box): Block[] {
   let free = pieces;
   let waiting = figures.toSorted((a, b) => areaOf(b.lattice.box) - areaOf(a.lattice.box));
   const insets: Inset[] = [];
@@ -29,9 +29,9 @@ export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region
     const inside = free.filter((piece) => holds(piece.box));
     const inner = waiting.filter((other) => holds(other.lattice.box));
     const { table, frames } = contentsOf(figure, inside, inner, sheet);
-    for (const frame of frames) {
-      const nested = inner.filter((other) => holdsCentre(frame.box, other.lattice.box));
-      insets.push({ box: frame.box, blocks: () => arrange(frame.pieces, nested, sheet, sheet.newRegion()) });
+    for (const { box: walls, pieces: held } of frames) {
+      const nested = inner.filter((other) => holdsCentre(walls, other.lattice.box));
+      insets.push({ box: walls, blocks: () => arrange(held, nested, sheet, sheet.newRegion(), walls) });
     }
     if (table)
       insets.push({
@@ -62,7 +62,7 @@ export function arrange(pieces: Piece[], figures: Figure[], sheet: Sheet, region
     ...atomsOf(along, vertical),
     ...insets.map((inset) => ({ ...inset, box: inFlow(inset.box, vertical) })),
   ];
-  return flow(atoms, { sheet, region, vertical });
+  return flow(atoms, { sheet, region, vertical, frame: frame && inFlow(frame, vertical) });
 }
 
 function neighbourhoods(pieces: Piece[]): Piece[][] {

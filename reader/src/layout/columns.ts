@@ -1,10 +1,10 @@
 import type { Box } from '@otayori/core/wire/reading';
+
 import type { Block } from './blocks';
-import { bottomOf, boxAround, centreY, median, overlapY, rightOf } from './geometry';
+import { bottomOf, boxAround, centreY, median, overlapY, rightOf, type Stroke } from './geometry';
 import { rowsOf } from './lines';
-import { BULLET, DATE_IN_SENTENCE, DATE_LED, isProse, LABEL_LED, plain } from './marks';
+import { BULLET, DATE_IN_SENTENCE, DATE_LED, isLabel, isProse, LABEL_LED, plain } from './marks';
 import type { Piece } from './pieces';
-import type { Stroke } from './rules';
 
 /** What the flow arranges: a piece of text, or a table or frame that is laid out by itself. Boxes are in the flow's direction. */
 export type Atom = { box: Box; piece: Piece } | { box: Box; piece?: undefined; blocks(region: number): Block[] };
@@ -96,6 +96,19 @@ const isEntry = ({ text }: Row): boolean =>
   /[^\d\s月火水木金土日曜祝時分午前後年()/:~〜・,.-]/.test(text.replace(/^[A-Za-z]{3,9}\b|\b[A-Z][a-z]{2}\b/g, ''));
 const isDay = ({ text }: Row): boolean => /^\d{1,2}日? ?\(?[月火水木金土日](?![\d曜])/.test(text);
 
+/** Each label on the left has its value under it, and another heading beside it. */
+function areCards(lefts: Row[], rights: Row[]): boolean {
+  const heads = lefts.filter(({ text }) => isLabel(text));
+  const isHeaded = ({ box }: Row): boolean =>
+    rights.some((row) => overlapY(box, row.box) > 0 && /^\D{2,8}$/.test(row.text));
+  return (
+    heads.length >= 1 &&
+    lefts.length >= 2 * heads.length + 2 &&
+    heads.every(isHeaded) &&
+    heads.some((head) => head !== lefts[0])
+  );
+}
+
 /** Whether the two sides are read one after the other. If not, they are labels and values, or a table, and read across. */
 function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' | null {
   const [lefts, rights] = [textRows(left), textRows(right)];
@@ -118,6 +131,7 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0]?.replace(/[①-⑳\d]/, '1');
   if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
     return top && bulleted(top) && marker(lefts) === marker(rights) ? 'list' : 'columns';
+  if (areCards(lefts, rights)) return 'columns';
   if (labels) return null;
   const level = (row: Row): boolean => lefts.some(({ box }) => Math.abs(centreY(box) - centreY(row.box)) < 0.35 * em);
   const sentences = lefts.filter(({ box, text }) => box.width > 8 * em && isProse(text) && !DATE_LED.test(text));

@@ -7,11 +7,12 @@ import { bandsOf, type Line, lineOf, rowsOf, stacksOf } from './lines';
 import { paragraphsFrom, type Setting } from './paragraphs';
 
 /** Puts atoms in reading order: column by column where there are columns, else from top to bottom. */
-export function flow(atoms: Atom[], setting: Setting): Block[] {
-  const { sheet } = setting;
+export function flow(atoms: Atom[], whole: Setting): Block[] {
+  const { sheet } = whole;
   const bands = bandsOf(atoms, sheet.em);
-  const columns = columnsOf(bands, setting.vertical ? [] : sheet.ruling.across, sheet.em);
-  if (!columns) return flowDown(bands, setting);
+  const columns = columnsOf(bands, whole.vertical ? [] : sheet.ruling.across, sheet.em);
+  if (!columns) return flowDown(bands, whole);
+  const setting = { ...whole, frame: undefined };
   const { above, left, right, below, oneList } = columns;
   const apart = (): Setting => ({ ...setting, region: sheet.newRegion() });
   const inset = oneList || right.every((atom) => !atom.piece);
@@ -24,8 +25,11 @@ export function flow(atoms: Atom[], setting: Setting): Block[] {
 }
 
 function flowDown(bands: Atom[][], setting: Setting): Block[] {
-  const { sheet, vertical, region } = setting;
-  const measure = { box: boxAround(bands.flat().filter((atom) => atom.piece)), known: false };
+  const { sheet, vertical, region, frame } = setting;
+  const text = boxAround(bands.flat().filter((atom) => atom.piece));
+  // A frame has as much padding on its right as on its left.
+  const width = frame ? Math.max(text.width, frame.width - 2 * (text.x - frame.x) - sheet.em) : text.width;
+  const measure = { box: { ...text, width }, known: false };
   const blocks: Block[] = [];
   const lines: Line[] = [];
   const add = (more: Block[]): void => {

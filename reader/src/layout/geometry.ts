@@ -1,5 +1,12 @@
 import type { Box } from '@otayori/core/wire/reading';
 
+/** A rule in the terms of its own direction: it lies `at` one coordinate and runs `from` and `to` in the other. */
+export interface Stroke {
+  at: number;
+  from: number;
+  to: number;
+}
+
 export const rightOf = (box: Box): number => box.x + box.width;
 export const bottomOf = (box: Box): number => box.y + box.height;
 export const centreX = (box: Box): number => box.x + box.width / 2;

@@ -1,8 +1,8 @@
 import type { Box } from '@otayori/core/wire/reading';
-import { bottomOf, boxBetween, centreX, centreY, holdsCentre, rightOf, runsOf } from './geometry';
+import { bottomOf, boxBetween, centreX, centreY, holdsCentre, rightOf, runsOf, type Stroke } from './geometry';
 import { type Figure, NARROWEST, slotIn } from './lattice';
 import { type Piece, pieceOf } from './pieces';
-import type { Ruling, Stroke } from './rules';
+import type { Ruling } from './rules';
 
 export interface GridCell {
   row: number;

@@ -1,6 +1,6 @@
 import type { Box } from '@otayori/core/wire/reading';
 import { runsDown } from './cell-text';
-import { median, overlapY, runsOf } from './geometry';
+import { boxAround, median, overlapY, rightOf, runsOf } from './geometry';
 import { cellsOf, type GridCell } from './grid';
 import { type Figure, withHiddenRules } from './lattice';
 import { rowsOf } from './lines';
@@ -45,9 +45,11 @@ function withoutCaptions(cells: GridCell[]): GridCell[] {
   const rows = runsOf(cells, (last, next) => last.row === next.row);
   const usual = median(rows.map(({ length }) => length));
   const isClosed = (row: GridCell[]): boolean => row.every(({ closed }) => closed);
+  const runsOn = ({ pieces }: GridCell, at: number, row: GridCell[]): boolean =>
+    at === 0 || pieces.some(({ box, em }) => box.x - rightOf(boxAround(row[at - 1]?.pieces ?? [])) < 0.4 * em);
   const boxedIn = rows.filter(isClosed).length > rows.length / 2;
   const divided = rows
-    .filter((row) => row.length > 1 && !(boxedIn && !isClosed(row) && row.length < 0.6 * usual))
+    .filter((row) => row.length > 1 && (isClosed(row) || !((boxedIn && row.length < 0.6 * usual) || row.every(runsOn))))
     .flat();
   const first = divided[0]?.row ?? 0;
   const end = Math.max(...divided.map(({ row, rowSpan }) => row + rowSpan));
@@ -57,7 +59,7 @@ function withoutCaptions(cells: GridCell[]): GridCell[] {
 /** Rules also divide a newsletter into articles, and a masthead into its title and its date. */
 function isTable(filled: GridCell[], inner: Figure[], em: number): boolean {
   const hasTitle = filled.some((cell) => cell.pieces.some((piece) => piece.em > 1.6 * em));
-  if (filled.length <= 6 && hasTitle) return false;
+  if (filled.length <= 6 && (hasTitle || filled.every(holdsLines))) return false;
   if (inner.some(({ lattice }) => lattice.xs.length > 2 && lattice.ys.length > 3)) return false;
   const firstColumn = Math.min(...filled.map(({ column }) => column));
   const labels = filled.filter(({ column }) => column === firstColumn);

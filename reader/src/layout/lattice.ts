@@ -1,8 +1,10 @@
 import type { Box } from '@otayori/core/wire/reading';
-import { bottomOf, boxAround, boxBetween, centreX, centreY, median, rightOf, runsOf } from './geometry';
+
+import { bottomOf, boxAround, boxBetween, centreX, centreY, median, rightOf, runsOf, type Stroke } from './geometry';
 import { stacksOf } from './lines';
+import { isLabel } from './marks';
 import type { Piece } from './pieces';
-import type { Ruling, Stroke } from './rules';
+import type { Ruling } from './rules';
 
 /** The lines of a figure, extended across the whole of it. */
 export interface Lattice {
@@ -58,7 +60,7 @@ export function withHiddenRules(figure: Figure, pieces: Piece[], em: number): Fi
   return figureOf({ across: [...figure.ruling.across, ...across], down: [...figure.ruling.down, ...down] }, em);
 }
 
-/** A row as high as two or three, with a number at the start of each part. */
+/** A row as high as two or three, with a number at the start of each part or the headings in the first. */
 function hiddenRows({ xs, ys }: Lattice, pieces: Piece[]): number[] {
   const rows = ys.slice(1).map((bottom, index) => ({ top: ys[index] ?? 0, height: bottom - (ys[index] ?? 0) }));
   const usual = median(rows.map(({ height }) => height));
@@ -71,7 +73,13 @@ function hiddenRows({ xs, ys }: Lattice, pieces: Piece[]): number[] {
       ({ text, box }) => /^\d{1,2}\D{0,4}$/.test(text) && (xs.length > 7 || slotIn(xs, centreX(box)) === 0),
     );
     const crossed = lines.slice(1, -1).some((at) => held.some(({ box, em }) => Math.abs(centreY(box) - at) < 0.3 * em));
-    return !crossed && new Set(numbers.map(({ box }) => slotIn(lines, centreY(box)))).size === parts
+    const headings = held.filter(
+      ({ text, box }) => row === 0 && parts === 2 && slotIn(lines, centreY(box)) === 0 && isLabel(text),
+    );
+    const headed =
+      headings.length >= 2 &&
+      held.some(({ text, box }) => slotIn(lines, centreY(box)) === 1 && /\d[/月日:]/.test(text));
+    return !crossed && (headed || new Set(numbers.map(({ box }) => slotIn(lines, centreY(box)))).size === parts)
       ? lines.slice(1, -1)
       : [];
   });

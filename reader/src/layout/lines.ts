@@ -1,8 +1,8 @@
 import type { Box } from '@otayori/core/wire/reading';
-import { labelOf } from '../language/fields';
+
 import type { Glyph } from '../page';
 import { bottomOf, boxAround, boxBetween, centreY, overlapY, rightOf, runsOf } from './geometry';
-import { plain } from './marks';
+import { isLabel, plain } from './marks';
 import { bodySize, gapBetween, inFlow, isSpace, type Piece, textOf } from './pieces';
 
 /** Pieces that are read as one line. Its `box` and `stops` are in the flow's direction. */
@@ -71,7 +71,7 @@ export function spreadsLabel(before: string, after: string): boolean {
   if (pair.length === 2) return !WEEKDAYS.test(pair);
   // OCR closes some of a label's gaps and not others: 持ち 物.
   const word = `${SHORT_WORD_END.exec(before)?.[1] ?? '.'}${SHORT_WORD_START.exec(after)?.[1] ?? '.'}`;
-  return pair.length === 1 && labelOf(word)?.qualifierLength === 0;
+  return pair.length === 1 && isLabel(word);
 }
 
 /** The glyph that stands for a gap between two others. */

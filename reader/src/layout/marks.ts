@@ -1,3 +1,6 @@
+import { labelOf } from '../language/fields';
+import { respelled } from '../language/spelling';
+
 /** How lines begin and end. All of these are tried on NFKC text, in which ① is 1 and （ is (. */
 
 export const plain = (text: string): string => text.normalize('NFKC').replaceAll('·', '・').trim();
@@ -32,7 +35,7 @@ export const HEADING =
   /^[^、。]*(?:について|に向けて|お知らせ|おしらせ|お願い|おねがい|ご案内|の予定|よてい|[方様]へ|[】〉》>])$|^([^\p{L}\p{N}]).*\1$/u;
 /** What cannot begin a line that is new. */
 export const OPEN_START =
-  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|まで|です|ます|ください|\([^)]*\)[、・])/;
+  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|[ぁ-ん]{1,2}。|まで|です|ます|ください|\([^)]*\)[、・])/;
 /** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
 export const PARTICLE_END =
   /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;
@@ -44,6 +47,14 @@ export function isProse(text: string): boolean {
   return hiragana >= 3 && hiragana >= 0.2 * text.length && /[をはがにでての、]/.test(text);
 }
 
+/** 持ち物, ばしょ: a field's name and nothing else. */
+export function isLabel(text: string): boolean {
+  return labelOf(respelled(text))?.qualifierLength === 0;
+}
+
 export function hasOpenBracket(text: string): boolean {
   return /[(「『][^)」』]{0,40}$/.test(text);
 }
+
+/** 〃 and what OCR makes of it, or an arrow: the same as the cell before. */
+export const DITTO = /^(?:[〃″"”'々↓⇓⇩→⇒|｜│]+|[―─—ー-]{2,}[→>]?|同上|同左|[〜～~nIク])$/;

@@ -1,3 +1,4 @@
+import type { Box } from '@otayori/core/wire/reading';
 import type { Glyph } from '../page';
 import type { Paragraph } from './blocks';
 import { bottomOf, boxAround, runsOf } from './geometry';
@@ -22,6 +23,8 @@ export interface Setting {
   sheet: Sheet;
   region: number;
   vertical: boolean;
+  /** The frame that the text has to itself, in the flow's direction. */
+  frame?: Box | undefined;
 }
 
 /** Joins the text of two lines. English needs its space back; Japanese has none. */

@@ -1,12 +1,6 @@
 import type { PageText, Rule } from '../page';
-import { runsOf } from './geometry';
-
-/** A rule in the terms of its own direction: it lies `at` one coordinate and runs `from` and `to` in the other. */
-export interface Stroke {
-  at: number;
-  from: number;
-  to: number;
-}
+import { withoutCreases } from './creases';
+import { runsOf, type Stroke } from './geometry';
 
 export interface Ruling {
   across: Stroke[];
@@ -20,33 +14,18 @@ export const downRulesOf = ({ down }: Ruling): Rule[] =>
   down.map(({ at, from, to }) => ({ x1: at, y1: from, x2: at, y2: to }));
 
 /** Joins the dashes and cell borders of each printed line, and squares rounded corners. */
-export function rulingOf({ rules, width, height }: PageText, em: number, slack: number, exact: boolean): Ruling {
+export function rulingOf(page: PageText, em: number, slack: number, exact: boolean): Ruling {
+  const { rules } = page;
   const isAcross = (rule: Rule): boolean => Math.abs(rule.x2 - rule.x1) >= Math.abs(rule.y2 - rule.y1);
   const stroke = (at: number, a: number, b: number): Stroke => ({ at, from: Math.min(a, b), to: Math.max(a, b) });
   const across = rules.filter(isAcross).map(({ x1, y1, x2, y2 }) => stroke((y1 + y2) / 2, x1, x2));
   const down = rules.filter((rule) => !isAcross(rule)).map(({ x1, y1, x2, y2 }) => stroke((x1 + x2) / 2, y1, y2));
   const long = ({ from, to }: Stroke): boolean => to - from > 0.9 * em;
-  const printed = (strokes: Stroke[], extent: number): Stroke[] =>
-    joinCollinear(exact ? strokes : withoutFolds(strokes, extent, em), slack).filter(long);
-  const ruling = { across: printed(across, width), down: printed(down, height) };
+  const printed = (strokes: Stroke[], isDown: boolean): Stroke[] =>
+    joinCollinear(exact ? strokes : withoutCreases(strokes, page, isDown, em), slack).filter(long);
+  const ruling = { across: printed(across, false), down: printed(down, true) };
   squareCorners(ruling, em, slack);
   return ruling;
-}
-
-/** A crease looks like a rule, but runs on into the margin, where nothing is printed. */
-function withoutFolds(strokes: Stroke[], extent: number, em: number): Stroke[] {
-  const margin = 0.025 * extent;
-  const inLine = (a: Stroke, b: Stroke): boolean => Math.abs(a.at - b.at) < 0.3 * em;
-  const reaching = strokes.filter(({ from, to }) => (from < margin || to > extent - margin) && to - from > 3 * em);
-  // On a page that is cropped to its table, all the rules reach the edge.
-  const folds =
-    runsOf(
-      reaching.toSorted((a, b) => a.at - b.at),
-      inLine,
-    ).length > 5
-      ? []
-      : reaching;
-  return strokes.filter((stroke) => !folds.some((fold) => inLine(fold, stroke)));
 }
 
 function joinCollinear(strokes: Stroke[], slack: number): Stroke[] {
@@ -116,5 +95,17 @@ export function figuresOf({ across, down }: Ruling, slack: number): Ruling[] {
     }
     if (figure.across.length > 0 && figure.across.length + figure.down.length > 2) figures.push(figure);
   }
-  return figures;
+  return figures.map(({ across: rows, down: columns }) => ({
+    across: anchored(rows, columns, slack),
+    down: anchored(columns, rows, slack),
+  }));
+}
+
+/** An arrow across some days, or a crease, crosses a table's rules and ends on none, where the others all do. */
+function anchored(strokes: Stroke[], others: Stroke[], slack: number): Stroke[] {
+  const endsOn = (stroke: Stroke, end: number): boolean =>
+    others.some((other) => Math.abs(other.at - end) <= 1.5 * slack && reaches(other, stroke.at, slack));
+  const held = strokes.filter((stroke) => endsOn(stroke, stroke.from) || endsOn(stroke, stroke.to));
+  const closed = held.filter((stroke) => endsOn(stroke, stroke.from) && endsOn(stroke, stroke.to));
+  return closed.length >= Math.max(3, 0.5 * strokes.length) ? held : strokes;
 }

@@ -1,8 +1,8 @@
-import { boxAround, boxBetween, centreY, holdsCentre, median, rightOf, runsOf } from './geometry';
+import { boxAround, boxBetween, centreY, holdsCentre, median, rightOf, runsOf, type Stroke } from './geometry';
 import { type Figure, figureOf, slotIn } from './lattice';
 import { stacksOf } from './lines';
 import type { Piece } from './pieces';
-import type { Ruling, Stroke } from './rules';
+import type { Ruling } from './rules';
 
 const FEWEST_RULES = 5;
 /** In ems. */

@@ -64,7 +64,7 @@ export function withWallCalendar(figures: Figure[], pieces: Piece[], ruling: Rul
     days.every((day) => holdsCentre(box, day.box)) &&
     new Set(days.map(({ x, box: at }) => `${slotIn(xs, x)} ${slotIn(ys, centreY(at))}`)).size === days.length &&
     [...new Set(days.map(({ x }) => slotIn(xs, x)))].every(
-      (slot) => (xs[slot + 1] ?? 0) - (xs[slot] ?? 0) < 1.4 * step,
+      (slot) => Math.abs((xs[slot + 1] ?? 0) - (xs[slot] ?? 0) - step) < 0.2 * step,
     );
   if (figures.some(partsAll)) return figures;
 

@@ -1,4 +1,5 @@
 import type { Box } from '@otayori/core/wire/reading';
+import { monthIn } from '../language/dates';
 import { bottomOf, boxAround, overlapX, rightOf } from './geometry';
 import type { Line } from './lines';
 import * as marks from './marks';
@@ -50,6 +51,15 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [true, ({ before, next }) => marks.hasOpenBracket(before) && /^[^(「『]*[)」』]/.test(next.text)],
   // 水筒・帽子／・タオル
   [true, ({ full, head, last, next }) => full && /^・/.test(next.text) && !isBulleted(head) && /.・/.test(last.text)],
+  // Oct／20. Each slot
+  [
+    true,
+    ({ full, last, next }) =>
+      full &&
+      /\b[A-Z][a-z]{2,8}\.?$/.test(last.text) &&
+      monthIn(last.text.slice(-10)) !== null &&
+      /^\d/.test(next.text),
+  ],
   [false, ({ next }) => isBulleted(next)],
   [true, ({ next }) => marks.OPEN_START.test(next.text)],
   // 5月／22日, 12日／(金)
@@ -118,12 +128,22 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
       !/^[(\d]/.test(next.text) &&
       !/[)\d]$/.test(last.text),
   ],
+  // □そろばん　□受験票／電卓は使えません。
+  [
+    false,
+    ({ first, head, last, next }) =>
+      first && isBulleted(head) && last.text.split(last.text.charAt(0)).length > 3 && marks.isProse(next.text),
+  ],
   // A signature, set flush right.
   [
     false,
     ({ first, last, measure, before }) => first && last.box.width < 0.45 * measure.box.width && !isPunctuated(before),
   ],
-  [true, ({ full, last, before, next }) => full && isWide(last, 7) && marks.isProse(before + next.text)],
+  [
+    true,
+    ({ full, last, before, next }) =>
+      full && isWide(last, /[ぁ-ん]/.test(before) ? 7 : 13) && marks.isProse(before + next.text),
+  ],
   // 水筒、帽子、レジャー／シート
   [true, ({ full, last, indented }) => full && !indented && isWide(last, 12) && /.[、・/,]/.test(last.text)],
   // Text that runs round a picture ends short of the margin, line after line.

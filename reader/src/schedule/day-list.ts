@@ -8,7 +8,8 @@ import { commonest } from './fields';
 import { captionOf, dateOf, startingMonth, withMonths } from './months';
 
 /** 2 水 きゅうしょく, and the same once OCR has dropped the spaces. */
-const DAY_AND_WEEKDAY = /^(\d{1,2}) ?([月火水木金土日])(?!曜| ?[(\d]{1,2}[日)月火水木金土]) ?/;
+const DAY_AND_WEEKDAY =
+  /^(\d{1,2}) ?([月火水木金土日])(?!曜|[の号分](?:予定|行事|よてい|$)|(?<=\d月)$| ?[(\d]{1,2}[日)月火水木金土]) ?/;
 /** A line that adds to the entry above. */
 const DETAIL = /^[(※]|^(?:午[前後]|ご[ぜご]ん?)? ?\d{1,2} ?[:時じ]/;
 const FEWEST_DAYS = 4;

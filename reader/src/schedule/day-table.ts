@@ -82,7 +82,7 @@ function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, columns
   const textOf = (days: DayRow[], paragraphs: Paragraph[], headings: Paragraph[]): DatedText[] => {
     const [first, last] = [days[0], days.at(-1)].map((day) => day && dated.get(day));
     if (!first || paragraphs.length === 0) return [];
-    return [{ ...first, endDate: last && last !== first ? last.date : first.endDate, paragraphs, headings }];
+    return [{ ...first, endDate: last && last.date > first.date ? last.date : first.endDate, paragraphs, headings }];
   };
   const cells = fields.all.filter(
     (field) => columns.includes(field.column) && field.row >= strip.firstRow && field.text !== '',

@@ -60,9 +60,10 @@ function squaresOf(fields: Fields, { starts, firstRow }: Week): Square[] {
   const weeks = runsOf(
     rows,
     (last, next) =>
-      !numbered(next) &&
-      (rows.length > 7 ||
-        last.every(({ field, mark }) => field.text === '' || (mark && !mark.rest && field.paragraphs.length === 1))),
+      (next.length < starts.length / 2 && !next.some(({ mark }) => mark)) ||
+      (!numbered(next) &&
+        (rows.length > 7 ||
+          last.every(({ field, mark }) => field.text === '' || (mark && !mark.rest && field.paragraphs.length === 1)))),
   );
   return weeks.flatMap((week, index) =>
     week.flatMap((row, line) =>

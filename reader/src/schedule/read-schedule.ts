@@ -1,10 +1,12 @@
 import { addDays, daysBetween } from '@otayori/core/dates';
 import type { DateContext } from '../language/years';
 import { type Block, type Paragraph, paragraphsOf, type Table } from '../layout/blocks';
+import { DITTO } from '../layout/marks';
 import { readDayList } from './day-list';
 import { readDayTable, readWeekTable } from './day-table';
 import type { DatedText, ScheduleEntry } from './entry';
 import { fieldsOf } from './fields';
+import { readLegend } from './legend';
 import { readMonthGrid } from './month-grid';
 import { type Caption, captionOf } from './months';
 import { readYearPlan } from './year-plan';
@@ -17,9 +19,6 @@ export interface Schedule {
   notes: Map<Block, Paragraph[]>;
 }
 
-/** 〃, an arrow or a line: the same as the day before. */
-const DITTO = /^(?:[〃″"”々↓⇓⇩▼→⇒|｜│]+|同上|同左|〜|～)$/;
-
 /** Finds the tables in which a text's place gives its day. */
 export function readSchedule(blocks: Block[], context: DateContext): Schedule {
   const schedule: Schedule = { entries: [], used: new Set(), notes: new Map() };
@@ -29,7 +28,9 @@ export function readSchedule(blocks: Block[], context: DateContext): Schedule {
     for (const line of list?.used ?? []) schedule.used.add(line);
     const texts = block.type === 'table' && readTable(block, captionOf(blocks, index), context);
     if (!texts) return;
-    const byDay = texts.toSorted((a, b) => daysBetween(b.date, a.date));
+    const legend = readLegend(blocks, index, texts);
+    for (const key of legend.used) schedule.used.add(key);
+    const byDay = [...texts, ...legend.texts].sort((a, b) => daysBetween(b.date, a.date));
     for (const text of withDittos(byDay)) schedule.entries.push({ ...text, block });
     const dated = new Set(texts.flatMap(({ paragraphs }) => paragraphs.flatMap(({ glyphs }) => glyphs)));
     const isNote = ({ text, glyphs }: Paragraph): boolean =>
