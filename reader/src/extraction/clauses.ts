@@ -2,6 +2,7 @@ import { BRINGING, CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFOR
 import { CLOSURE } from '../language/events';
 import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
+import { ASIDE } from '../language/phrases';
 import type { DayMention } from './days';
 import type { Statement } from './statement';
 
@@ -50,10 +51,20 @@ function roleOf({ span, skeleton, label }: Statement, day: DayMention, { start, 
   if (RAIN.test(span.text.slice(0, day.start).slice(-30)) || /^[^、。]{0,4}(?:予備日|順延)/.test(after)) return 'rain';
   if (CANCELLED.test(after)) return 'idle';
   if (label?.field === 'rainDate') return 'rain';
-  const isMoney = label?.field === 'fee' || /集金袋|月謝袋|[費代料金円]〼*を/.test(skeleton + span.text);
+  const isMoney = label?.field === 'fee' || /集金袋|月謝袋|[費代料金円]〼*[をは]/.test(skeleton + span.text);
   if (label?.field === 'deadline' || (isMoney && BRINGING.test(after) && !/当日/.test(whole))) return 'due';
+  const request = after.replace(ASIDE, '');
+  const applies =
+    APPLYING.test(request) &&
+    !/^[^、]{0,8}(?:から|より)/.test(request) &&
+    (/ください/.test(request) || label?.field === 'handIn');
   const asksOnTheDay = !/^の[^朝]/.test(after) || after.length < 12;
-  return asksOnTheDay && (HANDING_IN.test(after) || PAYING.test(after) || /\b(?:collected|charged)\b/.test(before))
+  return asksOnTheDay &&
+    (applies ||
+      HANDING_IN.test(request) ||
+      PAYING.test(request) ||
+      (isMoney && /集め/.test(request)) ||
+      /\b(?:collected|charged)\b/.test(before))
     ? 'due'
     : 'plain';
 }

@@ -116,13 +116,11 @@ export function findDays(text: string, calendar: Calendar): DayMention[] {
       relatives.find(({ end }) => end <= day.start && /^[の、 ]?$/.test(text.slice(end, day.start)))?.start ??
       day.start;
   }
-  const unwritten = relatives
-    .filter(standsAlone)
-    .map((relative) => ({
-      ...relative,
-      endDate: null,
-      others: [],
-      surelyAhead: /^(?:明|あした|あさって|再?来)/.test(text.slice(relative.start)),
-    }));
+  const unwritten = relatives.filter(standsAlone).map((relative) => ({
+    ...relative,
+    endDate: null,
+    others: [],
+    surelyAhead: /^(?:明|あした|あさって|再?来)/.test(text.slice(relative.start)),
+  }));
   return [...days, ...unwritten].sort((a, b) => a.start - b.start);
 }

@@ -17,6 +17,7 @@ import type { Finding, Notice } from './finding';
 import { type Header, readHeader } from './header';
 import { itemsOf, storable } from './items';
 import { type Line, linesOf } from './lines';
+import { mendPage } from './mend-page';
 import { merge } from './merge';
 import { subjectOf } from './naming';
 import { Occasions } from './occasions';
@@ -74,7 +75,7 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
 
 /** Reads a notice from the text of its pages. docs/reading.md describes the steps. */
 export function extractNotice(pages: PageText[], capturedOn: CalendarDate): Reading {
-  const { blocks, fullText, textRuns } = layOut(pages);
+  const { blocks, fullText, textRuns } = layOut(pages.map(mendPage));
   const text = cleanText(fullText);
   const style = dateStyleOf(text);
   const paragraphs = blocks.flatMap(paragraphsOf).filter(({ aside }) => !aside);

@@ -101,7 +101,7 @@ function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span |
           (isAlone || OFFICE_HOLDER.test(after.slice(0, 6)) || /^長/.test(after) ? 2 : 0) +
           (/発行|主催|差出人|from/i.test(text) && start < 4 ? 3 : 0) +
           (/立|PTA|父母/.test(name.text) ? 0.5 : 0) -
-          (ADDRESSEE.test(text) ||
+          ((ADDRESSEE.test(text) && after.length < 6) ||
           /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラウンド|にて|\d階)/.test(after) ||
           (/^[ぁ-ん]{0,4}の/.test(name.text) && name.text.length < 7)
             ? 4
@@ -172,6 +172,18 @@ function wholeTitle(title: Candidate, candidates: Candidate[]): Candidate[] {
   });
 }
 
+/** A group chat bears its name and the number of its members: < FCはやて U-10 (24). */
+function chatGroupOf(candidates: Candidate[]): Candidate | undefined {
+  return candidates.slice(0, 4).flatMap((candidate) => {
+    const name = /^[<く‹←]? ?(?:\d{1,3}\+? )?(?!受信|メール|inbox)([^<].{2,30}?) ?\(\d{1,3}\)[^\p{L}]{0,8}$/diu.exec(
+      candidate.span.text,
+    )?.indices?.[1];
+    return name && candidate.depth < 0.12 && !TITLE_WORD.test(candidate.span.text)
+      ? [{ ...candidate, span: slice(candidate.span, ...name) }]
+      : [];
+  })[0];
+}
+
 export function readHeader(
   paragraphs: readonly Paragraph[],
   pageHeight: number,
@@ -187,6 +199,8 @@ export function readHeader(
       depth: paragraph.page + (paragraph.vertical ? byOrder : Math.min(byOrder, paragraph.box.y / pageHeight)),
     };
   });
+  const group = chatGroupOf(candidates);
+  if (group) return { title: group.span, issuer: group.span, noticeDate: null, used: new Set([group.paragraph]) };
   const title = best(candidates.map((candidate) => [candidate, titleScore(candidate)]));
   const parts = title ? wholeTitle(title, candidates) : [];
   const [noticeDate = null, dateline] = noticeDateOf(candidates, capturedOn, style) ?? [];

@@ -1,13 +1,15 @@
+import { findAmounts } from '../language/amounts';
 import { findDates } from '../language/dates';
 import { isEventName } from '../language/events';
 import { EMPTY_HEADING, IDLE_HEADING, ORNAMENT, TITLE_WORD } from '../language/headings';
 import { blotted } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
-import { isThing, THING_WORD } from '../language/things';
+import { endsInThing, THING_WORD } from '../language/things';
 import { findTimes } from '../language/times';
 import type { DatedPart } from './dated-lines';
 import { isSentence, type Line } from './lines';
 import type { Row } from './statement';
+import { thingsInRun } from './thing-lists';
 
 const LARGE_TYPE = 1.13;
 const HEADING_BULLET = /[■◆◎●◇○〇★☆▼▶♪\d①-⑳]|\p{Extended_Pictographic}/u;
@@ -73,10 +75,18 @@ export function isHeading(
 ): boolean {
   const text = wordsOf(line);
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
-  if (findDates(text).length && !/予定|行事/.test(text)) return false;
+  if (findDates(line.span.text).length && !/予定|行事/.test(text)) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
   if (line.heading) return !(inThingList && !isEventName(text) && !TITLE_WORD.test(text) && !EMPTY_HEADING.test(text));
-  if (line.hanging || isNote(line) || text.includes('。') || findTimes(text).length) return false;
+  if (
+    line.hanging ||
+    isNote(line) ||
+    findAmounts(text).length ||
+    thingsInRun(line.span).length ||
+    text.includes('。') ||
+    findTimes(text).length
+  )
+    return false;
   const isLarger = line.paragraph.size >= LARGE_TYPE && line.paragraph.size > 1.08 * (next?.paragraph.size ?? 1);
   if (isLarger && isSentence(text) && !/ました|、/.test(text)) return true;
   if (isSentence(text) && !/^[^、]{2,16}(?:ます|しょう|う!?|!)$/.test(text)) return false;
@@ -85,7 +95,7 @@ export function isHeading(
   if (next && isDayAlone(next) && follows(next, line) && !line.bullet.startsWith('・') && !isSentence(text))
     return !(inRow && previous && follows(line, previous));
   const sameBullet = previous?.bullet.replace(/[\d①-⑳]/g, '0') === line.bullet.replace(/[\d①-⑳]/g, '0');
-  if (inThingList && (isThing(text) || (sameBullet && line.bullet !== '' && !previous?.label)))
+  if (inThingList && (endsInThing(text) || (sameBullet && line.bullet !== '' && !previous?.label)))
     return TITLE_WORD.test(text);
   if (
     isLarger ||

@@ -16,7 +16,10 @@ const isPayment = (finding: Finding): boolean =>
 function isSameEvent(kept: Finding, later: Finding): boolean {
   if (kept.role === 'rainDate' || later.role === 'rainDate') return kept.role === later.role;
   if (kept.statement.row && later.statement.row && kept.statement.section === later.statement.section) {
-    return kept.name.text === later.name.text && kept.times[0]?.time === later.times[0]?.time;
+    return (
+      kept.name.text === later.name.text &&
+      (kept.times[0]?.time === later.times[0]?.time || !kept.times.length || !later.times.length)
+    );
   }
   const bothAre = (sign: RegExp): boolean => sign.test(kept.name.text) && sign.test(later.name.text);
   const isVague = !later.statement.row && (later.borrowedName || later.doubt !== undefined);

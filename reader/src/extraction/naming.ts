@@ -2,8 +2,8 @@ import { isEventName } from '../language/events';
 import { ADDRESSEE, EMPTY_HEADING, OFFICE_HOLDER, ORGANISATION, ORNAMENT, TITLE_FRAME } from '../language/headings';
 import { ASIDE, isEnglish, type Phrase } from '../language/phrases';
 import type { Notice } from './finding';
-import { type Span, slice, trim, without } from './span';
-import type { Statement } from './statement';
+import { join, type Span, slice, trim, without } from './span';
+import type { Section, Statement } from './statement';
 
 /** Words that many events share, and that alone point to none. */
 const COMMON_WORD =
@@ -68,10 +68,29 @@ export function topicOf(statement: Statement, notice: Notice): Span | null {
   return subjectOf(statement.section.heading) ?? notice.subject;
 }
 
+const sizeOf = (span: Span): number => span.letters[0]?.paragraph.size ?? 1;
+
+/** A heading right under a larger one is its subtitle. */
+function withMainHeading(own: Span | null, above?: Section): Span | null {
+  const main = above && !above.statements.length ? subjectOf(above.heading) : null;
+  if (
+    !own ||
+    !main ||
+    sizeOf(main) < 1.08 * sizeOf(own) ||
+    main.letters[0]?.paragraph.region !== own.letters[0]?.paragraph.region
+  )
+    return own;
+  return main.text.length + own.text.length < 26
+    ? join([main, own])
+    : isEventName(own.text) && !isEventName(main.text)
+      ? own
+      : main;
+}
+
 /** The same, where only an event will do. The nearest heading that names one wins over the title. */
 export function eventTopicOf(statement: Statement, notice: Notice): Span | null {
-  const own = subjectOf(statement.section.heading);
   const earlier = notice.sections.slice(0, notice.sections.indexOf(statement.section)).reverse();
+  const own = withMainHeading(subjectOf(statement.section.heading), earlier[0]);
   const open = earlier
     .slice(0, earlier.findIndex(({ statements }) => statements.some(({ row }) => row)) >>> 0)
     .slice(0, 3);

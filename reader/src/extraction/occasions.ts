@@ -69,6 +69,14 @@ export class Occasions {
       (event) => event.statement.section === statement.section && event.statement.order <= statement.order,
     );
     const last = earlier.at(-1);
+    if (
+      last &&
+      !last.statement.row &&
+      statement.line.label === null &&
+      statement.label?.field === 'bring' &&
+      earlier[0]?.statement.row
+    )
+      return earlier[0];
     if (!last?.statement.row) return earlier.find((event) => event.statement === last?.statement);
     const start = this.notice.statements
       .slice(0, last.statement.order)

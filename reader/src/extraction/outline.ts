@@ -82,6 +82,8 @@ class Outliner implements Outline {
     ) {
       this.open(line.span, this.section.isSlip);
       this.headingLine = line;
+      if (/持ち物|(?:用意|準備|持って)[ぁ-ん]{2,7}(?:もの|物)/.test(line.span.text))
+        this.label = { field: 'bring', span: line.span, qualifier: line.span };
       return;
     }
     if (this.startsAfresh(line, previous, awaitsValue)) this.open(null, this.section.isSlip);
@@ -171,8 +173,8 @@ class Outliner implements Outline {
       parts.length &&
       !line.label &&
       !line.hanging &&
-      ['bring', 'leaveAtHome', 'place'].includes(this.label?.field ?? '') &&
-      !parts.every(({ words }) => isThing(words.text))
+      ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
+      !parts.every(({ words }) => isThing(words.text) || FORM.test(words.text))
     )
       this.label = null;
     for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {

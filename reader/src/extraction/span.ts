@@ -54,7 +54,7 @@ export function spanOf(paragraph: Paragraph): Span {
   const closed = join([without(slice(whole, 0, labelEnd), /(?<=[^\d .]) /), slice(whole, labelEnd)], '');
   const single = without(
     closed,
-    /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
+    /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=(?:^|[^\d ])[12]) (?=\d日 ?\()|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
   );
   return trim(respell(single, OTHER_SPELLING, respelled));
 }

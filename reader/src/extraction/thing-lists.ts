@@ -1,7 +1,7 @@
 import { RULED_OUT, SUPPLIED } from '../language/cues';
 import { ORNAMENT } from '../language/headings';
 import { ASIDE, isEnglish, skeletonOf } from '../language/phrases';
-import { isThing, NO_THING } from '../language/things';
+import { endsInThing, isThing, NO_THING } from '../language/things';
 import { type Span, slice, split, stretchesOf, trim, without } from './span';
 
 export interface Thing {
@@ -10,7 +10,7 @@ export interface Thing {
 }
 
 const SEPARATOR =
-  /[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
+  /[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=名)ノ(?=名)|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
 const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
 /** 2枚, 1人2本ずつ, ×2 */
 const QUANTITY =
@@ -50,4 +50,12 @@ export function listedThings(list: Span): Thing[] {
       ? [{ name, notes: [...quantities, ...asides] }]
       : [];
   });
+}
+
+/** 上靴、水筒、タオル is a list of things with or without its label, and whatever stands before it. */
+export function thingsInRun(span: Span): Thing[] {
+  const runs = split(span, /[①-⑳:]/)
+    .filter(({ text }) => /[、・]/.test(text))
+    .map(listedThings);
+  return runs.find((things) => things.length >= 3 && things.every(({ name }) => endsInThing(name.text))) ?? [];
 }

@@ -1,5 +1,5 @@
 import { addDays } from '@otayori/core/dates';
-import { CONTACT, RULED_OUT } from '../language/cues';
+import { CONTACT } from '../language/cues';
 import { announcedField } from '../language/fields';
 import { FORM, PAYMENT } from '../language/paperwork';
 import { isThing } from '../language/things';
@@ -11,29 +11,31 @@ import { isNote } from './line-roles';
 import type { Occasion, Occasions } from './occasions';
 import { slice } from './span';
 import type { Statement } from './statement';
-import { listedThings } from './thing-lists';
+import { listedThings, thingsInRun } from './thing-lists';
 import { type AskedThing, askedThings } from './thing-prose';
 
 const LIST_IN_SENTENCE =
   /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装)(?:は|として)、?(.{2,}?)(?:です|になります|となります|を|$)/d;
 
-/** 上靴、水筒、タオル is a list of things with or without its label. */
-function isBareList({ span, label, row, isSentence, section }: Statement): boolean {
-  if (isSentence || row || (label && label.field !== 'when') || section.isSlip || !/[、・]/.test(span.text))
-    return false;
-  const members = listedThings(span);
-  return (
-    members.length >= 3 &&
-    members.every(({ name }) => isThing(name.text)) &&
-    !RULED_OUT.test(section.heading?.text ?? '')
-  );
-}
-
 function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
   const { span, label, line } = statement;
   if (label?.field === 'leaveAtHome' && !statement.isSentence) return [];
   if (announcedField(span.text)) return [];
-  const inList = label?.field === 'bring' || isBareList(statement);
+  const inList = label?.field === 'bring';
+  const mayBeList =
+    !inList &&
+    !statement.isSentence &&
+    !statement.row &&
+    !statement.section.isSlip &&
+    (!label || label.field === 'when');
+  if (
+    mayBeList &&
+    thingsInRun(span).length &&
+    !/回収|販売|景品|忘れ物|落とし物|持ち帰|献立|禁止/.test(
+      `${statement.section.heading?.text}${notice.statements[statement.order - 1]?.span.text}`,
+    )
+  )
+    return thingsInRun(span).map((thing) => ({ ...thing, at: 0 }));
   const told = LIST_IN_SENTENCE.exec(span.text)?.indices?.[1];
   if (told) return listedThings(slice(span, ...told)).map((thing) => ({ ...thing, at: told[0] }));
   const isRemark =

@@ -58,7 +58,10 @@ function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
   for (const { start, end } of [...skeleton.matchAll(/[a-z\d名][a-z\d名'’&-]*/gi)].map(stretchOf)) {
     if (ENGLISH_GRAMMAR.test(text.slice(start, end))) continue;
     const last = phrases.at(-1);
-    if (last && skeleton.slice(last.end, start) === ' ') last.end = end;
+    const gap = last && text.slice(last.end, start);
+    const isTitleCase =
+      last && /^[A-Z]\S* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
+    if (last && (gap === ' ' || isTitleCase)) last.end = end;
     else phrases.push({ start, end, particle: ' ' });
   }
   return phrases;

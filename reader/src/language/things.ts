@@ -19,7 +19,7 @@ const CLOTHES = `
   水着 みずぎ ゴーグル ラッシュガード 雨具 あまぐ かっぱ がっぱ 合羽 レインコート すね当て すねあて レガース グローブ 眼鏡 めがね
   おむつ おしりふき 名札 なふだ ヘアゴム ベルト 腕時計`;
 const MEALS = `
-  弁当 水筒 水とう すいとう 飲み物 飲物 のみもの 飲料 お茶 麦茶 ドリンク おにぎり おやつ お菓子 おかし 昼食 軽食 補食 主食
+  弁当 水筒 水とう すいとう 飲み物 飲物 のみもの 飲料 お茶 麦茶 ドリンク おにぎり おやつ お菓子 おかし 昼食 軽食 補食 主食 ごはん ご飯
   お箸 おはし スプーン フォーク コップ カップ おわん お椀 お皿 食器 ナフキン ナプキン ランチョンマット ランチマット おしぼり
   歯ブラシ 歯ぶらし はぶらし 歯みがき 歯磨き ふきん 布巾 タッパー 哺乳瓶 ミルク 保冷剤`;
 const SCHOOL_THINGS = `
@@ -27,7 +27,7 @@ const SCHOOL_THINGS = `
   分度器 コンパス はさみ セロテープ テープ ボンド クレヨン クレパス クーピー マジック サインペン ネームペン ボールペン 絵の具 えのぐ
   パレット 彫刻刀 粘土 ねんど 折り紙 おりがみ 画用紙 半紙 墨汁 文鎮 太筆 小筆 どうぐばこ 道具箱 道具 どうぐ 用具 教科書 きょうかしょ
   ノート ドリル プリント ファイル ワーク テキスト 問題集 辞典 辞書 地図帳 連絡帳 れんらくちょう 自由帳 じゆうちょう 手帳 しおり
-  宿題 日記 作文 作品 図書 絵本 えほん 楽譜 リコーダー ハーモニカ ピアニカ カスタネット 楽器 タブレット パソコン 端末 充電器
+  宿題 日記 作文 作品 図書 絵本 えほん 楽譜 リコーダー ハーモニカ ピアニカ カスタネット 楽器 チューナー 譜面台 メトロノーム タブレット パソコン 端末 充電器
   イヤホン クロームブック chromebook ipad そろばん 電卓 おはじき ブロック なわとび 縄跳び とびなわ 短縄 ボール ラケット バット 竹刀
   バインダー 通知表 つうちひょう あゆみ 短冊 たんざく 植木鉢 うえきばち あさがお 虫かご むしかご 虫取り網 虫めがね スコップ シャベル`;
 const BAGS = `
@@ -46,8 +46,10 @@ const ENGLISH = `
   rucksack torch flashlight pillow blanket book notebook pencil pen ruler calculator folder laptop instrument recorder apron
   helmet umbrella toothbrush toiletries medication photo box shorts trousers pants jumper sweater fleece mat slipper toy`;
 
+export const THINGS = [CLOTHES, MEALS, SCHOOL_THINGS, BAGS, HOUSEHOLD].join(' ');
+
 /** Things that children bring or wear, long enough to be known anywhere in a sentence. */
-export const THING_WORD = pattern`${inEitherKana(words([CLOTHES, MEALS, SCHOOL_THINGS, BAGS, HOUSEHOLD].join(' ')))}|\b${words(ENGLISH)}(?:e?s)?\b`;
+export const THING_WORD = pattern`${inEitherKana(words(THINGS))}|\b${words(ENGLISH)}(?:e?s)?\b`;
 
 /** Short words and endings that name a thing only at the end of a phrase: ごみ袋, 保護者証, のり. */
 const THING_ENDING = pattern`(?:[袋靴帽服着傘筆箱鉢皿箸薬券証帳紙布巾芯缶瓶具本]|セット|グッズ|用品|一式|ペン|ゴム|ピン|板|入れ|${words('のり かさ くつ はし くし ふで ひも はち あみ ふく びん ほん お金')})$`;
@@ -63,3 +65,10 @@ export const NO_THING = pattern`(?:${words(`
   年生 準備 用意 持参 持ち物 もの 物 品 方 人 者 皆様 皆さん 子 子ども お子さん お子様 お子さま 児童 生徒 園児 家庭 各自 全員 場合 際 時 とき 日 当日
   朝 毎日 以下 下記 次 上記 左記 程度 こと 手 体 力 練習 学習 授業 活動 休養 睡眠 補給 対策 徒歩 車 自転車 バス 付き添い 同伴 送迎 受診 治療
 `)})$`;
+
+const ENDS_IN_THING = pattern`(?:${THING_WORD}|${THING_ENDING})(?:類|一式|セット|など|等)? ?(?:[\d一二三]+.)?$`;
+
+/** Stricter than `isThing`: 替えの靴下 is a thing, 用具の搬入 is not. */
+export function endsInThing(name: string): boolean {
+  return ENDS_IN_THING.test(name);
+}

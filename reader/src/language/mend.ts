@@ -1,0 +1,113 @@
+import { OCCASIONS } from './events';
+import { THINGS } from './things';
+
+/** Frequent words of notices, beside the names of things and events. A word here is also safe from being "mended". */
+const EVERYDAY_WORDS = `
+  アンケート アレルギー インフルエンザ グラウンド ホール プール クラブ クラス バス コース グループ スポーツ ボランティア ページ ホームページ アプリ
+  メール フォーム スケジュール カレンダー サッカー ピアノ バレエ ダンス レッスン スタート センター パスワード ポスト ペア ペン パン ピン ポール
+  ガード ハード パート パーク ベスト ブレザー ビニール プラスチック ガラス ゲーム スピーチ プレート ボード ボタン バザー ピーマン リトミック
+  カウンセラー チェック チャレンジ キャリア コーチ チーム サークル スタジオ ステージ ロッカー トイレ ルール ポイント サイズ サイン コピー
+  ください ございます いただき おねがい ありがとう ましょう ありません できません かけっこ おたより だより よてい もちもの しめきり すいどう
+  懇談 教諭 締切 申込 保護者 提出 持参 卒業 令和 雨天 順延 延期 振替 徴収 休園 登園 降園`;
+
+/** Letters that a recogniser takes for one another, beside voicing marks and small kana. */
+const CONFUSED = [
+  'ぁあ',
+  'ぃい',
+  'ぅう',
+  'ぇえ',
+  'ぉお',
+  'っつ',
+  'ゃや',
+  'ゅゆ',
+  'ょよ',
+  'ァア',
+  'ィイ',
+  'ゥウ',
+  'ェエ工',
+  'ォオ才',
+  'ッツ',
+  'ャヤ',
+  'ュユ',
+  'ョヨ',
+  'ー一',
+  'ニ二',
+  'ミ三',
+  'カ力',
+  'タ夕',
+  'ロ口',
+  'ト卜',
+  'ハ八',
+  'へヘ',
+  'りリ',
+  'ンソ',
+  '懇想墾',
+  '諭論',
+  '園圍圈',
+  '績積',
+  '持特待',
+  '雨両',
+  '検険',
+  '休体',
+  '遠達',
+  '観親',
+  '訓馴',
+  '練錬',
+  '測則側',
+  '筒簡筍',
+  '弁并井',
+  '帽幅',
+  '靴軌',
+  '袋装',
+];
+const FIRST_OF_GROUP = new Map(CONFUSED.flatMap((group) => [...group].map((char) => [char, group.charAt(0)])));
+
+function shapeOf(word: string): string {
+  return word.replace(/./gs, (char) => {
+    const unvoiced = char.normalize('NFD').charAt(0);
+    return FIRST_OF_GROUP.get(unvoiced) ?? unvoiced;
+  });
+}
+
+const KNOWN = new Set(`${EVERYDAY_WORDS} ${THINGS} ${OCCASIONS}`.trim().split(/\s+/));
+const BY_SHAPE = new Map([...KNOWN].reverse().map((word) => [shapeOf(word), word]));
+const LONGEST_WORD = 10;
+/** A letter read with more confidence than this is left as it is. */
+const SURE = 0.97;
+
+/** Grammar shows what the letter must have been. No replacement changes the length. */
+const GRAMMAR: [RegExp, string][] = [
+  [/(?<=[\d日時分月末曜)）] ?ま)て|(?<=ま)て(?=に)/gu, 'で'], // 10日まてに
+  [/(?<=[\p{sc=Han}ァ-ヺー)）\d])(?<![見出着来似建立育当捨慌寝経果全])て(?=す[。がのね]?|した|は|も[^ら])/gu, 'で'], // 予定てす
+  [/こ(?=(?:協力|理解|確認|提出|用意|持参|参加|連絡|家庭|案内|挨拶|遠慮|記入|注意))(?<![そこどあ]こ)/gu, 'ご'], // こ協力
+  [/(?<=\p{sc=Han})リ(?=ま[しすせ]|[、。])/gu, 'り'], // 語リました
+];
+
+/** Three letters are a word only with no more of their script beside them: カード, but not the start of ガードレール. */
+function isWholeWord(text: string, start: number, end: number): boolean {
+  const word = text.slice(start, end);
+  if (word.length >= 4 || /^\p{sc=Han}+$/u.test(word)) return true;
+  return /^[ァ-ヺー一]{3}$/.test(word) && !/[ァ-ヺー]/.test(text.charAt(start - 1) + text.charAt(end));
+}
+
+/**
+ * Puts right the letters of a recognised line that spell a known word but for a look-alike: エブロン, 個人想談.
+ * `confidences` has one entry for each UTF-16 unit. Every character keeps its offset.
+ */
+export function mendText(line: string, confidences: readonly number[]): string {
+  let text = GRAMMAR.reduce((mended, [misread, meant]) => mended.replace(misread, meant), line);
+  const shape = shapeOf(text);
+  for (let start = 0; start < text.length - 1; start++) {
+    for (let end = Math.min(text.length, start + LONGEST_WORD); end > start + 1; end--) {
+      const [read, word] = [text.slice(start, end), BY_SHAPE.get(shape.slice(start, end))];
+      if (!word) continue;
+      const isUnsure = (char: string, at: number): boolean =>
+        char === read[at] || (confidences[start + at] ?? 1) < SURE;
+      if (!KNOWN.has(read) && !(isWholeWord(text, start, end) && word.split('').every(isUnsure))) continue;
+      if (!KNOWN.has(read)) text = text.slice(0, start) + word + text.slice(end);
+      start = end - 1;
+      break;
+    }
+  }
+  return text;
+}
