@@ -1,13 +1,8 @@
 import { Platform } from 'react-native';
-
-export interface AdRequest {
-  /** The server's id of this view, which AdMob hands back in its signed callback. */
-  id: string;
-  adUnitIds?: { android?: string | null; ios?: string | null } | null;
-}
+import type { AdView } from '../data/session/account';
 
 /** Shows one AdMob ad. True once it was watched to the end; rejects where none can be loaded. */
-export async function showRewardedAd({ id, adUnitIds }: AdRequest, signal: AbortSignal): Promise<boolean> {
+export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSignal): Promise<boolean> {
   const unitId = Platform.OS === 'ios' ? adUnitIds?.ios : adUnitIds?.android;
   if (!unitId) throw new Error('The server names no ad unit for this platform');
   // The SDK is linked only into builds that have an AdMob id; in any other the import throws.
@@ -19,6 +14,7 @@ export async function showRewardedAd({ id, adUnitIds }: AdRequest, signal: Abort
 
   const ad = RewardedAd.createForAdRequest(unitId, {
     requestNonPersonalizedAdsOnly: true,
+    // AdMob hands the view's id to the server in its signed callback.
     serverSideVerificationOptions: { customData: id },
   });
   let earned = false;

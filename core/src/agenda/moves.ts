@@ -65,7 +65,7 @@ export function findMoves(
   });
 }
 
-const thingsOf = (event: ActionItem, items: ActionItem[]): ActionItem[] =>
+export const thingsOf = (event: ActionItem, items: ActionItem[]): ActionItem[] =>
   items.filter(
     (item) => !item.deletedAt && item.parentId === event.id && item.kind === 'bring' && item.date === event.date,
   );

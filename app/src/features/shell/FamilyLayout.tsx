@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFamilyAlerts, useNotificationTaps } from '../../data/react/reminder-hooks';
 import { useToast } from '../../ui/Toast';
+import { IncomingShares } from '../add/IncomingShares';
 import { SyncBanners } from './SyncBanners';
 import { t } from './strings';
 import { useStackOptions } from './use-stack-options';
@@ -29,7 +30,9 @@ export function FamilyLayout(): ReactNode {
       <Stack screenOptions={options}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="add" options={OVER_THE_SCREEN} />
+        <Stack.Screen name="item/[id]" options={OVER_THE_SCREEN} />
       </Stack>
+      <IncomingShares />
     </SyncBanners>
   );
 }

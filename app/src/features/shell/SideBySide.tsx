@@ -42,7 +42,13 @@ export function SideBySide({ pane, children }: { pane: NoticePane; children: Rea
       {wide && shown && (
         <View style={styles.notice}>
           <Suspense>
-            <NoticeBeside key={`${shown.id}/${shown.q}`} id={shown.id} query={shown.q} onClose={close} />
+            <NoticeBeside
+              key={`${shown.id}/${shown.q}`}
+              id={shown.id}
+              query={shown.q}
+              itemId={shown.item}
+              onClose={close}
+            />
           </Suspense>
         </View>
       )}

@@ -1,0 +1,26 @@
+import { type ReactNode, useState } from 'react';
+import { useConnection, useSession } from '../../data/react/session-hooks';
+import { AdSheet } from './AdSheet';
+
+interface AdGate {
+  /** Whether one notice may be added now, after an ad if it needs one. */
+  pass(): Promise<boolean>;
+  /** To be rendered inside whatever sheet is on top: iOS shows a modal only from the one before it. */
+  sheet: ReactNode;
+}
+
+/** Asks before a single notice is added. The server has the last word: what it refuses waits under `AdPrompt`. */
+export function useAdGate(): AdGate {
+  const { allowance } = useSession();
+  const { online } = useConnection();
+  const [asking, setAsking] = useState<{ answer(rewarded: boolean): void } | null>(null);
+  const usedUp = online && allowance !== null && allowance.freeLeft + allowance.adCredits <= 0;
+  const end = (rewarded: boolean): void => {
+    setAsking(null);
+    asking?.answer(rewarded);
+  };
+  return {
+    pass: () => (usedUp ? new Promise((answer) => setAsking({ answer })) : Promise.resolve(true)),
+    sheet: asking && <AdSheet onEnd={end} />,
+  };
+}

@@ -1,0 +1,102 @@
+import { entriesOfItem, type Household } from '@otayori/core/agenda/entries';
+import { whenText } from '@otayori/core/agenda/item-text';
+import type { ActionItem } from '@otayori/core/wire/rows';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../../data/react/time-hooks';
+import { common } from '../../i18n/common';
+import { language } from '../../i18n/strings';
+import { kindName, listed, shortDate } from '../../i18n/wording';
+import { Mark, Slip } from '../../ui/Slip';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/ThemeProvider';
+import { Touchable } from '../../ui/Touchable';
+import { SPACE, TARGET } from '../../ui/theme';
+import { DateMargin } from '../agenda/DateMargin';
+import { EntryFacts } from '../agenda/EntryFacts';
+import { t } from './strings';
+
+interface ItemRowProps {
+  item: ActionItem;
+  household: Household;
+  /** The row above it, which may have written the same day in the margin already. */
+  previous?: ActionItem;
+  onPress: () => void;
+  trailing?: ReactNode;
+  /** Under the words, right of the margin. */
+  children?: ReactNode;
+  testID: string;
+}
+
+/** The item's kind, time and sum, and its children where the family has more than one. */
+export function ItemFacts({ item, household }: Pick<ItemRowProps, 'item' | 'household'>): ReactNode {
+  const [entry] = entriesOfItem(item, household);
+  if (!entry) return null;
+  return (
+    <Inline>
+      {household.children.length > 1 &&
+        entry.siblings.map(({ id, name, color }) => <Slip key={id} label={name} colour={color} />)}
+      <EntryFacts entry={{ ...entry, child: null, unchecked: false }} />
+      {item.doubt && <Mark tone="amber" label={t('doubtful')} />}
+    </Inline>
+  );
+}
+
+/** One item of a notice on a ruled line, with its day in the margin. */
+export function ItemRow({ item, household, previous, onPress, trailing, children, testID }: ItemRowProps): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const { largeText } = useTheme();
+  const { date, kind, title, note } = item;
+  const names = entriesOfItem(item, household).flatMap(({ child }) => child?.name ?? []);
+  const label = [
+    kindName(kind),
+    title,
+    whenText(item, language) || common('noDate'),
+    listed(names),
+    item.doubt && t('doubtful'),
+    note,
+  ];
+  // The margin has no room for a year, nor for saying that there is no date.
+  const writesDay = date ? largeText || shortDate(date, today) !== shortDate(date) : !item.weekdays.length;
+  return (
+    <View testID={testID} style={styles.row}>
+      {!largeText && <DateMargin date={previous?.date === date ? null : date} />}
+      <View style={[styles.body, !largeText && styles.indented]}>
+        <View style={[styles.line, largeText && styles.stacked]}>
+          <Touchable
+            aria-label={label.filter(Boolean).join(', ')}
+            onPress={onPress}
+            style={[styles.words, !largeText && styles.beside]}
+          >
+            {writesDay && (
+              <Text variant="label" tone={date ? 'ink' : 'pencil'}>
+                {date ? shortDate(date, today) : common('noDate')}
+              </Text>
+            )}
+            <Text variant="strong">{title}</Text>
+            <ItemFacts item={item} household={household} />
+            {note ? (
+              <Text variant="caption" tone="pencil" numberOfLines={largeText ? undefined : 2}>
+                {note}
+              </Text>
+            ) : null}
+          </Touchable>
+          {trailing}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  body: { flex: 1 },
+  indented: { paddingLeft: SPACE.m },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  words: { minHeight: TARGET, gap: 3, paddingVertical: 10 },
+  beside: { flex: 1 },
+}));

@@ -1,0 +1,46 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const t = defineStrings('item', {
+  editTitle: { en: 'Edit item', ja: '項目を編集' },
+  addTitle: { en: 'Add item', ja: '項目を追加' },
+  kind: { en: 'Kind', ja: '種類' },
+  title: { en: 'Title', ja: '内容' },
+  date: { en: 'Date', ja: '日付' },
+  endDate: { en: 'Last day', ja: '最終日' },
+  endsEarly: { en: 'The last day must come after the first.', ja: '最終日は日付より後にしてください。' },
+  time: { en: 'Time', ja: '時刻' },
+  allDay: { en: 'All day', ja: '終日' },
+  severalDays: { en: 'Several days', ja: '数日間' },
+  weekly: { en: 'Every week', ja: '毎週' },
+  weekdays: { en: 'Days of the week', ja: '曜日' },
+  amount: { en: 'Amount in yen', ja: '金額（円）' },
+  note: { en: 'Note', ja: 'メモ' },
+  forWhom: { en: 'For', ja: 'だれの' },
+  added: { en: 'Added: {{title}}', ja: '「{{title}}」を追加しました' },
+  doubtful: { en: 'To check', ja: '要確認' },
+  folded: { en: '{{count}} rows folded away', one: '1 row folded away', ja: 'たたんだ行 {{count}}件' },
+  foldedWhy: {
+    en: 'Other grades and routine entries. No reminders.',
+    ja: 'ほかの学年や毎回の予定です。通知はしません。',
+  },
+  restore: { en: 'Restore', ja: '戻す' },
+  restoreNamed: { en: 'Restore: {{title}}', ja: '{{title}}を戻す' },
+
+  notDone: { en: 'Not done yet', ja: 'まだ済んでいません' },
+  whoDoesIt: { en: 'Who will do it', ja: '担当' },
+  unnamed: { en: 'A family member', ja: '家族のメンバー' },
+  illDoIt: { en: 'I’ll do it', ja: '私がやる' },
+  addToCalendar: { en: 'Add to calendar', ja: 'カレンダーに追加' },
+  shareText: { en: 'Share as text', ja: '文章で共有（LINEなど）' },
+  postpone: { en: 'Postpone to {{date}}', ja: '{{date}}に延期する' },
+  postponed: {
+    en: '{{title}} moved to {{date}}, with its things',
+    ja: '「{{title}}」を持ち物ごと{{date}}に移しました',
+  },
+  deleted: { en: 'Deleted: {{title}}', ja: '「{{title}}」を削除しました' },
+  deletedWithThings: {
+    en: 'Deleted: {{title}} and {{count}} items that belong to it',
+    one: 'Deleted: {{title}} and 1 item that belongs to it',
+    ja: '「{{title}}」と関連する{{count}}件を削除しました',
+  },
+});

@@ -1,0 +1,58 @@
+import type { Page } from '@otayori/core/wire/rows';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { themedStyles } from '../../ui/ThemeProvider';
+import { Touchable } from '../../ui/Touchable';
+import { CORNER, SPACE, TARGET } from '../../ui/theme';
+import { PageImage, type PageMark } from './PageImage';
+import { PageViewer } from './PageViewer';
+import { t } from './strings';
+
+/** Later pages start out of sight, and thirty at full size would be megabytes. */
+const SHARP_PAGES = 3;
+const THUMBNAIL_HEIGHT = 160;
+
+/** A notice's pages side by side on the desk. A tap opens one in the viewer. */
+export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: PageMark[]; height: number }): ReactNode {
+  const styles = useStyles();
+  const [open, setOpen] = useState<number | null>(null);
+  if (!pages.length) return null;
+  return (
+    <View role="group" aria-label={t('pages')} style={styles.desk}>
+      <ScrollView horizontal contentContainerStyle={styles.pages}>
+        {pages.map((page) => (
+          <Touchable
+            key={page.id}
+            filled
+            testID="page"
+            aria-label={t('openPage', { number: page.index + 1, total: pages.length })}
+            onPress={() => setOpen(page.index)}
+            style={styles.target}
+          >
+            <View style={[styles.page, { height, width: (height * page.width) / page.height }]}>
+              <PageImage
+                page={page}
+                marks={marks}
+                size={height > THUMBNAIL_HEIGHT && page.index < SHARP_PAGES ? 'full' : 'thumbnail'}
+              />
+            </View>
+            <View style={styles.lens}>
+              <Icon glyph={ZoomIn} tone="onAccent" size={15} />
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {open !== null && <PageViewer pages={pages} marks={marks} start={{ page: open }} onClose={() => setOpen(null)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  desk: { borderRadius: CORNER.slip, backgroundColor: colours.cover },
+  pages: { flexGrow: 1, justifyContent: 'center', gap: SPACE.m, padding: SPACE.m },
+  target: { minWidth: TARGET, alignItems: 'center' },
+  page: { borderWidth: 1, borderColor: colours.rule, backgroundColor: colours.sheet },
+  lens: { position: 'absolute', right: -4, bottom: -4, padding: 5, borderRadius: 20, backgroundColor: colours.accent },
+}));

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import type { ReactNode } from 'react';
+import { useConnection } from '../../data/react/session-hooks';
+import { Banner } from '../../ui/Banner';
+import { AdPrompt } from '../ads/AdPrompt';
+import { t } from './strings';
+import { useWaiting } from './use-waiting';
+import { isStuck, isUnderWay, type Waiting } from './waiting';
+
+function show([first, ...others]: Waiting[]): { label: string; onPress: () => void } {
+  return {
+    label: t('show'),
+    onPress: () => router.push(first && !others.length ? `/notice/${first.id}/processing` : '/queue'),
+  };
+}
+
+/** A banner for each way in which sheets are not ready to review yet; none where none is. */
+export function QueuePrompts(): ReactNode {
+  const waiting = useWaiting();
+  const { online } = useConnection();
+  const photos = waiting.flatMap(({ stage, capture }) => (stage === 'draft' ? (capture?.files ?? []) : [])).length;
+  const stuck = waiting.filter(isStuck);
+  const underWay = waiting.filter(isUnderWay);
+  return (
+    <>
+      {photos > 0 && (
+        <Banner
+          tone="amber"
+          icon={Camera}
+          message={t('drafts', { count: photos })}
+          action={{ label: t('goOn'), onPress: () => router.push('/camera') }}
+        />
+      )}
+      {stuck.length > 0 && <Banner tone="red" message={t('stuck', { count: stuck.length })} action={show(stuck)} />}
+      <AdPrompt />
+      {underWay.length > 0 && (
+        <Banner
+          icon={online ? ScanText : CloudUpload}
+          message={t(online ? 'underWay' : 'waitingOffline', { count: underWay.length })}
+          action={show(underWay)}
+        />
+      )}
+    </>
+  );
+}

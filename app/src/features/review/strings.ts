@@ -1,0 +1,60 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const t = defineStrings('review', {
+  title: { en: 'Review', ja: '内容の確認' },
+  more: { en: '{{count}} more', ja: 'あと{{count}}件' },
+  saved: { en: 'Saved: {{title}}', ja: '「{{title}}」を保存しました' },
+  allSaved: { en: 'All reviewed', ja: 'すべて確認しました' },
+  noticeTitle: { en: 'Title', ja: 'タイトル' },
+  issuer: { en: 'Issuer', ja: '発行元' },
+  noticeDate: { en: 'Notice date', ja: '発行日' },
+  about: { en: 'About this notice', ja: 'このおたよりについて' },
+  children: { en: 'Whose notice', ja: 'だれのおたより' },
+  addChild: { en: 'Add a child', ja: '子どもを登録' },
+  chooseChild: {
+    en: 'Choose a child, and rows for other grades fold away.',
+    ja: '子どもを選ぶと、ほかの学年の行をたたみます。',
+  },
+  tags: { en: 'Tags', ja: 'タグ' },
+  newTag: { en: 'New tag', ja: '新しいタグ' },
+  items: { en: 'Items', ja: '予定・持ち物・提出' },
+  tapHint: { en: 'Tap to see the paper', ja: 'タップで原文を表示' },
+  noItems: {
+    en: 'No dates or things to bring were found. The text can still be searched.',
+    ja: '予定や持ち物は見つかりませんでした。本文は検索できます。',
+  },
+  undoNamed: { en: 'Undo deleting {{title}}', ja: '{{title}}の削除を元に戻す' },
+
+  toCheck: { en: 'Please check', ja: 'ここだけ確認' },
+  weekdayMismatch: {
+    en: 'The date and its weekday disagree. Which day is it?',
+    ja: '日付と曜日が合いません。どの日ですか？',
+  },
+  guessedDate: { en: 'The date is a guess. Which day is it?', ja: '日付は前後からの推測です。どの日ですか？' },
+  noDate: { en: 'No date was found for this.', ja: '日付が見つかりませんでした。' },
+  unclearText: { en: 'This was hard to read. Is it right?', ja: '文字が読みにくい箇所です。合っていますか？' },
+  maybeNotAnItem: { en: 'Is this something to remember?', ja: '覚えておく必要がありますか？' },
+  notInText: { en: 'This was not found in the text. Is it right?', ja: '本文に見当たりません。合っていますか？' },
+  answerFor: { en: 'Answer for {{title}}', ja: '{{title}}の確認' },
+  right: { en: 'That’s right', ja: '合っている' },
+  keep: { en: 'Keep', ja: '残す' },
+  otherDay: { en: 'Choose a day…', ja: '日付を選ぶ…' },
+  correct: { en: 'Correct it…', ja: '直す…' },
+  remove: { en: 'Not needed', ja: '不要' },
+
+  moved: { en: '{{title}}: has the date changed?', ja: '「{{title}}」の日付が変わりましたか？' },
+  movedWhere: {
+    en: 'From “{{notice}}”. Its things move with it.',
+    ja: '「{{notice}}」の予定です。持ち物も一緒に移ります。',
+  },
+  move: { en: 'Move it', ja: '日付を移す' },
+  keepBoth: { en: 'Keep both', ja: '両方残す' },
+  duplicate: { en: 'This sheet has been added before', ja: '同じおたよりがすでにあります' },
+  duplicateBy: {
+    en: '{{name}} added “{{title}}” on {{date}}.',
+    ja: '{{name}}が{{date}}に「{{title}}」を追加しています。',
+  },
+  duplicateOwn: { en: '“{{title}}” was added on {{date}}.', ja: '{{date}}に「{{title}}」を追加しています。' },
+  deleteThis: { en: 'Delete this one', ja: 'こちらを削除' },
+  seeOther: { en: 'See the other', ja: '前のを見る' },
+});
