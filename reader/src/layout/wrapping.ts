@@ -92,8 +92,9 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   // A sentence may happen to end with the line.
   [
     true,
-    ({ full, head, last, next, indented, hanging }) =>
+    ({ full, first, head, last, next, indented, hanging }) =>
       full &&
+      !(first && next.box.y - bottomOf(last.box) > 1.1 * last.em) &&
       !indented &&
       !hanging &&
       !isBulleted(head) &&

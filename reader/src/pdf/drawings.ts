@@ -11,6 +11,8 @@ const INVISIBLE_TEXT = 3;
 const THIN = 7;
 const PANEL = 70;
 const SHORTEST_RULE = 14;
+/** A shape of more figures than this, all at its rim, is a dotted frame. */
+const DOTS = 12;
 /** No frame takes more segments, and even a kana drawn as an outline seldom takes fewer. */
 const OUTLINE_SEGMENTS = 20;
 
@@ -75,6 +77,16 @@ function ruleBetween([x1, y1]: Point, [x2, y2]: Point): Rule[] {
     : [{ x1, y1: Math.min(y1, y2), x2: x1, y2: Math.max(y1, y2) }];
 }
 
+function sidesOf(box: Box): Rule[] {
+  const corners: Point[] = [
+    [box.x, box.y],
+    [rightOf(box), box.y],
+    [rightOf(box), bottomOf(box)],
+    [box.x, bottomOf(box)],
+  ];
+  return corners.flatMap((corner, index) => ruleBetween(corner, corners[(index + 1) % 4] ?? corner));
+}
+
 function addPath(pdfium: Pdfium, path: number, box: Box, matrix: Matrix, drawings: Drawings): void {
   const { api, out } = pdfium;
   api.FPDFPath_GetDrawMode(path, out, out + 4);
@@ -85,7 +97,7 @@ function addPath(pdfium: Pdfium, path: number, box: Box, matrix: Matrix, drawing
   }
   const segments = api.FPDFPath_CountSegments(path);
   const edges: Rule[] = [];
-  let [curves, figures] = [0, 0];
+  let [curves, figures, deepest] = [0, 0, 0];
   let last: Point = [0, 0];
   let start = last;
   for (let index = 0; index < segments; index++) {
@@ -97,7 +109,15 @@ function addPath(pdfium: Pdfium, path: number, box: Box, matrix: Matrix, drawing
     if (type === SEGMENT.curve) curves++;
     if (type === SEGMENT.move) [start, figures] = [point, figures + 1];
     if (api.FPDFPathSegment_GetClose(segment)) edges.push(...ruleBetween(point, start));
+    deepest = Math.max(
+      deepest,
+      Math.min(point[0] - box.x, rightOf(box) - point[0], point[1] - box.y, bottomOf(box) - point[1]),
+    );
     last = point;
+  }
+  if (figures > DOTS && Math.min(box.width, box.height) > PANEL && deepest < SHORTEST_RULE) {
+    drawings.rules.push(...sidesOf(box));
+    return;
   }
   // A rounded frame or a wave is one or two figures, and far wider than a letter.
   const ornament = figures <= 2 && box.width > 2 * PANEL;

@@ -3,10 +3,10 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { printPage } from '../../test/print-page';
 import { layOut } from '../layout/lay-out';
 import { countPdfPages } from './document';
-import { loadPdfium } from './pdfium';
+import { loadPdfium, type Pdfium } from './pdfium';
 import { readPdfPage, withRecognised } from './read-pdf-page';
 
-let pdfium;
+let pdfium: Pdfium;
 beforeAll(async () => {
   pdfium = await loadPdfium();
 });

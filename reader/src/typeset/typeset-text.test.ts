@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
 import { layOut } from '../layout/lay-out';
-import { loadPdfium } from '../pdf/pdfium';
+import { loadPdfium, type Pdfium } from '../pdf/pdfium';
 import { drawSampleNotice } from './sample-notice';
 import { linesOfText, typesetText } from './typeset-text';
 import { wrap } from './wrap';
 
-let pdfium;
+let pdfium: Pdfium;
 beforeAll(async () => {
   pdfium = await loadPdfium();
 });
