@@ -20,6 +20,7 @@ export const LIMITS = {
   itemTitle: 200,
   itemNote: 1000,
   itemsPerNotice: 500,
+  paperlessItems: 5000,
   amountYen: 99_999_999,
   tagName: 30,
   tags: 200,

@@ -6,7 +6,7 @@ import { compareEntries, type Entry } from './entries';
 
 /** iOS keeps 64 pending notifications. */
 const MOST_REMINDERS = 60;
-const FALLBACK_TIME = '07:00';
+export const FALLBACK_TIME = '07:00';
 const MOST_LINES = 12;
 
 export interface Reminder {

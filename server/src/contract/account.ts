@@ -89,8 +89,9 @@ export const accountEndpoints = {
     answer: z.object({ code: z.string() }),
   },
   'POST /me/device-links': {
-    summary: 'Make a one-time code that adds a device, which replaces the last',
+    summary: 'Make a one-time code that adds a device',
     access: 'user',
+    errors: ['RATE_LIMITED'],
     answer: z.object({ code: z.string(), expiresAt: Instant }),
   },
   'GET /me/devices': {

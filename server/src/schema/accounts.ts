@@ -60,7 +60,13 @@ export type DeviceRow = typeof devices.$inferSelect;
 
 export const deviceLinks = pgTable(
   'device_links',
-  { codeHash: text('code_hash').primaryKey(), userId: userId(), expiresAt: instant('expires_at').notNull() },
+  {
+    codeHash: text('code_hash').primaryKey(),
+    userId: userId(),
+    expiresAt: instant('expires_at').notNull(),
+    /** The hashed credential that used it, which alone may repeat the call. */
+    usedBy: text('used_by'),
+  },
   (link) => [index('device_links_user').on(link.userId)],
 );
 

@@ -7,6 +7,8 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
+export const instantAt = (ms: number): string => new Date(ms).toISOString();
+
 /** lz4 unpacks several times faster than the default compression, and a first sync reads every notice's text. */
 export const longText = customType<{ data: string }>({ dataType: () => 'text COMPRESSION lz4' });
 

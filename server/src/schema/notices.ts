@@ -15,6 +15,9 @@ import { users } from './accounts';
 import { instant, longText, seq, stamps } from './columns';
 import { familyId, tags } from './families';
 
+/** What a later reading knows an item by, whatever members have made of it since. */
+export type ReadAs = Pick<ReadItem, 'kind' | 'title' | 'date'>;
+
 export const notices = pgTable(
   'notices',
   {
@@ -42,6 +45,8 @@ export const notices = pgTable(
     pinned: boolean('pinned').notNull().default(false),
     childIds: uuid('child_ids').array().notNull().default([]),
     seenBy: uuid('seen_by').array().notNull().default([]),
+    /** Read items that were deleted and have since been purged. A later reading leaves them out. */
+    dismissed: jsonb('dismissed').$type<ReadAs[]>().notNull().default([]),
     /** What the ad gate took for it, to give back if it is refused: a day's free registration, or a credit. */
     charge: jsonb('charge').$type<{ freeOn: string } | { credit: true }>(),
     createdAt: instant('created_at').notNull(),
@@ -154,8 +159,7 @@ export const items = pgTable(
     place: jsonb('place').$type<Place>(),
     position: integer('position').notNull(),
     source: text('source').$type<'ai' | 'user'>().notNull(),
-    /** The item as it was last read, by which a later reading knows it whatever members made of it. */
-    readAs: jsonb('read_as').$type<Pick<ReadItem, 'kind' | 'title' | 'date'>>(),
+    readAs: jsonb('read_as').$type<ReadAs>(),
     updatedAt: instant('updated_at').notNull(),
     deletedAt: instant('deleted_at'),
     seq: seq(),
