@@ -19,7 +19,7 @@ export interface Listener {
 
 /** One port for the API, the metrics and the web build. A worker answers only for its health and metrics. */
 export async function listen(services: Services): Promise<Listener> {
-  const { role, webDir, port, host } = services.settings;
+  const { role, webDir, publicUrl, port, host } = services.settings;
   const site = new Hono().route('/', metricsRoute(services));
   if (role === 'worker') {
     site.get('/api/health', async (c) => {
@@ -27,7 +27,7 @@ export async function listen(services: Services): Promise<Listener> {
       return c.json(health, health.status === 'ok' ? 200 : 503);
     });
   } else {
-    site.route('/', webBuild(webDir ?? WEB_BUILD_DIR));
+    site.route('/', webBuild(webDir ?? WEB_BUILD_DIR, publicUrl));
   }
   const api = role === 'worker' ? site : new Hono().use(observeRequests(services)).route('/', createApp(services));
   const server = createServer(

@@ -19,7 +19,7 @@ export async function startS3Server(weed: string): Promise<{ settings: S3Setting
   const options = [
     ...names.map((name, index) => `-${name}=${ports[index]}`),
     ...['-s3', '-s3.config=s3.json', '-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-s3.port.iceberg=0'],
-    ...['-master.volumeSizeLimitMB=64', '-master.raftHashicorp', '-master.telemetry=false'],
+    ...['-master.volumeSizeLimitMB=64', '-master.telemetry=false'],
   ];
   const server = spawn(weed, ['server', ...options], { cwd: folder, stdio: 'ignore' });
   const exit = once(server, 'exit');

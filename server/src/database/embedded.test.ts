@@ -13,7 +13,7 @@ import { isDatabaseDown } from './outage';
 import { vacuum } from './vacuum';
 
 const log = openLog('silent');
-let made;
+let made: string;
 
 beforeAll(async () => {
   made = await mkdtemp(join(tmpdir(), 'otayori-test-'));

@@ -1,14 +1,15 @@
 import { once } from 'node:events';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { openMemoryDatabase } from '../../test/test-database';
+import type { Database } from '../database/database';
 import { openLog } from '../observability/log';
 import { openMetrics } from '../observability/metrics';
-import { openJobs } from './jobs';
+import { type JobRunner, openJobs } from './jobs';
 
 const log = openLog('silent');
 const soon = { timeout: 30_000 };
-let database;
-let jobs;
+let database: Database;
+let jobs: JobRunner;
 beforeAll(async () => {
   database = await openMemoryDatabase(log);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
 import { causesOf } from '../observability/causes';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings/settings';
@@ -10,6 +11,10 @@ import { isDiskFull, type Storage } from './storage';
 export async function openStorage({ s3, dataDir }: Settings): Promise<Storage> {
   const storage = s3 ? s3Storage(s3) : diskStorage(dataDir);
   const probe = `probe-${randomUUID()}`;
+  // Uploads pass through the data folder even on their way to S3.
+  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new OperatorError(`OTAYORI_DATA_DIR: cannot make ${dataDir} (${error.code}).`);
+  });
   try {
     await storage.put(probe, Uint8Array.of(0));
     await storage.remove(probe);

@@ -11,7 +11,7 @@ import { writeDurably } from './durable-file';
 import { openStorage } from './open-storage';
 import { s3Storage } from './s3-storage';
 
-let s3;
+let s3: ReturnType<typeof startS3Server> | undefined;
 afterAll(async () => (await s3)?.stop());
 
 async function s3Settings(context) {

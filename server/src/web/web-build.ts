@@ -7,27 +7,33 @@ import { secureHeaders } from 'hono/secure-headers';
 /** Expo puts a hash of the content into these files' names. */
 const NAMED_BY_CONTENT = /^\/(_expo\/static|assets)\//;
 
-const policy = secureHeaders({
-  contentSecurityPolicy: {
-    defaultSrc: ["'self'"],
-    // react-native-web writes its styles into the page.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", 'blob:', 'data:'],
-    mediaSrc: ["'self'", 'blob:'],
-    connectSrc: ["'self'", 'blob:', 'data:'],
-    objectSrc: ["'none'"],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
-  },
-  permissionsPolicy: { camera: ['self'], microphone: [], geolocation: [] },
-  strictTransportSecurity: 'max-age=15552000',
-  xFrameOptions: 'DENY',
-});
+/** The app runs only its own scripts and talks only to this server. Nothing upgrades requests: plain HTTP must work too. */
+const policy = (https: boolean) =>
+  secureHeaders({
+    contentSecurityPolicy: {
+      defaultSrc: ["'self'"],
+      // react-native-web writes its styles into the page.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      fontSrc: ["'self'", 'data:'],
+      mediaSrc: ['blob:'],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+    },
+    permissionsPolicy: { camera: ['self'], microphone: [], geolocation: [] },
+    xFrameOptions: 'DENY',
+    strictTransportSecurity: https && 'max-age=31536000',
+    // Over plain HTTP, browsers log an error for these two.
+    crossOriginOpenerPolicy: https,
+    originAgentCluster: https,
+  });
 
 /** Serves the app's web build. A path that names no file is a screen, and gets the app itself. */
-export function webBuild(root: string): Hono {
-  const web = new Hono().use(policy);
+export function webBuild(root: string, publicUrl: string | null): Hono {
+  const web = new Hono().use(policy(publicUrl?.startsWith('https:') ?? false));
   if (!existsSync(join(root, 'index.html'))) {
     return web.get('*', (c) => c.text('This server has no web build. "npm run build" makes it.', 404));
   }
