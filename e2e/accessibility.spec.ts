@@ -1,0 +1,56 @@
+import AxeBuilder from '@axe-core/playwright';
+import { textThatIsCutOff } from './support/cut-off';
+import { expect, test } from './support/test';
+import { tour } from './support/tour';
+
+// An evening, so that Home has tomorrow's bag.
+test.use({ now: '2026-05-13T19:30:00+09:00' });
+test.setTimeout(360_000);
+
+const SMALL_PHONE = { width: 320, height: 568 };
+
+/** As the browser's own setting does. */
+async function doubleTheText({ context, page }) {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
+
+async function findingsOf(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
+  );
+}
+
+test('axe finds nothing on any screen, in the light or the dark', async ({ openPhone }) => {
+  const phone = await openPhone({ locale: 'ja-JP' });
+  const { page } = phone;
+  const inks = new Set();
+  await tour(phone, async (screen) => {
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+      expect.soft(await findingsOf(page), `${screen}, ${colorScheme}`).toEqual([]);
+      inks.add(
+        await page
+          .getByRole('heading')
+          .last()
+          .evaluate((heading) => getComputedStyle(heading).color),
+      );
+    }
+  });
+  expect(inks.size, 'both themes were drawn').toBeGreaterThan(1);
+});
+
+test('at 200% text on a 320 dp phone no screen cuts off a word', async ({ openPhone }) => {
+  const phone = await openPhone({ viewport: SMALL_PHONE });
+  const { page } = phone;
+  await doubleTheText(phone);
+  await tour(phone, async (screen) => {
+    expect.soft(await page.evaluate(textThatIsCutOff), screen).toEqual([]);
+  });
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '36px');
+});
