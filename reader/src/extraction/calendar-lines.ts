@@ -1,72 +1,16 @@
-import { type CalendarDate, daysBetween } from '@otayori/core/dates';
-import { findAudience } from '../language/audience';
+import type { CalendarDate } from '@otayori/core/dates';
 import { findDates } from '../language/dates';
 import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LESSON, PACKED_LUNCH } from '../language/events';
 import { DEADLINE_WORD } from '../language/paperwork';
 import { isThing } from '../language/things';
 import { findTimes } from '../language/times';
-import { median } from '../layout/geometry';
 import type { ScheduleEntry } from '../schedule/entry';
+import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, MARK, type Role } from './calendar-cells';
 import type { Day } from './days';
-import { isSentence, type Line, type LineLabel, labelIn, linesOf } from './lines';
+import { isSentence, type Line, type LineLabel, linesOf } from './lines';
 import { join, NO_SPAN, type Span, slice, spanOf, stretchesOf } from './span';
 
-/** What a calendar's row or column is for. */
-type Role =
-  'event' | 'lesson' | 'meal' | 'dismissal' | 'idle' | 'hour' | 'place' | 'audience' | 'bring' | 'due' | 'remark';
-
-interface Cell {
-  entry: ScheduleEntry;
-  heading: Span;
-  span: Span;
-  role: Role;
-}
-
-const ROLE_BY_HEADING: [Role, RegExp][] = [
-  ['event', /行事/],
-  ['lesson', /^(?:\d|[一二三四五六①-⑥])(?:校時|時間目|じかんめ|時限目?|限)?(?:$|[ \d(])|^朝|時間割|学習内容|period/i],
-  ['dismissal', /下校|降園|げこう|dismissal/i],
-  ['meal', /給食|昼食|献立|おかず|主[食菜]|副菜|おやつ|弁当|材料|食品|栄養|エネルギー|lunch|menu/i],
-  ['idle', /宿題|しゅくだい|家庭学習|当番|日直|清掃|そうじ|時数|部活|バス|homework/i],
-];
-const ROLE_BY_FIELD: Partial<Record<LineLabel['field'], Role>> = {
-  hour: 'hour',
-  place: 'place',
-  audience: 'audience',
-  bring: 'bring',
-  deadline: 'due',
-  handIn: 'due',
-  remark: 'remark',
-  fee: 'place',
-  aside: 'idle',
-  leaveAtHome: 'idle',
-};
-/** ○, ×, a slash, or what OCR makes of them. */
-const MARK = /^(?:[^\p{L}\d]|[OoXx0一ー])*$/u;
 const TICK = /^[○◯〇◎Oo0有要]$/;
-const HOURS_ONLY = /^[\d:~ ()頃ごろ時分半]+$/;
-/** A day counts as short if it ends before this, and this many minutes before the usual hour. */
-const EARLY = { before: '14:00', minutes: 45 };
-
-function cellOf(entry: ScheduleEntry, isMenu: boolean): Cell {
-  const heading = join(entry.headings.map(spanOf));
-  const span = join(entry.paragraphs.map(spanOf));
-  const words = heading.text.replace(/(?<=\D) (?=\D)/g, '');
-  const field = labelIn(heading)?.field;
-  const byField = field && ROLE_BY_FIELD[field];
-  const named =
-    byField === 'bring' || byField === 'due'
-      ? byField
-      : (ROLE_BY_HEADING.find(([, sign]) => sign.test(words))?.[0] ?? byField);
-  const unnamed = isMenu
-    ? 'meal'
-    : HOURS_ONLY.test(span.text) && findAudience(words)
-      ? 'dismissal'
-      : LESSON.test(span.text)
-        ? 'lesson'
-        : 'event';
-  return { entry, heading, span, role: named ?? unnamed };
-}
 
 type RemarkUse = 'entry' | 'hour' | 'things' | 'note';
 
@@ -91,23 +35,6 @@ const wordIn = (span: Span, word: RegExp): Span =>
       .slice(0, 1)
       .map(({ start, end }) => slice(span, start, end)),
   );
-const minutesOf = (time = ''): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-const hourOf = ({ span }: Cell): string | undefined => findTimes(span.text)[0]?.time;
-
-/** The dismissal cells that are well before the usual hour, but for those that come round every week. */
-function earlyDismissals(cells: Cell[]): Set<Cell> {
-  const timed = cells.filter((cell) => cell.role === 'dismissal' && hourOf(cell));
-  const peers = (cell: Cell): Cell[] => timed.filter(({ heading }) => heading.text === cell.heading.text);
-  const isEarly = (cell: Cell): boolean =>
-    (hourOf(cell) ?? '') < EARLY.before &&
-    minutesOf(hourOf(cell)) <= median(peers(cell).map((peer) => minutesOf(hourOf(peer)))) - EARLY.minutes;
-  const isWeekly = (cell: Cell): boolean =>
-    peers(cell).filter(
-      (peer) => hourOf(peer) === hourOf(cell) && daysBetween(peer.entry.date, cell.entry.date) % 7 === 0,
-    ).length >= 3;
-  return new Set(timed.filter((cell) => isEarly(cell) && !isWeekly(cell)));
-}
-
 /** The lines of one day. Each event has a `Day` of its own; the day's hours, things and remarks share the first one's. */
 function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[] {
   const having = (...roles: Role[]): Cell[] =>
@@ -206,8 +133,7 @@ function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[]
 
 /** The text of a calendar's cells as lines that know their day. Of lessons, menus and hours, only what breaks the routine counts. */
 export function calendarLines(entries: readonly ScheduleEntry[], isMenu: boolean): Line[] {
-  const listsDishes = entries.some(({ headings }) => headings.some(({ text }) => /献立|主[食菜]|おかず/.test(text)));
-  const cells = entries.map((entry) => cellOf(entry, isMenu || listsDishes));
+  const cells = cellsOf(entries, isMenu);
   const days = new Map<CalendarDate, Cell[]>();
   for (const cell of cells) days.set(cell.entry.date, [...(days.get(cell.entry.date) ?? []), cell]);
   const early = earlyDismissals(cells);

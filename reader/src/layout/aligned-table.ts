@@ -1,6 +1,6 @@
-import type { Atom } from './columns';
 import { bottomOf, boxAround, boxBetween, overlapX, rightOf, runsOf } from './geometry';
 import type { GridCell } from './grid';
+import type { Atom } from './gutters';
 import { stacksOf } from './lines';
 import { BULLET, plain } from './marks';
 

@@ -1,9 +1,9 @@
 import type { Box } from '@otayori/core/wire/reading';
 import type { Block } from './blocks';
 import { runsDown, tableOf } from './cell-text';
-import type { Atom } from './columns';
 import { flow } from './flow';
 import { areaOf, boxAround, holdsCentre, overlapX, overlapY, rightOf } from './geometry';
+import type { Atom } from './gutters';
 import { contentsOf } from './insets';
 import type { Figure } from './lattice';
 import { rowsOf, spreadsLabel } from './lines';

@@ -1,21 +1,8 @@
 import type { Box } from '@otayori/core/wire/reading';
-
-import type { Block } from './blocks';
-import { bottomOf, boxAround, centreY, median, overlapY, rightOf, type Stroke } from './geometry';
+import { bottomOf, boxAround, centreY, overlapY, type Stroke } from './geometry';
+import { type Atom, type Gutter, guttersOf, trimmed } from './gutters';
 import { rowsOf } from './lines';
 import { BULLET, DATE_IN_SENTENCE, DATE_LED, isLabel, isProse, LABEL_LED, plain } from './marks';
-import type { Piece } from './pieces';
-
-/** What the flow arranges: a piece of text, or a table or frame that is laid out by itself. Boxes are in the flow's direction. */
-export type Atom = { box: Box; piece: Piece } | { box: Box; piece?: undefined; blocks(region: number): Block[] };
-
-/** A white strip that runs down through `bands[first..last]`. */
-interface Gutter {
-  left: number;
-  right: number;
-  first: number;
-  last: number;
-}
 
 export interface Columns {
   above: Atom[];
@@ -24,55 +11,6 @@ export interface Columns {
   below: Atom[];
   /** One list that is set in two columns, under one heading. */
   oneList: boolean;
-}
-
-/** In ems. */
-const NARROWEST_GUTTER = 0.75;
-
-/** The widest part of a strip that a band leaves white. */
-function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right: number } {
-  let widest = { left, right: left };
-  let start = left;
-  for (const { box } of [...band, { box: { x: right, y: 0, width: 0, height: 0 } }]) {
-    const end = Math.min(right, box.x);
-    if (end - start > widest.right - widest.left) widest = { left: start, right: end };
-    start = Math.max(start, rightOf(box));
-  }
-  return widest;
-}
-
-function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
-  const boxes = bands.map(boxAround);
-  const dividersUnder = boxes.map((box, index) =>
-    dividers.filter(({ at }) => at >= bottomOf(box) - 1 && at <= (boxes[index + 1]?.y ?? 0) + 1),
-  );
-  const gutters: Gutter[] = [];
-  bands.forEach((band, index) => {
-    let edge = Infinity;
-    for (const [position, atom] of band.entries()) {
-      let gutter = { left: edge, right: atom.box.x, first: index, last: index };
-      edge = position === 0 ? rightOf(atom.box) : Math.max(edge, rightOf(atom.box));
-      const least = (atom.piece && band[position - 1]?.piece ? NARROWEST_GUTTER : 0.1) * em;
-      if (gutter.right - gutter.left < least) continue;
-      if (gutters.some(({ left, right, last }) => last >= index && left >= gutter.left && right <= gutter.right))
-        continue;
-      for (const [end, step] of [
-        ['last', 1],
-        ['first', -1],
-      ] as const) {
-        for (let next = bands[index + step]; next; next = bands[gutter[end] + step]) {
-          const strip = narrowed(gutter, next);
-          const crossing = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
-            ({ from, to }) => from < strip.left - em && to > strip.right + em,
-          );
-          if (crossing || strip.right - strip.left < 0.35 * least) break;
-          gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
-        }
-      }
-      gutters.push(gutter);
-    }
-  });
-  return gutters;
 }
 
 interface Row {
@@ -159,26 +97,6 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
     share(lefts, ({ box }) => rights.some((row) => overlapY(box, row.box) > 0.7 * em)) < 0.6
     ? 'columns'
     : null;
-}
-
-/** A heading under the left column belongs to what follows, and a date above the right one to what came before. */
-function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
-  const hasLeft = (band: Atom[]): boolean => band.some(({ box }) => box.x < gutter.left);
-  const hasRight = (band: Atom[]): boolean => band.some(({ box }) => box.x >= gutter.left);
-  const section = bands.slice(gutter.first, gutter.last + 1);
-  const boxes = section.map(boxAround);
-  const gaps = boxes.map((box, index) => box.y - bottomOf(boxes[index - 1] ?? box));
-  const wide = Math.min(1.2 * em, median(gaps.slice(1)) + 0.3 * em);
-  const [leftStart, rightEnd] = [section.findIndex(hasLeft), section.findLastIndex(hasRight)];
-  const start = Math.max(
-    section.findIndex(hasRight),
-    gaps.findLastIndex((gap, index) => index <= leftStart && gap > wide),
-  );
-  const end =
-    gutter.last === bands.length - 1
-      ? -1
-      : gaps.findLastIndex((gap, index) => index > rightEnd && gap > wide && index >= section.length - 3);
-  return { ...gutter, first: gutter.first + start, last: end < 0 ? gutter.last : gutter.first + end - 1 };
 }
 
 /** The tallest stretch of bands that is set in columns, cut at one gutter. A rule across the gutter ends it. */

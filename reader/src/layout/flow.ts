@@ -1,8 +1,9 @@
 import { alignedTable } from './aligned-table';
 import type { Block } from './blocks';
 import { tableOf } from './cell-text';
-import { type Atom, columnsOf } from './columns';
+import { columnsOf } from './columns';
 import { boxAround, rightOf, runsOf } from './geometry';
+import type { Atom } from './gutters';
 import { bandsOf, type Line, lineOf, rowsOf, stacksOf } from './lines';
 import { paragraphsFrom, type Setting } from './paragraphs';
 

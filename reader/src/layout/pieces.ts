@@ -15,6 +15,7 @@ export interface Piece {
 }
 
 export const FULL_WIDTH = /[ぁ-ヿ㐀-鿿]/;
+const RULE_AS_TEXT = /^[-ィ]*[ー一_]{4,}[-|]*$/;
 /** The bullets or weekdays of a list, which OCR may take for one vertical line. */
 const STACKED_MARKS = /^(?:[^\p{L}]+|[月火水木金土日 ]{3,})$/u;
 /** In ems. A narrower gap is letter spacing, or the space between words. */
@@ -63,13 +64,19 @@ function pitchOf({ glyphs, vertical }: TextLine): number | null {
 export function piecesOf(page: PageText, downRules: Rule[]): Piece[] {
   const exact = page.source === 'pdf' || page.source === 'text';
   const measured = page.lines
-    .filter((line) => !line.glyphs.every(isSpace))
+    .filter((line) => !line.glyphs.every(isSpace) && (exact || !RULE_AS_TEXT.test(textOf(line.glyphs))))
     .map((line) => ({ line, thickness: Math.max(1, thicknessOf(line)), pitch: exact ? null : pitchOf(line) }));
   const ratios = measured.flatMap(({ pitch, thickness }) => (pitch ? [pitch / thickness] : []));
+  const usualPitch = median(measured.flatMap(({ pitch }) => pitch ?? []));
   const tightness = Math.min(1.1, median(ratios) || 1);
   const pieces = measured.flatMap(({ line, thickness, pitch }) => {
     const guess = thickness * tightness;
-    const em = pitch && pitch < 1.25 * guess && pitch > 0.5 * guess ? pitch : guess;
+    // A short line may be a spread-out title. In a long one, the pitch is the size.
+    const widest = (line.glyphs.length >= 8 ? 1.9 : 1.25) * guess;
+    const em =
+      pitch && (pitch < widest || Math.abs(pitch - usualPitch) < 0.1 * usualPitch) && pitch > 0.5 * guess
+        ? pitch
+        : guess;
     if (page.source === 'text') return [{ ...pieceOf(line.glyphs, false, em), wrapped: line.wrapped === true }];
     if (line.vertical && !exact && STACKED_MARKS.test(textOf(line.glyphs))) {
       return line.glyphs.filter((glyph) => !isSpace(glyph)).map((glyph) => pieceOf([glyph], false, em));

@@ -1,20 +1,8 @@
 import { findAudience } from '../language/audience';
 import { labelOf } from '../language/fields';
-import type { Paragraph } from '../layout/blocks';
-import { type DayMark, dayMarkOf, weekdayOfCell } from './day-marks';
+import { dayMarkOf, weekdayOfCell } from './day-marks';
+import { type DayRow, mendedRun } from './day-run';
 import { type Field, type Fields, headingsOver } from './fields';
-
-/** One day of a day column. A cell may list several, one a line. */
-export interface DayRow {
-  field: Field;
-  mark: DayMark;
-  /** The line of the cell on which it stands, where the cell lists several days. */
-  line: Paragraph | null;
-  /** What else the day's own cell says. */
-  notes: Paragraph[];
-  /** The days before and after it confirm it. */
-  vouched: boolean;
-}
 
 export interface DayColumn {
   column: number;
@@ -61,53 +49,6 @@ function daysIn(field: Field, fields: Fields, weekdays: boolean): DayRow[] {
   return days;
 }
 
-/** In a table of every day, a number that OCR missed or misread follows from its neighbours. */
-function mendedRun(cells: Field[], days: DayRow[], weekdayBeside: (field: Field) => number | null): DayRow[] {
-  const positions = new Map(cells.map((field, index) => [field, index]));
-  const offsetOf = ({ field, mark }: DayRow): number => mark.day - (positions.get(field) ?? 0);
-  const sure = days.filter((day, index) =>
-    [days[index - 1], days[index + 1]].some((other) => other && offsetOf(other) === offsetOf(day)),
-  );
-  const daily = sure.length >= 0.7 * days.length && sure.length >= 3;
-  return cells.flatMap((field, index) => {
-    const own = days.filter((day) => day.field === field);
-    if (own.length > 1) return own;
-    if (own[0] && sure.includes(own[0])) return [{ ...own[0], vouched: true }];
-    const position = (day: DayRow): number => positions.get(day.field) ?? 0;
-    const known = own[0] || daily ? sure : days;
-    const [before, after] = [
-      known.findLast((day) => position(day) < index),
-      known.find((day) => position(day) > index),
-    ];
-    const near = before ?? after;
-    const weekday = weekdayBeside(field);
-    const filled = (day: number): DayRow[] => [
-      {
-        field,
-        mark: { day, ...(weekday !== null && { weekday }), bare: true, rest: null },
-        line: null,
-        notes: own[0]?.notes ?? [],
-        vouched: true,
-      },
-    ];
-    if (!near || (field.text.length > 3 && !own[0])) return own;
-    const inRun = index + offsetOf(near);
-    if (before && after && offsetOf(before) === offsetOf(after)) return filled(inRun);
-    if (own[0]) return own;
-    if (weekday !== null && near.mark.weekday !== undefined) {
-      const step = before
-        ? ((weekday - near.mark.weekday + 6) % 7) + 1
-        : -(((near.mark.weekday - weekday + 6) % 7) + 1);
-      const day = near.mark.day + step + (before && daily ? 7 * Math.floor((index - position(near) - 1) / 7) : 0);
-      return day >= 1 && day <= 31 && !(before && after && day >= after.mark.day && after.mark.day > before.mark.day)
-        ? filled(day)
-        : [];
-    }
-    const isHeading = index === 0 && !before;
-    return daily && !(before && after) && !isHeading && inRun >= 1 && inRun <= 31 ? filled(inRun) : [];
-  });
-}
-
 function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells: DayCells): DayColumn | null {
   const cells = fields.all.filter(
     (field) =>
@@ -143,10 +84,8 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells
   const body = cells.filter(
     ({ text, row }) => row >= first.field.row || (row > 0 && !DAY_HEADING.test(text)) || text === '',
   );
-  const days = mendedRun(body, read, (field) =>
-    weekdays && fields.at(field.row, column + 1)?.text !== '曜'
-      ? weekdayOfCell(fields.at(field.row, column + 1)?.text)
-      : null,
+  const days = mendedRun(body, read, ({ row, text }) =>
+    weekdayOfCell(weekdays ? fields.at(row, column + 1)?.text : /\(.\)/.exec(text)?.[0]),
   );
   return { column, firstRow: days[0]?.field.row ?? first.field.row, days };
 }

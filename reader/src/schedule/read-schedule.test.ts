@@ -147,15 +147,13 @@ it('gives only real days, whatever a table holds', () => {
     fc.integer({ min: 0, max: 32 }).map(String),
     fc.constantFrom(...'|月|火|水|木|日|4月|2月|2/30|11/6(金)|遠足|〃|^|<|行事|1年|8日 式\n9日 会|28～3'.split('|')),
   );
-  const rows = fc
-    .integer({ min: 1, max: 8 })
-    .chain((columns) =>
-      fc.array(fc.array(cell, { minLength: columns, maxLength: columns }), {
-        minLength: 1,
-        maxLength: 14,
-        size: 'max',
-      }),
-    );
+  const rows = fc.integer({ min: 1, max: 8 }).chain((columns) =>
+    fc.array(fc.array(cell, { minLength: columns, maxLength: columns }), {
+      minLength: 1,
+      maxLength: 14,
+      size: 'max',
+    }),
+  );
   fc.assert(
     fc.property(rows, fc.constantFrom('pdf', 'ppocr'), (cells, source) => {
       const { blocks } = layOut([printPage(['2月の予定 2/1～', table(cells.map((row) => row.join('|')))], source)]);
