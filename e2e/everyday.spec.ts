@@ -59,6 +59,7 @@ test('Home names and filters by child, and a tick is one child’s, shows who ma
     await page.goto('/?date=2026-05-22');
     await expect(rowsOf(page).filter({ hasText: 'May 22' }).first()).toBeInViewport();
     const outing = rowsOf(page, 'later').filter({ hasText: /はな.*Event.*9:15/ });
+    await outing.getByRole('button', { name: /^Bring.*水筒/ }).click();
     await expect(outing.getByRole('checkbox', { name: /水筒/ })).toBeVisible();
   });
 });

@@ -12,8 +12,8 @@ import { CORNER, SPACE, TARGET } from './theme';
 
 interface BannerProps {
   message: string;
-  /** Accent informs, amber waits for the user, red says that something failed. */
-  tone?: 'accent' | 'amber' | 'red';
+  /** Pencil is a note in the margin, accent informs, amber waits for the user, red says that something failed. */
+  tone?: 'pencil' | 'accent' | 'amber' | 'red';
   icon?: Glyph;
   action?: { label: string; onPress: () => void; busy?: boolean };
   onDismiss?: () => void;
@@ -22,6 +22,7 @@ interface BannerProps {
 export function Banner({ message, tone = 'accent', icon, action, onDismiss }: BannerProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
+  const quiet = tone === 'pencil';
   const failed = tone === 'red';
   const glyph = icon ?? (failed ? CircleAlert : undefined);
   useEffect(() => {
@@ -31,11 +32,13 @@ export function Banner({ message, tone = 'accent', icon, action, onDismiss }: Ba
   return (
     <View role={failed ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
       <View style={styles.body}>
-        <View style={[styles.words, largeText && styles.wholeLine]}>
+        <View style={[styles.words, quiet && styles.flush, largeText && styles.wholeLine]}>
           {glyph && !largeText && <Icon glyph={glyph} tone={tone} size={18} />}
-          <Text variant="caption">{message}</Text>
+          <Text variant="caption" tone={quiet ? tone : 'ink'}>
+            {message}
+          </Text>
         </View>
-        {action && <Button variant="quiet" {...action} />}
+        {action && <Button variant={quiet ? 'link' : 'quiet'} {...action} />}
       </View>
       {onDismiss && <IconButton icon={X} label={common('dismiss')} tone="pencil" onPress={onDismiss} />}
     </View>
@@ -74,6 +77,8 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: SPACE.s,
   },
   wholeLine: { flexBasis: '100%' },
+  flush: { paddingHorizontal: 0 },
+  pencil: { borderRadius: 0, borderBottomWidth: 1, borderStyle: 'dotted', borderColor: colours.rule },
   accent: { backgroundColor: colours.accentWash },
   amber: { backgroundColor: colours.amberWash },
   red: { backgroundColor: colours.redWash },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { common } from '../i18n/common';
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { Inline } from './Stack';
+
 import { Touchable } from './Touchable';
 import { CORNER, SLIP_COLOURS, TARGET } from './theme';
 
@@ -17,7 +17,7 @@ export function unusedColour(rows: readonly { color: string }[]): string {
 export function ColourField({ value, onChange }: { value: string; onChange: (colour: string) => void }): ReactNode {
   return (
     <Field label={common('colour')}>
-      <Inline gap="xs" role="radiogroup" aria-label={common('colour')}>
+      <View style={styles.slips} role="radiogroup" aria-label={common('colour')}>
         {Object.entries(SLIP_COLOURS).map(([name, colour]) => (
           <Touchable
             key={name}
@@ -32,12 +32,13 @@ export function ColourField({ value, onChange }: { value: string; onChange: (col
             </View>
           </Touchable>
         ))}
-      </Inline>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: TARGET, height: TARGET, padding: 6, borderRadius: CORNER.control },
+  slips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
+  target: { width: '25%', height: TARGET, paddingHorizontal: 4, paddingVertical: 7, borderRadius: CORNER.control },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.slip },
 });

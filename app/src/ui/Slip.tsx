@@ -36,7 +36,7 @@ export function Mark({ label, tone = 'pencil', icon }: MarkProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.slip, styles[tone]]}>
-      {icon && <Icon glyph={icon} tone={tone} size={13} />}
+      {icon && <Icon glyph={icon} tone={tone} size={15} />}
       <Text variant="label" tone={tone}>
         {label}
       </Text>

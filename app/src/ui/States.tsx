@@ -54,7 +54,15 @@ export function Loading(): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  empty: { width: '100%', maxWidth: 380, alignSelf: 'center', alignItems: 'center', paddingVertical: SPACE.xl },
+  empty: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingVertical: SPACE.xl,
+  },
   actions: { alignSelf: 'stretch', paddingTop: SPACE.s },
   line: { height: 60, justifyContent: 'center', borderBottomWidth: 1, borderColor: colours.rule },
   words: { height: 14, borderRadius: CORNER.slip, backgroundColor: colours.rule, opacity: 0.6 },

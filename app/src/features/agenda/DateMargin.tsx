@@ -8,16 +8,16 @@ import { themedStyles, useTheme } from '../../ui/ThemeProvider';
 import { t } from './strings';
 
 /** The planner's date column, left of the red line. Screen readers get the date from the row. */
-export function DateMargin({ date }: { date: CalendarDate | null }): ReactNode {
+export function DateMargin({ date, marked }: { date: CalendarDate | null; marked?: boolean }): ReactNode {
   const styles = useStyles();
   const width = 62 * Math.max(1, useTheme().fontScale);
-  const tone = date ? weekdayTone(weekdayOf(date)) : undefined;
+  const tone = date && !marked ? weekdayTone(weekdayOf(date)) : undefined;
   return (
     <View aria-hidden style={[styles.margin, { width }]}>
       {date && (
         <>
-          <Text variant="numeral" tone={tone}>
-            <Text variant="tiny" tone="pencil">{`${partsOf(date).month}/`}</Text>
+          <Text variant="numeral" tone={tone} style={marked && styles.marked}>
+            <Text variant="tiny" tone={marked ? 'ink' : 'pencil'}>{`${partsOf(date).month}/`}</Text>
             {partsOf(date).day}
           </Text>
           <Text variant="tiny" tone={tone}>
@@ -31,4 +31,5 @@ export function DateMargin({ date }: { date: CalendarDate | null }): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   margin: { alignItems: 'flex-end', paddingTop: 7, paddingRight: 10, borderRightWidth: 1, borderColor: colours.margin },
+  marked: { backgroundColor: colours.marker },
 }));

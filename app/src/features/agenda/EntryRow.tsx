@@ -3,14 +3,14 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { longDate, shortDate } from '../../i18n/wording';
 import { Checkbox } from '../../ui/Checkbox';
-import { KindLabel } from '../../ui/KindLabel';
+
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 import { SPACE } from '../../ui/theme';
-import { Checklist } from './Checklist';
 import { DateMargin } from './DateMargin';
 import { EntryFacts } from './EntryFacts';
+import { EventThings } from './EventThings';
 import { editEntry } from './open-entry';
 import { t } from './strings';
 import { useTick } from './use-tick';
@@ -24,20 +24,22 @@ interface EntryRowProps {
   margin?: 'date' | 'ditto';
   /** The last row of its day is ruled through the margin. */
   endsDay?: boolean;
+  /** Its day has come, so its things are listed to be ticked. */
+  due?: boolean;
   /** It is of the day that a reminder led to. */
   pointedAt?: boolean;
   testID: string;
 }
 
-function Row({ entry, things, onOpen, margin, endsDay, pointedAt, testID }: EntryRowProps): ReactNode {
+function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, testID }: EntryRowProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
   const tick = useTick(entry);
   const { item, date, done } = entry;
   const inMargin = margin !== undefined && !largeText;
   return (
-    <View testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled, pointedAt && styles.pointedAt]}>
-      {inMargin && <DateMargin date={margin === 'date' ? date : null} />}
+    <View testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled]}>
+      {inMargin && <DateMargin date={margin === 'date' ? date : null} marked={pointedAt} />}
       <View style={[styles.body, inMargin && !endsDay && styles.ruled]}>
         <View style={styles.line}>
           <Touchable
@@ -46,7 +48,7 @@ function Row({ entry, things, onOpen, margin, endsDay, pointedAt, testID }: Entr
             style={[styles.words, inMargin && styles.indented]}
           >
             {margin && date && (
-              <Text variant="label" style={inMargin && styles.unseen}>
+              <Text variant="label" style={inMargin ? styles.unseen : pointedAt && styles.marked}>
                 {inMargin ? longDate(date) : shortDate(date)}
               </Text>
             )}
@@ -72,8 +74,7 @@ function Row({ entry, things, onOpen, margin, endsDay, pointedAt, testID }: Entr
         </View>
         {things.length > 0 && (
           <View style={[styles.things, inMargin && styles.indented]}>
-            <KindLabel kind="bring" />
-            <Checklist entries={things} />
+            <EventThings things={things} due={due} />
           </View>
         )}
       </View>
@@ -101,13 +102,13 @@ export const EntryRow = memo(
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row' },
   ruled: { borderBottomWidth: 1, borderColor: colours.rule },
-  pointedAt: { backgroundColor: colours.accentWash },
+  marked: { alignSelf: 'flex-start', backgroundColor: colours.marker },
   body: { flex: 1 },
   line: { flexDirection: 'row' },
   words: { flex: 1, gap: 3, paddingVertical: 10 },
   indented: { paddingLeft: SPACE.m },
   tick: { paddingTop: SPACE.xs },
-  things: { paddingTop: 2 },
+  things: { borderTopWidth: 1, borderStyle: 'dotted', borderColor: colours.rule },
   struck: { textDecorationLine: 'line-through' },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   covered: { opacity: 0 },

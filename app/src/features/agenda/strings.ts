@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const t = defineStrings('agenda', {
   everyone: { en: 'Everyone', ja: 'みんな' },
   childFilter: { en: 'Show for', ja: '子どもで絞り込む' },
-  allDay: { en: 'All day', ja: '終日' },
+  packed: { en: 'All packed', ja: '準備できました' },
   dueBy: { en: 'by {{time}}', ja: '{{time}}まで' },
   until: { en: 'until {{date}}', ja: '{{date}}まで' },
   weekly: { en: 'Every week', ja: '毎週' },

@@ -1,3 +1,4 @@
+import { isWeekly } from '@otayori/core/agenda/entries';
 import { nestThings } from '@otayori/core/agenda/groups';
 import type { CalendarDate } from '@otayori/core/dates';
 import { router, useIsFocused } from 'expo-router';
@@ -43,7 +44,8 @@ export function CalendarScreen(): ReactNode {
   const rows = useMemo(() => nestThings(daysFrom(day, 1).get(day) ?? []), [daysFrom, day]);
 
   const contentOf = (date: CalendarDate): { drawing: ReactNode; words: string } => {
-    const nested = nestThings(days.get(date) ?? []);
+    // Weekly things would fill every week alike; the day's list has them.
+    const nested = nestThings(days.get(date)?.filter(({ item }) => !isWeekly(item)) ?? []);
     return {
       drawing: <DayTitles rows={nested} lines={lines} />,
       words: listed(nested.map(({ entry }) => entry.item.title)),
@@ -64,7 +66,7 @@ export function CalendarScreen(): ReactNode {
   const dayList = (
     <View>
       {rows.map((row) => (
-        <EntryRow key={row.entry.key} {...row} testID="entry-day" onOpen={openEntry} />
+        <EntryRow key={row.entry.key} {...row} due testID="entry-day" onOpen={openEntry} />
       ))}
       {rows.length === 0 && (
         <Text tone="pencil" style={styles.free}>

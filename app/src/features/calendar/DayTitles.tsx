@@ -21,7 +21,7 @@ export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number 
         return (
           <View key={key} style={[styles.slip, { borderColor: colour, backgroundColor: `${colour}26` }]}>
             <View style={styles.clipped}>
-              <Text variant="tiny" maxScale={1} numberOfLines={1} style={[styles.title, done && styles.struck]}>
+              <Text variant="tiny" maxScale={1} style={[styles.title, done && styles.struck]}>
                 {item.title}
               </Text>
             </View>
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   slip: { flexDirection: 'row', height: LINE - 2, paddingLeft: 1, borderLeftWidth: 2 },
   clipped: { flex: 1, overflow: 'hidden' },
   // Wider than its cell, so that no ellipsis takes the place of one of the four characters that fit.
-  title: { width: 240, fontWeight: '400' },
+  title: { width: 400, flexShrink: 0, fontWeight: '400' },
   more: { flexShrink: 0, paddingHorizontal: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

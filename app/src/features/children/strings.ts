@@ -18,7 +18,7 @@ export const t = defineStrings('children', {
   elementary: { en: 'Elementary school', ja: '小学校' },
   secondary: { en: 'Junior and senior high', ja: '中学校・高校' },
   classes: { en: 'Nursery class', ja: 'クラス（園）' },
-  classesExample: { en: 'ひよこ組, うさぎ組', ja: 'ひよこ組、うさぎ組' },
+  classesExample: { en: 'e.g. ひよこ組, うさぎ組', ja: '例：ひよこ組、うさぎ組' },
   classesHint: {
     en: 'This year’s, then those of the coming years if you know them, with commas between.',
     ja: '来年度からのクラスも「、」で続けて書くと、4月に切り替わります。',

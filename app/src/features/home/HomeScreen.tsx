@@ -51,7 +51,13 @@ export function HomeScreen(): ReactNode {
 
   const lineOf = ({ item: { group, row } }: { item: HomeLine }) =>
     row ? (
-      <EntryRow {...row} testID={`entry-${group}`} pointedAt={row.entry.date === remindedOf} onOpen={open} />
+      <EntryRow
+        {...row}
+        testID={`entry-${group}`}
+        due={group === 'today'}
+        pointedAt={row.entry.date === remindedOf}
+        onOpen={open}
+      />
     ) : (
       <View style={styles.group}>
         <SectionHeading title={t(group)} tone={group === 'overdue' ? 'red' : 'ink'} />
@@ -63,8 +69,12 @@ export function HomeScreen(): ReactNode {
       {filter.chips && <View style={styles.filter}>{filter.chips}</View>}
       <QueuePrompts />
       {bag && (bag.bags.length > 0 || (bag.day > today && lines.length > 0)) && <BagMemo {...bag} today={today} />}
-      {hasNotices && <ReminderPrompt dismissible />}
-      {hasNotices && <RecoveryPrompt />}
+      {hasNotices && (
+        <View>
+          <ReminderPrompt quiet />
+          <RecoveryPrompt />
+        </View>
+      )}
     </Stack>
   );
 
@@ -104,6 +114,6 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filter: { marginHorizontal: -SPACE.l },
-  group: { paddingTop: SPACE.xl },
+  group: { paddingTop: 20 },
   foot: { justifyContent: 'center', paddingTop: SPACE.l },
 });

@@ -13,6 +13,7 @@ export function RecoveryPrompt(): ReactNode {
   return (
     <>
       <Banner
+        tone="pencil"
         icon={KeyRound}
         message={t('recoveryPrompt')}
         action={{ label: t('recoveryAction'), onPress: () => setState('open') }}

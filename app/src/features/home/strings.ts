@@ -18,8 +18,8 @@ export const t = defineStrings('home', {
   money: { en: 'Money to hand over: {{amount}}', ja: '持たせるお金 {{amount}}' },
 
   recoveryPrompt: {
-    en: 'In case you lose this device, save a recovery code.',
-    ja: '機種変更や紛失に備えて、復元コードを保存しましょう。',
+    en: 'Save a recovery code, in case you lose this device.',
+    ja: '機種変更に備える復元コード',
   },
   recoveryAction: { en: 'Get code', ja: '保存する' },
 

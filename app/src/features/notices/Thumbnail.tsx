@@ -14,7 +14,7 @@ export function Thumbnail({ page, width = 64 }: { page: Page | undefined; width?
   return (
     <View aria-hidden style={[styles.paper, { width, height: Math.round(width * Math.SQRT2) }]}>
       {uri ? (
-        <Image source={{ uri }} contentFit="cover" contentPosition="top" alt="" style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} contentFit="cover" contentPosition="top left" alt="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon glyph={FileText} tone="pencil" />
       )}

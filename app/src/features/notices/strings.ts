@@ -1,7 +1,7 @@
 import { defineStrings } from '../../i18n/strings';
 
 export const t = defineStrings('notices', {
-  empty: { en: 'No notices yet — add your first one.', ja: 'おたよりはまだありません。最初の1枚を追加しましょう。' },
+  empty: { en: 'No notices yet — add your first one.', ja: 'おたよりはまだありません。\n最初の1枚を追加しましょう。' },
   emptyHint: {
     en: 'Take a photo, and its dates, things to bring and deadlines are listed for you.',
     ja: '撮るだけで、予定・持ち物・提出物が並びます。',

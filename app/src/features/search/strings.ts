@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const t = defineStrings('search', {
   title: { en: 'Search', ja: '検索' },
   field: { en: 'Search notices', ja: 'おたよりを検索' },
-  example: { en: '上履き, field trip', ja: '上履き、集合時間' },
+  example: { en: 'e.g. 上履き, field trip', ja: '例：上履き、集合時間' },
   clear: { en: 'Clear', ja: '消す' },
   prompt: { en: 'Where was that written?', ja: 'あれ、どこに書いてあった？' },
   promptHint: {

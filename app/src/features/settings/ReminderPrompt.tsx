@@ -10,8 +10,8 @@ import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/use-action';
 import { t } from './strings';
 
-/** Says why this device gets no reminders, and leads to the fix. */
-export function ReminderPrompt({ dismissible }: { dismissible?: boolean }): ReactNode {
+/** Says why this device gets no reminders, and leads to the fix. The quiet form can be dismissed. */
+export function ReminderPrompt({ quiet }: { quiet?: boolean }): ReactNode {
   const { reminders } = useEngine();
   const status = useReminderStatus();
   const enable = useAction(reminders.enable);
@@ -24,6 +24,7 @@ export function ReminderPrompt({ dismissible }: { dismissible?: boolean }): Reac
   return (
     <>
       <Banner
+        tone={quiet ? 'pencil' : 'amber'}
         icon={BellOff}
         message={t(status)}
         action={
@@ -31,7 +32,7 @@ export function ReminderPrompt({ dismissible }: { dismissible?: boolean }): Reac
             ? { label: t('askAction'), busy: enable.busy, onPress: enable.run }
             : { label: t('how'), onPress: () => setState('explaining') }
         }
-        onDismiss={dismissible ? () => setState('dismissed') : undefined}
+        onDismiss={quiet ? () => setState('dismissed') : undefined}
       />
       {state === 'shown' && <ProblemBanner problem={enable.problem} />}
       {state === 'explaining' && status !== 'ask' && (

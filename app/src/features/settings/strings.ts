@@ -9,11 +9,11 @@ export const t = defineStrings('settings', {
   lead1: { en: '1 day before', ja: '前日' },
   lead2: { en: '2 days before', ja: '2日前' },
   hour: { en: 'Reminder hour', ja: '知らせる時刻' },
-  ask: { en: 'Reminders are off on this device.', ja: 'この端末ではリマインダーがオフです。' },
+  ask: { en: 'Reminders are off on this device.', ja: 'リマインダーがオフです' },
   askAction: { en: 'Turn on', ja: 'オンにする' },
   blocked: {
-    en: 'Notifications are blocked, so no reminders come here.',
-    ja: '通知がブロックされていて、リマインダーが届きません。',
+    en: 'Reminders are blocked on this device.',
+    ja: 'リマインダーが届きません',
   },
   needsHomeScreen: {
     en: 'For reminders, add Otayori to your Home Screen.',

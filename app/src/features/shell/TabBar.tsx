@@ -43,7 +43,7 @@ export function TabBar({ current, onChoose }: { current?: string; onChoose: (rou
         style={[styles.tab, wide ? styles.sideTab : styles.bottomTab, here && styles.here]}
       >
         <Icon glyph={glyph} tone={here ? 'accent' : 'pencil'} />
-        <Text variant="tiny" tone={here ? 'accent' : 'pencil'} maxScale={LABEL_SCALE}>
+        <Text variant="tiny" tone={here ? 'accent' : 'pencil'} maxScale={LABEL_SCALE} style={styles.label}>
           {t(name)}
         </Text>
       </Touchable>
@@ -79,6 +79,7 @@ const useStyles = themedStyles((colours) => ({
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   bottomTab: { flex: 1, minHeight: 58, borderBottomLeftRadius: 12, borderBottomRightRadius: 12 },
   sideTab: { width: 84, minHeight: 72, borderTopLeftRadius: 12, borderBottomLeftRadius: 12 },
+  label: { letterSpacing: -0.3 },
   here: { backgroundColor: colours.page },
   add: { backgroundColor: colours.accent, borderRadius: CORNER.control },
   bottomAdd: { flex: 1, maxWidth: 96, minHeight: 52, marginTop: 6, marginHorizontal: 6 },

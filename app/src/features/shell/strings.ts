@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const t = defineStrings('shell', {
   tabs: { en: 'Main', ja: 'メイン' },
   home: { en: 'Home', ja: 'ホーム' },
-  calendar: { en: 'Calendar', ja: 'こよみ' },
+  calendar: { en: 'Calendar', ja: 'カレンダー' },
   notices: { en: 'Notices', ja: 'おたより' },
   family: { en: 'Family', ja: '家族' },
   search: { en: 'Search', ja: '検索' },

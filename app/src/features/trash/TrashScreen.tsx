@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState, Loading } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
+import { SPACE } from '../../ui/theme';
 import { useWallClock } from '../family/use-wall-clock';
 import { Thumbnail } from '../notices/Thumbnail';
 import { t } from './strings';
@@ -53,7 +54,7 @@ export function TrashScreen(): ReactNode {
         renderItem={({ item }) => <TrashedNotice notice={item} />}
         ListHeaderComponent={
           notices.length > 0 ? (
-            <Text variant="caption" tone="pencil">
+            <Text variant="caption" tone="pencil" style={{ paddingBottom: SPACE.m }}>
               {hint}
             </Text>
           ) : null

@@ -6,6 +6,8 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/use-action';
 import { DeleteAccountDialog } from '../settings/DeleteAccountDialog';
 import { t as settings } from '../settings/strings';
@@ -23,10 +25,13 @@ export function SetupScreen(): ReactNode {
   return (
     <Screen title={t('setup')} back={signOut.run} actions={button}>
       {ended === 'removed' && <Banner tone="amber" message={t('removed')} />}
-      <ChipGroup radio label={t('setup')}>
-        <Chip radio label={t('newFamily')} selected={way === 'create'} onPress={() => setWay('create')} />
-        <Chip radio label={t('haveCode')} selected={way === 'join'} onPress={() => setWay('join')} />
-      </ChipGroup>
+      <Stack gap="s">
+        <Text tone="pencil">{t('setupHint')}</Text>
+        <ChipGroup radio label={t('setup')}>
+          <Chip radio label={t('newFamily')} selected={way === 'create'} onPress={() => setWay('create')} />
+          <Chip radio label={t('haveCode')} selected={way === 'join'} onPress={() => setWay('join')} />
+        </ChipGroup>
+      </Stack>
       {fields}
       <View style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
         <ReturnLinks />

@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const t = defineStrings('welcome', {
   promise: {
     en: 'Photograph a school notice. Its dates, things to bring and deadlines reach the whole family.',
-    ja: '園や学校のおたよりを、撮るだけ。\n予定も持ち物も提出物も、家族みんなに届きます。',
+    ja: '園や学校のプリントを、撮るだけ。\n予定も持ち物も、家族みんなに。',
   },
   signIn: { en: 'Sign in', ja: 'はじめる' },
   noPassword: { en: 'No e-mail address or password is needed.', ja: 'メールアドレスもパスワードも要りません。' },
@@ -34,13 +34,17 @@ export const t = defineStrings('welcome', {
   },
 
   setup: { en: 'Family Setup', ja: '家族の設定' },
+  setupHint: {
+    en: 'Notices belong to a family. Start one, or join the one that invited you.',
+    ja: 'おたよりは家族ごとにまとめます。はじめてなら新しくつくり、招待されていればコードで参加してください。',
+  },
   newFamily: { en: 'New family', ja: '新しくつくる' },
   haveCode: { en: 'I have a code', ja: '招待されている' },
   yourName: { en: 'Your name', ja: 'あなたの呼び名' },
-  yourNameExample: { en: 'Mum, Ken, Grandma', ja: 'ママ、けん、ばあば' },
+  yourNameExample: { en: 'e.g. Mum, Ken, Grandma', ja: '例：ママ、けん、ばあば' },
   yourNameHint: { en: 'The family sees it on what you tick.', ja: 'チェックしたときのハンコになります。' },
   familyName: { en: 'Family name', ja: '家族の名前' },
-  familyNameExample: { en: 'The Tanakas', ja: '田中家' },
+  familyNameExample: { en: 'e.g. The Tanakas', ja: '例：田中家' },
   inviteCode: { en: 'Invite code', ja: '招待コード' },
   inviteCodeHint: { en: 'A member finds it under Family.', ja: 'メンバーの「家族」画面に出ています。' },
   codeLength: { en: 'The code has {{length}} characters.', ja: 'コードは{{length}}文字です。' },
