@@ -1,10 +1,11 @@
 import { daysBetween } from '@otayori/core/dates';
 import { findAudience } from '../language/audience';
 import { EARLY_DISMISSAL, isEventName, LESSON } from '../language/events';
+import { isThing } from '../language/things';
 import { findTimes } from '../language/times';
 import { median } from '../layout/geometry';
 import type { ScheduleEntry } from '../schedule/entry';
-import { type LineLabel, labelIn } from './lines';
+import { isSentence, type LineLabel, labelIn } from './lines';
 import { join, type Span, spanOf } from './span';
 
 /** What a calendar's row or column is for. */
@@ -20,7 +21,10 @@ export interface Cell {
 
 const ROLE_BY_HEADING: [Role, RegExp][] = [
   ['event', /行事/],
-  ['lesson', /^(?:\d|[一二三四五六①-⑥])(?:校時|時間目|じかんめ|時限目?|限)?(?:$|[ \d(])|^朝|時間割|学習内容|period/i],
+  [
+    'lesson',
+    /^(?:\d|[一二三四五六①-⑥])(?:校時|時間目|じかんめ|時限目?|限)?(?:$|[ \d(])|^\d{1,2}:\d\d|^朝|時間割|学習内容|period/i,
+  ],
   ['dismissal', /下校|降園|げこう|dismissal/i],
   ['meal', /給食|昼食|献立|おかず|主[食菜]|副菜|おやつ|弁当|材料|食品|栄養|エネルギー|lunch|menu/i],
   ['idle', /宿題|しゅくだい|家庭学習|当番|日直|清掃|そうじ|時数|部活|バス|homework/i],
@@ -43,6 +47,13 @@ export const MARK = /^(?:[^\p{L}\d]|[OoXx0〇一ー])*$/u;
 export const HOURS_ONLY = /^[\d:~ ()頃ごろ時分半]+$/;
 /** A day counts as short if it ends before this, and this many minutes before the usual hour. */
 const EARLY = { before: '14:00', minutes: 45 };
+
+/** 水筒・帽子・せんたくばさみ1こ: a cell that names things and says nothing of them. */
+export function listsThings(text: string): boolean {
+  const words = text.split(/[、・ □]/).filter(Boolean);
+  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ/.test(text);
+  return isBare && words.filter((word) => isThing(word) && !isEventName(word)).length > 0.45 * words.length;
+}
 
 function roleByHeading(heading: Span): Role | undefined {
   const field = labelIn(heading)?.field;
@@ -81,7 +92,8 @@ export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cel
   );
   const ownRole = ({ text }: Span): Role => (listsDishes ? 'meal' : LESSON.test(text) ? 'lesson' : 'event');
   return cells.map((cell) => {
-    const role = columnRoles.get(cell.heading.text) ?? ownRole(cell.span);
+    const role =
+      columnRoles.get(cell.heading.text) ?? (cell.entry.further && !listsDishes ? 'remark' : ownRole(cell.span));
     // A grade's column of hours names an event on the day of its trip.
     const isOuting =
       role === 'dismissal' && !listsDishes && isEventName(cell.span.text) && !EARLY_DISMISSAL.test(cell.span.text);

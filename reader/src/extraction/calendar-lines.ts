@@ -2,10 +2,10 @@ import type { CalendarDate } from '@otayori/core/dates';
 import { findDates } from '../language/dates';
 import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LESSON, PACKED_LUNCH } from '../language/events';
 import { DEADLINE_WORD } from '../language/paperwork';
-import { isThing } from '../language/things';
+
 import { findTimes } from '../language/times';
 import type { ScheduleEntry } from '../schedule/entry';
-import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, MARK, type Role } from './calendar-cells';
+import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, listsThings, MARK, type Role } from './calendar-cells';
 import type { Day } from './days';
 import { isSentence, type Line, type LineLabel, linesOf } from './lines';
 import { join, NO_SPAN, type Span, slice, spanOf, stretchesOf } from './span';
@@ -17,12 +17,7 @@ type RemarkUse = 'entry' | 'hour' | 'things' | 'note';
 /** What a remark adds to the event beside it. */
 function useOf({ text }: Span): RemarkUse {
   if (HOURS_ONLY.test(text.replace(/下校|降園|集合|開始|解散/g, ''))) return 'hour';
-  if (
-    text
-      .split(/[、・ ]/)
-      .every((word) => isThing(word) && !isEventName(word) && !/持参|持って|なし|あり|不要/.test(word))
-  )
-    return 'things';
+  if (listsThings(text)) return 'things';
   const asks = [DEADLINE_WORD, PACKED_LUNCH, /持参|持ち物|持って|持たせ|着用|提出|集金|引落|振替|予備|順延|延期/].some(
     (sign) => sign.test(text),
   );

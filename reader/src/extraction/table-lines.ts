@@ -1,10 +1,14 @@
 import { findAudience } from '../language/audience';
 import { findDates } from '../language/dates';
 import { isEventName } from '../language/events';
+import { DEADLINE_WORD, FORM } from '../language/paperwork';
 import { isThing } from '../language/things';
+import { findTimes } from '../language/times';
 import { weekdayIn } from '../language/weekdays';
 import type { Cell, Table } from '../layout/blocks';
+import { runsOf } from '../layout/geometry';
 import { DITTO } from '../layout/marks';
+import { listsThings } from './calendar-cells';
 import { isSentence, type Line, type LineLabel, labelIn, linesOf } from './lines';
 import { join, NO_SPAN, type Span, spanOf } from './span';
 
@@ -26,6 +30,9 @@ const count = (list: unknown[]): number => list.filter(Boolean).length;
 /** A tick box, a row's number, a dash or a quantity. */
 const SAYS_NOTHING = /^[^\p{L}]{0,3}$|^\d{1,2}[組式枚本個足着冊]$|^[ロ口レ]$/u;
 
+/** 提出先, 申込方法: these name no paper. */
+const WHERE_AND_HOW = /(?:提出|申込|支払|納入)先$|方法$/;
+const TICK_BOX = /^[□☐ロ口✓]$/;
 const BRING: LineLabel = { field: 'bring', span: NO_SPAN, qualifier: NO_SPAN };
 
 /** A merged cell stands in every place that it covers, and 〃 stands for the cell above. */
@@ -59,6 +66,15 @@ function joined(values: Value[], given: Partial<Line>, separator = ' '): Line[] 
     : [];
 }
 
+/** In a table without headings, a later cell may be the entry's real name, its hour or whom it is for. */
+const addsToName = (text: string): boolean =>
+  !isSentence(text) &&
+  (isEventName(text) ||
+    findTimes(text).length > 0 ||
+    findAudience(text) !== null ||
+    DEADLINE_WORD.test(text) ||
+    FORM.test(text));
+
 /** A record reads as a dated line for each of its days, with the other cells hanging under it. */
 function datedRecord(values: Value[]): Line[] {
   const former = values.find(({ label }) => label?.field === 'formerly');
@@ -66,15 +82,29 @@ function datedRecord(values: Value[]): Line[] {
   const undated = values.filter(
     (value) => value !== former && !dated.includes(value) && weekdayIn(value.span.text) === null,
   );
-  const naming = undated.filter(({ label }) => !label || ['name', 'handIn', 'audience'].includes(label.field));
+  const naming = undated.filter(
+    ({ label }) =>
+      !label || (['name', 'handIn', 'audience'].includes(label.field) && !WHERE_AND_HOW.test(label.span.text)),
+  );
   const headed = naming.filter(({ label }) => label && label.field !== 'audience');
-  const name = headed.length > 0 ? headed : naming.filter(({ span }, at) => at === 0 || !isSentence(span.text));
+  const name = headed.length > 0 ? headed : naming.filter(({ span }, at) => at === 0 || addsToName(span.text));
   const whom = naming.filter(({ label }) => label?.field === 'audience').map(({ span }) => span.text);
   const isDue = ({ label }: Value): boolean => label?.field === 'deadline' || label?.field === 'rainDate';
   const weekday = values.filter(({ span }) => weekdayIn(span.text) !== null).slice(0, 1);
-  const details = undated
+  const others = undated
     .filter((value) => !name.includes(value) && value.label?.field !== 'audience')
-    .flatMap((value) => cellLines(value, true));
+    .map((value) => (value.label && WHERE_AND_HOW.test(value.label.span.text) ? { ...value, label: null } : value));
+  const unexplained = others.filter(({ label }) => !label || label.field === 'remark' || label.field === 'place');
+  const things = unexplained.filter(
+    ({ label, span }) => label?.field !== 'place' && listsThings(span.text) && !dated.every(isDue),
+  );
+  const notes = unexplained.filter(
+    (value) =>
+      !things.includes(value) && !isSentence(value.span.text) && !/\d|持参|持って|忘れ|弁当/.test(value.span.text),
+  );
+  const details = others
+    .filter((value) => !notes.includes(value))
+    .flatMap((value) => cellLines(things.includes(value) ? { ...value, label: BRING } : value, true));
   const [main = dated[0]] = dated.filter((value) => !isDue(value));
   return dated.flatMap((value) => {
     const [oldDay] = findDates(former?.span.text ?? '');
@@ -90,17 +120,20 @@ function datedRecord(values: Value[]): Line[] {
       label,
       hanging: false,
       audience,
+      remark: value === main ? join(notes.map(({ span }) => span)) : undefined,
     });
-    return value === main ? [...lines, ...details] : lines;
+    return [...lines, ...details.filter((line) => value === main || (!isDue(value) && line.label?.field === 'hour'))];
   });
 }
 
-/** A row of a packing list: its thing, with the remarks as an aside. */
+/** A row of a packing list: its thing with the remarks as an aside, or two such side by side. */
 function thingRecord(values: Value[], label: LineLabel): Line[] {
-  const thing = values.find((value) => value.label && ['name', 'bring'].includes(value.label.field));
-  const remark = values.find((value) => value.label?.field === 'remark');
-  const lines = thing ? joined([thing], { label: { ...label, field: 'bring' } }) : [];
-  return lines.map((line) => ({ ...line, remark: remark?.span }));
+  const namesThing = (value: Value): boolean => value.label?.field === 'name' || value.label?.field === 'bring';
+  const audience = values.find((value) => value.label?.field === 'audience')?.span.text;
+  return runsOf(values, (_, next) => !namesThing(next)).flatMap(([thing, ...after]) => {
+    const remark = after.find((value) => value.label?.field === 'remark')?.span;
+    return thing && namesThing(thing) ? joined([thing], { label: { ...label, field: 'bring' }, remark, audience }) : [];
+  });
 }
 
 function recordLines(records: Grid, labels: (LineLabel | null)[], grades: string[] = []): Line[] {
@@ -175,6 +208,16 @@ export function tableLines(table: Table): Line[] {
     count(span.text.split(/[ 、・□]/).map(isThing)) >= 2 && !isSentence(span.text);
   if (lists.length > 0 && lists.every(areThings) && !down.some((label) => label?.field === 'leaveAtHome'))
     return lists.flatMap((value) => cellLines(value, false));
+  // □ | 水筒 | お茶か水
+  if (
+    table.columns <= 4 &&
+    count(grid.map(([first]) => TICK_BOX.test(textOf(first).text))) > table.rows / 2 &&
+    count(across) < 2
+  ) {
+    const things = grid.filter((row) => isThing(textOf(row[1]).text));
+    const remark: LineLabel = { ...BRING, field: 'remark' };
+    if (things.length > table.rows / 3) return recordLines(grid, [null, BRING, remark, remark]);
+  }
   const headedAcross =
     count(across) >= Math.min(2, table.columns) || (count(across) === 1 && count(down) <= 1 && !across[0]);
   if (headedAcross && count(down) * 2 <= table.rows + 1) return recordLines(grid.slice(1), across);

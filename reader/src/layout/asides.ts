@@ -1,6 +1,6 @@
 import type { PageText, TextLine } from '../page';
 import type { Block, Paragraph } from './blocks';
-import { bottomOf, holdsCentre, overlapY } from './geometry';
+import { bottomOf, holdsCentre } from './geometry';
 import type { Figure } from './lattice';
 import { plain } from './marks';
 import { type Piece, textOf } from './pieces';
@@ -15,7 +15,7 @@ const PAGE_FOOT =
   /^(?:[-−―ー–—] ?\d{1,2} ?[-−―ー–—]|\d{1,2}|Page \d+(?: of \d+)?|.?(?:裏面?|うら|次の?ページ|次頁)[にへも](?:続|つづ|あり|ご覧).{0,6})$/;
 /** The headings under which a school's site lists its other pages. */
 const SITE_LISTS =
-  /^.?(?:(?:最近|最新|新着|関連|人気|過去)の?(?:記事|投稿|情報|エントリー?)(?:一覧)?|(?:月別)?アーカイブ|カテゴリー?(?:一覧)?|Recent Posts|Archives?|Categories)$/i;
+  /^.?(?:(?:最近|最新|新着|関連|人気|過去)の?(?:記事|投稿|情報|お知らせ|エントリー?)(?:一覧)?|(?:月別)?アーカイブ|カテゴリー?(?:一覧)?|Recent Posts|Archives?|Categories)$/i;
 /** ホーム > お知らせ > 夏休み, « 前の記事, Copyright. */
 const SITE_FURNITURE = /^(?:ホーム|トップ(?:ページ)?|HOME|TOP) ?[>›»]|[前次]の記事|^(?:Copyright|©)/i;
 
@@ -30,14 +30,13 @@ export function isScreenshot({ source, width, height, lines }: PageText): boolea
 /** Small print that would otherwise be read into the line beside it, as the hour of an event. */
 export function asidePieces(pieces: Piece[], figures: Figure[], page: PageText, em: number): Set<Piece> {
   const tables = figures.filter(({ lattice }) => lattice.xs.length > 2 && lattice.ys.length > 3);
-  const besideLarger = (piece: Piece): boolean =>
-    pieces.some((other) => piece.em < 0.85 * other.em && overlapY(piece.box, other.box) > -other.em);
+
   return new Set(
     pieces.filter((piece) => {
       const text = plain(piece.text);
       if (bottomOf(piece.box) < STATUS_BAR_HEIGHT * page.width && STATUS_BAR.test(text)) return true;
       if (!TIME_STAMP.test(text) || tables.some(({ lattice }) => holdsCentre(lattice.box, piece.box))) return false;
-      return text.startsWith('既読') || (piece.em < 0.85 * em && besideLarger(piece));
+      return text.startsWith('既読') || piece.em < 0.85 * em;
     }),
   );
 }
@@ -51,7 +50,7 @@ export function markAsides(blocks: Block[], pages: PageText[]): Block[] {
     if (SITE_LISTS.test(text) && index > blocks.length / 2) siteList = block;
     const inSiteList = siteList !== undefined && (block.region === siteList.region || block.page > siteList.page);
     const atFoot = blocks[index + 1]?.page !== block.page || block.box.y > 0.9 * (pages[block.page]?.height ?? 0);
-    return inSiteList || SITE_FURNITURE.test(text) || (atFoot && PAGE_FOOT.test(text))
+    return inSiteList || (SITE_FURNITURE.test(text) && !/20\d\d[./年]/.test(text)) || (atFoot && PAGE_FOOT.test(text))
       ? { ...block, aside: true }
       : block;
   });

@@ -1,5 +1,5 @@
 import type { Box } from '@otayori/core/wire/reading';
-import { bottomOf, boxAround, centreY, overlapY, type Stroke } from './geometry';
+import { bottomOf, boxAround, centreY, overlapY, rightOf, type Stroke } from './geometry';
 import { type Atom, type Gutter, guttersOf, trimmed } from './gutters';
 import { rowsOf } from './lines';
 import { BULLET, DATE_IN_SENTENCE, DATE_LED, isLabel, isProse, LABEL_LED, plain } from './marks';
@@ -38,12 +38,12 @@ const isDay = ({ text }: Row): boolean => /^\d{1,2}日? ?\(?[月火水木金土�
 function areCards(lefts: Row[], rights: Row[]): boolean {
   const heads = lefts.filter(({ text }) => isLabel(text));
   const isHeaded = ({ box }: Row): boolean =>
-    rights.some((row) => overlapY(box, row.box) > 0 && /^\D{2,8}$/.test(row.text));
+    rights.some((row) => overlapY(box, row.box) > -box.height && /^\D{2,8}$/.test(row.text));
   return (
     heads.length >= 1 &&
     lefts.length >= 2 * heads.length + 2 &&
     heads.every(isHeaded) &&
-    heads.some((head) => head !== lefts[0])
+    !lefts.some(({ text }) => DATE_LED.test(text))
   );
 }
 
@@ -70,7 +70,8 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
     return top && bulleted(top) && marker(lefts) === marker(rights) ? 'list' : 'columns';
   if (areCards(lefts, rights)) return 'columns';
-  if (labels) return null;
+  // A crease that hides a letter in two lines leaves a narrow gap in both.
+  if (labels || (rights.length < 3 && boxAround(right).x - rightOf(boxAround(left)) < 2 * em)) return null;
   const level = (row: Row): boolean => lefts.some(({ box }) => Math.abs(centreY(box) - centreY(row.box)) < 0.35 * em);
   const sentences = lefts.filter(({ box, text }) => box.width > 8 * em && isProse(text) && !DATE_LED.test(text));
   const alongside = rights.filter((row) => lefts.some(({ box }) => overlapY(box, row.box) > -0.3 * em));

@@ -36,7 +36,7 @@ export function withoutCreases(strokes: Stroke[], page: PageText, down: boolean,
   // On a page that is cropped to its table, all the rules reach the edge.
   const creases = runsOf(reaching, inLine).length > 5 ? [] : reaching;
   const striking = long.filter(
-    (stroke) => linesStruck(stroke, page, down, em) >= Math.max(2, (stroke.to - stroke.from) / (12 * em)),
+    (stroke) => linesStruck(stroke, page, down, em) >= Math.max(2, (stroke.to - stroke.from) / (30 * em)),
   );
   return strokes.filter((stroke) => !striking.includes(stroke) && !creases.some((crease) => inLine(crease, stroke)));
 }

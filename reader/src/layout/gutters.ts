@@ -1,6 +1,7 @@
 import type { Box } from '@otayori/core/wire/reading';
 import type { Block } from './blocks';
 import { bottomOf, boxAround, median, rightOf, type Stroke } from './geometry';
+import { stacksOf } from './lines';
 import type { Piece } from './pieces';
 
 /** What the flow arranges: a piece of text, or a table or frame that is laid out by itself. Boxes are in the flow's direction. */
@@ -29,35 +30,46 @@ function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right:
   return widest;
 }
 
+/** The white strips between things that stand side by side, each followed up and down as far as it stays white. */
 export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
   const boxes = bands.map(boxAround);
   const dividersUnder = boxes.map((box, index) =>
     dividers.filter(({ at }) => at >= bottomOf(box) - 1 && at <= (boxes[index + 1]?.y ?? 0) + 1),
   );
+  const followed = (seed: Gutter, least: number): Gutter => {
+    let gutter = seed;
+    for (const [end, step] of [
+      ['last', 1],
+      ['first', -1],
+    ] as const) {
+      for (let next = bands[gutter[end] + step]; next; next = bands[gutter[end] + step]) {
+        const strip = narrowed(gutter, next);
+        const isCrossed = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
+          ({ from, to }) => from < strip.left - em && to > strip.right + em,
+        );
+        if (isCrossed || strip.right - strip.left < 0.35 * least) break;
+        gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
+      }
+    }
+    return gutter;
+  };
+
   const gutters: Gutter[] = [];
   bands.forEach((band, index) => {
-    let edge = Infinity;
-    for (const [position, atom] of band.entries()) {
-      let gutter = { left: edge, right: atom.box.x, first: index, last: index };
-      edge = position === 0 ? rightOf(atom.box) : Math.max(edge, rightOf(atom.box));
-      const least = (atom.piece && band[position - 1]?.piece ? NARROWEST_GUTTER : 0.1) * em;
-      if (gutter.right - gutter.left < least) continue;
-      if (gutters.some(({ left, right, last }) => last >= index && left >= gutter.left && right <= gutter.right))
-        continue;
-      for (const [end, step] of [
-        ['last', 1],
-        ['first', -1],
-      ] as const) {
-        for (let next = bands[index + step]; next; next = bands[gutter[end] + step]) {
-          const strip = narrowed(gutter, next);
-          const crossing = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
-            ({ from, to }) => from < strip.left - em && to > strip.right + em,
-          );
-          if (crossing || strip.right - strip.left < 0.35 * least) break;
-          gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
-        }
+    // The lines of two columns need not be level: they may interleave.
+    const under = bands[index + 1] ?? [];
+    const interleaves = boxAround(under).y - bottomOf(boxAround(band)) < 0.2 * em;
+    for (const atoms of interleaves ? [band, [...band, ...under]] : [band]) {
+      const stacks = stacksOf(atoms, 0.1 * em);
+      for (const [at, stack] of stacks.slice(1).entries()) {
+        const before = stacks[at] ?? [];
+        const seed = { left: rightOf(boxAround(before)), right: boxAround(stack).x, first: index, last: index };
+        const least = ([...before, ...stack].every((atom) => atom.piece) ? NARROWEST_GUTTER : 0.1) * em;
+        const isKnown = gutters.some(
+          ({ left, right, last }) => last >= index && left >= seed.left && right <= seed.right,
+        );
+        if (seed.right - seed.left >= least && !isKnown) gutters.push(followed(seed, least));
       }
-      gutters.push(gutter);
     }
   });
   return gutters;
@@ -76,9 +88,8 @@ export function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
     section.findIndex(hasRight),
     gaps.findLastIndex((gap, index) => index <= leftStart && gap > wide),
   );
+  const tail = gaps.map((gap, index) => (index > rightEnd && index >= section.length - 4 ? gap : 0));
   const end =
-    gutter.last === bands.length - 1
-      ? -1
-      : gaps.findLastIndex((gap, index) => index > rightEnd && gap > wide && index >= section.length - 3);
+    gutter.last < bands.length - 1 && Math.max(...tail) > Math.max(0, wide) ? tail.indexOf(Math.max(...tail)) : -1;
   return { ...gutter, first: gutter.first + start, last: end < 0 ? gutter.last : gutter.first + end - 1 };
 }

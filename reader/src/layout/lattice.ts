@@ -1,6 +1,17 @@
 import type { Box } from '@otayori/core/wire/reading';
 
-import { bottomOf, boxAround, boxBetween, centreX, centreY, median, rightOf, runsOf, type Stroke } from './geometry';
+import {
+  bottomOf,
+  boxAround,
+  boxBetween,
+  centreX,
+  centreY,
+  holdsCentre,
+  median,
+  rightOf,
+  runsOf,
+  type Stroke,
+} from './geometry';
 import { stacksOf } from './lines';
 import { isLabel } from './marks';
 import type { Piece } from './pieces';
@@ -49,6 +60,18 @@ export function slotIn(lines: number[], at: number): number {
       lines.findLastIndex((line) => line <= at),
     ),
   );
+}
+
+/** Headings on a filled band show no rules in a photo, so they seem to stand above their table. */
+export function withHeadingRow(figure: Figure, pieces: Piece[], em: number): Figure {
+  const { xs, ys, box } = figure.lattice;
+  const band = { ...box, y: box.y - 2 * em, height: 2 * em };
+  const above = pieces.filter((piece) => holdsCentre(band, piece.box));
+  const columns = above.map((piece) => slotIn(xs, piece.box.x + 0.3 * em));
+  const fit = above.every((piece, at) => slotIn(xs, rightOf(piece.box) - 0.3 * em) === columns[at]);
+  if (ys.length < 3 || !fit || new Set(columns).size < Math.max(2, 0.6 * (xs.length - 1))) return figure;
+  const across = [...figure.ruling.across, { at: band.y, from: box.x, to: rightOf(box) }];
+  return figureOf({ across, down: [...figure.ruling.down, ...xs.map((at) => ({ at, from: band.y, to: box.y }))] }, em);
 }
 
 /** Puts back the rules of a table that a fold, a shadow or pale ink hid, where its text shows that they are there. */

@@ -5,7 +5,7 @@ import { asidePieces, isScreenshot, markAsides } from './asides';
 import type { Block } from './blocks';
 import { fullTextOf } from './full-text';
 import { withoutFurigana } from './furigana';
-import { figureOf } from './lattice';
+import { figureOf, withHeadingRow } from './lattice';
 import { lineOf } from './lines';
 import { paragraphOf, type Sheet } from './paragraphs';
 import { bodySize, type Piece, piecesOf } from './pieces';
@@ -44,7 +44,7 @@ function layOutPage(text: PageText, page: number, screenshot: boolean, newRegion
   const ruling = rulingOf(text, em, slack, exact);
   const sheet: Sheet = { page, em, exact, ruling, newRegion };
   const pieces = withoutFurigana(piecesOf(text, downRulesOf(ruling)), exact);
-  const drawn = figuresOf(ruling, slack).map((strokes) => figureOf(strokes, em));
+  const drawn = figuresOf(ruling, slack).map((strokes) => withHeadingRow(figureOf(strokes, em), pieces, em));
   const figures = withWallCalendar(withShelvedTables(drawn, pieces, ruling, em), pieces, ruling, em);
   const asides = screenshot ? asidePieces(pieces, figures, text, em) : new Set<Piece>();
   // The main text is region 0 on every page, so that a heading still governs after the page turns.

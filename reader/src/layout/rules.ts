@@ -20,9 +20,12 @@ export function rulingOf(page: PageText, em: number, slack: number, exact: boole
   const stroke = (at: number, a: number, b: number): Stroke => ({ at, from: Math.min(a, b), to: Math.max(a, b) });
   const across = rules.filter(isAcross).map(({ x1, y1, x2, y2 }) => stroke((y1 + y2) / 2, x1, x2));
   const down = rules.filter((rule) => !isAcross(rule)).map(({ x1, y1, x2, y2 }) => stroke((x1 + x2) / 2, y1, y2));
-  const long = ({ from, to }: Stroke): boolean => to - from > 0.9 * em;
+  // In a picture, a short upright is more often a letter's stroke, joined by blur to the rules above and below it.
+  const shortest = (isDown: boolean): number => (isDown && !exact ? 2.8 : 0.9) * em;
   const printed = (strokes: Stroke[], isDown: boolean): Stroke[] =>
-    joinCollinear(exact ? strokes : withoutCreases(strokes, page, isDown, em), slack).filter(long);
+    joinCollinear(exact ? strokes : withoutCreases(strokes, page, isDown, em), slack).filter(
+      ({ from, to }) => to - from > shortest(isDown),
+    );
   const ruling = { across: printed(across, false), down: printed(down, true) };
   squareCorners(ruling, em, slack);
   return ruling;

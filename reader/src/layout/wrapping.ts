@@ -89,6 +89,17 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     ({ head, next, before, hanging }) => startsEntry(next) && (startsEntry(head) || hanging || !marks.isProse(before)),
   ],
   [false, ({ first, last }) => first && marks.HEADING.test(last.text)],
+  // A heading is short, and the paragraph under it begins with an indent.
+  [
+    false,
+    ({ first, last, next, indented, full }) =>
+      first && indented && !full && next.box.x < last.box.x + 1.6 * last.em && next.box.width > last.box.width,
+  ],
+  // The next line of a block that is set flush right.
+  [
+    false,
+    ({ last, next, hanging, before }) => !hanging && next.box.x > last.box.x + 4 * last.em && !isPunctuated(before),
+  ],
   // A sentence may happen to end with the line.
   [
     true,
@@ -119,7 +130,11 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     ({ last, next, before }) =>
       /[^月火水木金土日]\)$/.test(last.text) && !isPunctuated(before) && !/^[ぁ-ん]/.test(next.text),
   ],
-  [true, ({ full, measure, before, next }) => full && measure.known && marks.isProse(before + next.text)],
+  [
+    true,
+    ({ full, measure, before, next }) =>
+      full && measure.known && (marks.isProse(before + next.text) || /^[~〜ぁ-ヿ]$/.test(next.text)),
+  ],
   [
     true,
     ({ full, measure, last, next }) =>

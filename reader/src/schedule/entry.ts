@@ -12,6 +12,8 @@ export interface ScheduleEntry {
   paragraphs: Paragraph[];
   /** What the table calls this field (行事, 持ち物, 下校時刻 1年), whether over its column or before its row. */
   headings: Paragraph[];
+  /** It stands in a further column of a table that names none, and so says more about the entry before it. */
+  further?: boolean;
   block: Block;
 }
 

@@ -2,6 +2,7 @@ import { addDays, daysBetween } from '@otayori/core/dates';
 import type { DateContext } from '../language/years';
 import { type Block, type Paragraph, paragraphsOf, type Table } from '../layout/blocks';
 import { DITTO } from '../layout/marks';
+import { paragraphBetween } from '../layout/place';
 import { readDayList } from './day-list';
 import { readDayTable, readWeekTable } from './day-table';
 import type { DatedText, ScheduleEntry } from './entry';
@@ -19,6 +20,9 @@ export interface Schedule {
   notes: Map<Block, Paragraph[]>;
 }
 
+const TIMETABLED =
+  /^[^。、]{0,14}(?:テスト|考査|試験|面談|懇談会?)(?=の?[ ]?(?:時間割|日程|割り?当|お知らせ|について))/;
+
 /** Finds the tables in which a text's place gives its day. */
 export function readSchedule(blocks: Block[], context: DateContext): Schedule {
   const schedule: Schedule = { entries: [], used: new Set(), notes: new Map() };
@@ -30,7 +34,9 @@ export function readSchedule(blocks: Block[], context: DateContext): Schedule {
     if (!texts) return;
     const legend = readLegend(blocks, index, texts);
     for (const key of legend.used) schedule.used.add(key);
-    const byDay = [...texts, ...legend.texts].sort((a, b) => daysBetween(b.date, a.date));
+    const byDay = [...occasionOf(blocks[index - 1], texts), ...texts, ...legend.texts].sort((a, b) =>
+      daysBetween(b.date, a.date),
+    );
     for (const text of withDittos(byDay)) schedule.entries.push({ ...text, block });
     const dated = new Set(texts.flatMap(({ paragraphs }) => paragraphs.flatMap(({ glyphs }) => glyphs)));
     const isNote = ({ text, glyphs }: Paragraph): boolean =>
@@ -39,6 +45,22 @@ export function readSchedule(blocks: Block[], context: DateContext): Schedule {
     schedule.notes.set(block, paragraphsOf(block).filter(isNote));
   });
   return schedule;
+}
+
+/** 期末テストの時間割 or 個人面談の日程 over a few days' slots: the heading is the event, and the slots are none. */
+function occasionOf(heading: Block | undefined, texts: DatedText[]): DatedText[] {
+  const end = heading?.type === 'paragraph' ? TIMETABLED.exec(heading.text)?.[0].length : undefined;
+  const [date, ...later] = [...new Set(texts.map((text) => text.date))].sort();
+  if (heading?.type !== 'paragraph' || !end || !date || later.length > 6) return [];
+  return [
+    {
+      date,
+      endDate: later.at(-1) ?? null,
+      weekdayMismatch: false,
+      paragraphs: [paragraphBetween(heading, 0, end)],
+      headings: [],
+    },
+  ];
 }
 
 function readTable(table: Table, caption: Caption, context: DateContext): DatedText[] | null {

@@ -16,6 +16,7 @@ export interface Strip extends DayColumn {
 const monthNumberIn = (text = ''): number | null =>
   /^(?:[1-9]|1[0-2])$/.test(text) ? Number(text) : monthOfCell(text);
 export const BY_GRADE = /^(?:[1-6] ?年生?|年[少中長]|[低中高]学年|下校(?:時[刻間])?)$/;
+const TERM = /^(?:第?[\d一二三]+(?:学期|週)|[前後]期)$/;
 /** A cell this long that spans many days is an article beside the calendar. */
 const LONGEST_ENTRY = 80;
 
@@ -31,6 +32,8 @@ export function stripsOf(fields: Fields, dayColumns: DayColumn[]): Strip[] {
       cells.filter(({ text }) => monthNumberIn(text)).length >= 0.7 * cells.length
     );
   };
+  const namesTerms = (column: number): boolean =>
+    fields.all.some((field) => field.column === column && TERM.test(field.text.replaceAll(' ', '')));
   return dayColumns.map((dayColumn, index) => {
     const next = dayColumns[index + 1];
     const monthsBefore = hasMonths(dayColumn);
@@ -42,7 +45,8 @@ export function stripsOf(fields: Fields, dayColumns: DayColumn[]): Strip[] {
       (column) =>
         column !== dayColumn.column &&
         !(monthsBefore && column === dayColumn.column - 1) &&
-        !isWeekdayColumn(fields, column),
+        !isWeekdayColumn(fields, column) &&
+        !namesTerms(column),
     );
     return { ...dayColumn, columns, monthsBefore };
   });
@@ -99,7 +103,13 @@ export function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, 
         ({ text, columnSpan }) => !monthOfCell(text) && (columnSpan < fields.columns || fields.columns === 1),
       );
       const headings = names.flatMap(({ paragraphs }) => paragraphs);
-      if (!days.some(({ line }) => line)) return textOf(days, field.paragraphs, headings);
+      const further =
+        !fields.turned &&
+        strip.firstRow === 0 &&
+        field.column !== columns[0] &&
+        fields.at(field.row, columns[0] ?? 0)?.text !== '';
+      if (!days.some(({ line }) => line))
+        return textOf(days, field.paragraphs, headings).map((text) => ({ ...text, further }));
       const dayOf = ({ box }: Paragraph): DayRow | undefined =>
         days.findLast(({ line }) => line && line.box.y < box.y + Math.min(centreY(box) - box.y, line.box.height / 2)) ??
         days[0];
