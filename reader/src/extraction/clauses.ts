@@ -1,12 +1,17 @@
-import { BRINGING, CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFORE, PAST, RAIN } from '../language/cues';
+import { CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFORE, PAST, QUESTION, RAIN } from '../language/cues';
 import { CLOSURE } from '../language/events';
 import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
+import { BRINGING } from '../language/requests';
 import type { DayMention } from './days';
+import { stretchesOf } from './span';
 import type { Statement } from './statement';
 
-/** What a sentence says of a day. `plain` leaves it to the verb: an event, or the day on which a thing is needed. */
+/**
+ * What a sentence says of a day. `limit` is a last day (までに) and `due` a day on which to hand in or pay;
+ * `plain` leaves it to the verb: an event, or the day on which a thing is needed.
+ */
 export type DayRole = 'former' | 'idle' | 'rain' | 'limit' | 'due' | 'plain';
 
 /** The part of a sentence that goes with one of its days. */
@@ -15,68 +20,70 @@ export interface Clause extends Stretch {
   role: DayRole;
 }
 
+/** 10日(金)の朝までに, in a skeleton. */
 const UNTIL_AFTER =
   /^[^、。]{0,3}?[〓〼 の]*(?:朝|中|午前中|登[校園]時|夕方|お迎え時?)?[〓〼 ]*(?:まで(?!の[間期])|中に|以前)/;
-const BY_BEFORE = /\b(?:by|before|until|no later than|due(?: on| by)?|deadline(?: is|:)?)\b[^〓.]{0,6}$/i;
-const REPORTED = /(?:去る|先[日週月]|昨年|昨日|前回)[^、。]{0,3}$/;
-const REPORTED_AFTER =
-  /^[^、。]{0,8}?(?:行った|行われた|実施した|実施された|開催した|開催された|あった|ありました|行いました|配[布付]した|お配りした)/;
+const BY_BEFORE = /\b(?:by|before|until|no later than|due(?: on| by)?|deadline(?: is|:)?)\b[^〓.]{0,6}(?:〓+ on )?$/i;
+const REPORTED_BEFORE = /(?:去る|先[日週月]|昨年|去年|昨日|前回)[^、。]{0,3}$/;
+/** 4月8日に行った測定, 5月24日が雨の場合 */
+const ONLY_MENTIONED_AFTER =
+  /^[^、。]{0,8}?(?:行った|行われた|実施した|実施された|開催した|開催された|あった|ありました|行いました|配[布付]した|お配りした)|^[もが]?(?:雨|荒天)|^以[降後前]の/;
+/** 今月の集金は、 before the day. */
+const DUE_TOPIC = /(?:集金|納入|提出|支払|回収|申込)(?:日|予定日?)?は、?$/;
+const MONEY_OBJECT = /集金袋|月謝袋|[費代料金円謝](?:\([^()]*\))?[をは]/;
+const FROM_THEN_ON = /^[^、]{0,8}(?:から|より)/;
+const RESERVE_DAY_AFTER = /^[^、。]{0,4}(?:予備日|順延)/;
 
-function roleOf({ span, skeleton, label }: Statement, day: DayMention, { start, end }: Stretch): DayRole {
+/** Whether the words after a day ask for something to be handed in, paid or applied for on it. */
+function asksOnTheDay(before: string, request: string, { label }: Statement): boolean {
+  if (/^の[^朝間]/.test(request) && request.length >= 12) return false;
+  const isMoney = label?.field === 'fee' || MONEY_OBJECT.test(before + request);
+  const pays = isMoney && (BRINGING.test(request) || /集め|お願い/.test(request)) && !/当日/.test(before + request);
+  const applies =
+    APPLYING.test(request) && !FROM_THEN_ON.test(request) && (/ください/.test(request) || label?.field === 'handIn');
+  return (
+    pays ||
+    applies ||
+    HANDING_IN.test(request) ||
+    PAYING.test(request) ||
+    DUE_TOPIC.test(before) ||
+    /\b(?:collected|charged)\b/.test(before)
+  );
+}
+
+function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch): DayRole {
+  const { span, skeleton, label } = statement;
   const [before, after] = [span.text.slice(start, day.start), span.text.slice(day.end, end)];
-  const whole = before + after;
+  const request = after.replace(ASIDE, '');
   if (FORMER_AFTER.test(after) || FORMER_BEFORE.test(before)) return 'former';
-  if (
-    DATELINE_AFTER.test(after) ||
-    REPORTED.test(before) ||
-    REPORTED_AFTER.test(after) ||
-    /^[もが]?(?:雨|荒天)/.test(after)
-  )
-    return 'idle';
-  if (
-    (!day.surelyAhead && PAST.test(span.text.slice(day.end))) ||
-    /(?:ますか|ですか|でしょうか)[?。]?$/.test(span.text)
-  )
-    return 'idle';
-  const isPeriod =
-    day.endDate !== null &&
-    !/^までに|^までの間に/.test(after) &&
-    !APPLYING.test(whole) &&
-    (!HANDING_IN.test(after) || CLOSURE.test(after));
-  if (isPeriod) return 'plain';
+  if (DATELINE_AFTER.test(after) || REPORTED_BEFORE.test(before) || ONLY_MENTIONED_AFTER.test(after)) return 'idle';
+  if ((!day.surelyAhead && PAST.test(span.text.slice(day.end))) || QUESTION.test(span.text)) return 'idle';
+  if (day.endDate) {
+    const isWindow =
+      /^(?:まで)?(?:の間|の期間内?|中)?に/.test(after) && (BRINGING.test(request) || /お願い/.test(request));
+    const isToApply =
+      (APPLYING.test(before + request) && !/利用/.test(before + request)) || asksOnTheDay(before, request, statement);
+    return (isWindow || isToApply) && !CLOSURE.test(after) ? 'limit' : 'plain';
+  }
   if (UNTIL_AFTER.test(skeleton.slice(day.end, end)) || BY_BEFORE.test(skeleton.slice(start, day.start)))
     return 'limit';
-  if (DEADLINE_WORD.test(whole) || DEBIT.test(whole) || (day.endDate && APPLYING.test(whole) && !/利用/.test(whole)))
-    return 'due';
-  if (RAIN.test(span.text.slice(0, day.start).slice(-30)) || /^[^、。]{0,4}(?:予備日|順延)/.test(after)) return 'rain';
-  if (CANCELLED.test(after)) return 'idle';
-  if (label?.field === 'rainDate') return 'rain';
-  const isMoney = label?.field === 'fee' || /集金袋|月謝袋|[費代料金円]〼*[をは]/.test(skeleton + span.text);
-  if (label?.field === 'deadline' || (isMoney && BRINGING.test(after) && !/当日/.test(whole))) return 'due';
-  const request = after.replace(ASIDE, '');
-  const applies =
-    APPLYING.test(request) &&
-    !/^[^、]{0,8}(?:から|より)/.test(request) &&
-    (/ください/.test(request) || label?.field === 'handIn');
-  const asksOnTheDay = !/^の[^朝]/.test(after) || after.length < 12;
-  return asksOnTheDay &&
-    (applies ||
-      HANDING_IN.test(request) ||
-      PAYING.test(request) ||
-      (isMoney && /集め/.test(request)) ||
-      /\b(?:collected|charged)\b/.test(before))
-    ? 'due'
-    : 'plain';
+  if (DEADLINE_WORD.test(before + after) || DEBIT.test(before + request) || label?.field === 'deadline') return 'due';
+  if (
+    RAIN.test(span.text.slice(0, day.start).slice(-30)) ||
+    RESERVE_DAY_AFTER.test(after) ||
+    label?.field === 'rainDate'
+  )
+    return 'rain';
+  if (CANCELLED.test(request)) return 'idle';
+  return asksOnTheDay(before, request, statement) ? 'due' : 'plain';
 }
 
 /** Two days part at the last comma between them that follows no topic, or else right after the first one's particle. */
 function cutBetween(skeleton: string, first: DayMention, second: DayMention): number {
   const between = skeleton.slice(first.end, second.start);
-  const commas = [...between.matchAll(/(?<![はも]|ので|ため)、|[,;] | and (?=the )/g)];
-  const last = commas.at(-1);
-  return (
-    first.end + (last ? last.index + last[0].length : (/^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0))
-  );
+  const bracket = skeleton[first.start] === '〼' ? /^〼*/.exec(between)?.[0] : undefined;
+  const comma = stretchesOf(between, /(?<![はも]|ため)、|[,;] (?:and )?| and (?=the |return |please )/).at(-1);
+  return first.end + (bracket?.length ?? comma?.end ?? /^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0);
 }
 
 /** A sentence's days, each with its clause. The one after a former date has moved from it. */
@@ -89,19 +96,26 @@ export function clausesOf(statement: Statement): Clause[] {
   });
   // 10月3日の運動会は10月17日に延期します
   const [first, second] = clauses;
-  if (
+  const isMoved =
     first &&
     second &&
-    first.role !== 'former' &&
     second.role !== 'rain' &&
     CHANGE.test(span.text.slice(second.day.end)) &&
-    /^[のにを]/.test(span.text.slice(first.day.end))
-  )
-    first.role = 'former';
+    /^[のにを]/.test(span.text.slice(first.day.end));
+  if (isMoved) first.role = 'former';
   return clauses.map((clause, at) => {
     const former = clauses[at - 1];
     return former?.role === 'former'
       ? { ...clause, start: former.start, day: { ...clause.day, movedFrom: former.day.date } }
       : clause;
   });
+}
+
+export function isDeadline({ role }: Clause): boolean {
+  return role === 'limit' || role === 'due';
+}
+
+/** Whatever starts within a stretch. */
+export function within<T extends Stretch>({ start, end }: Stretch, list: readonly T[]): T[] {
+  return list.filter((each) => each.start >= start && each.start < end);
 }

@@ -59,7 +59,9 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
       dateSpan: slice(span, day.start, day.end),
       words: join([trim(before, SEPARATORS), trim(after, SEPARATORS)]),
       nameLeads: /\p{L}{2}/u.test(before.text),
-      isLimit: (LIMIT_AFTER.test(after.text) && !day.endDate) || LIMIT_BEFORE.test(before.text),
+      isLimit:
+        (LIMIT_AFTER.test(after.text) && !day.endDate && findTimes(after.text)[0]?.role !== 'meeting') ||
+        LIMIT_BEFORE.test(before.text),
     };
   });
 }

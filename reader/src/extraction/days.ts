@@ -23,10 +23,13 @@ export interface DayMention extends Day, Stretch {
   surelyAhead?: boolean;
 }
 
-export type Calendar = DateContext & DateStyle;
+export interface Calendar extends DateContext, DateStyle {
+  /** The day that the paragraph last named. */
+  lastNamed?: CalendarDate;
+}
 
 /** 10/3から10/17に変更 and 10/3→10/17 look like ranges. */
-const CHANGED_TO = /^[^、。]{0,12}?[にへ]、?(?:変更|延期|繰り?[上下]げ)/;
+const CHANGED_TO = /^[^、。]{0,12}?[にへ]、?(?:変更|変わ|延期|繰り?[上下]げ)/;
 const MOVED_FROM = /\b(?:moved|postponed|rescheduled|changed|extended)\b[^.]{0,30}from $/i;
 
 function nearest(date: CalendarDate, weekday = 0): CalendarDate {
@@ -57,7 +60,17 @@ function resolve(mention: DateMention, text: string, calendar: Calendar): DayMen
     const moved = resolveDay(mention.until, calendar);
     const byWeekday = moved?.weekdayMismatch ? nearest(moved.date, mention.until.weekday) : null;
     return (
-      moved && { start, end, month, date: moved.date, endDate: null, byWeekday, movedFrom: first.date, others: [] }
+      moved && {
+        start,
+        end,
+        month,
+        date: moved.date,
+        endDate: null,
+        byWeekday,
+        movedFrom: first.date,
+        surelyAhead: true,
+        others: [],
+      }
     );
   }
   const days: Day[] = [
@@ -93,14 +106,35 @@ function isUnlikely({ start, end, weekday }: DateMention, { date }: Day, text: s
   );
 }
 
+const BOOK_TITLE = /『[^『』]{1,40}』|^[^『』]{1,20}』/g;
 /** 明日26日(火), 今週の土曜(10/3): the written day stands for both. */
 const SAME_DAY_GAP = /^[の、 (]{0,2}$/;
 
+/** 明日から金曜日まで is one period, though its ends are found apart. */
+function withRanges(days: DayMention[], text: string): DayMention[] {
+  return days.flatMap((day, at) => {
+    const leadsTo = (first?: DayMention, last?: DayMention): boolean =>
+      Boolean(
+        first &&
+          last &&
+          !first.endDate &&
+          last.date > first.date &&
+          /^ ?(?:から、?|~) ?$/.test(text.slice(first.end, last.start)),
+      );
+    const next = days[at + 1];
+    if (leadsTo(days[at - 1], day)) return [];
+    return [next && leadsTo(day, next) ? { ...day, end: next.end, endDate: next.date } : day];
+  });
+}
+
 /** Every day that a text names, written or relative, in order. A day without a month takes the last one named. */
 export function findDays(text: string, calendar: Calendar): DayMention[] {
-  const relatives = findRelativeDates(text, calendar.noticeDate ?? calendar.capturedOn);
+  const relatives = findRelativeDates(text, calendar.noticeDate ?? calendar.capturedOn, calendar.lastNamed);
   const days: DayMention[] = [];
-  for (const mention of findDates(text, calendar)) {
+  for (const mention of findDates(
+    text.replace(BOOK_TITLE, (title) => ' '.repeat(title.length)),
+    calendar,
+  )) {
     if (relatives.some(({ start, end }) => start < mention.start && mention.start < end)) continue;
     const month = days.findLast((day) => day.month)?.month ?? calendar.month;
     const day = resolve(mention, text, { ...calendar, month });
@@ -122,5 +156,18 @@ export function findDays(text: string, calendar: Calendar): DayMention[] {
     others: [],
     surelyAhead: /^(?:明|あした|あさって|再?来)/.test(text.slice(relative.start)),
   }));
-  return [...days, ...unwritten].sort((a, b) => a.start - b.start);
+  return withRanges(
+    [...days, ...unwritten].sort((a, b) => a.start - b.start),
+    text,
+  );
+}
+
+/** A period in which to hand something in is due on its last day. */
+export function lastDayOf(day: Day): Day {
+  return { ...day, date: day.endDate ?? day.date, endDate: null };
+}
+
+/** The day on which a sentence about an event wants something: the event's first, or with 前日 the one before. */
+export function dayMeant(day: Day, sentence: string): Day {
+  return /前日(?:まで)?に/.test(sentence) ? { date: addDays(day.date, -1), endDate: null } : { ...day, endDate: null };
 }

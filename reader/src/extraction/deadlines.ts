@@ -1,177 +1,105 @@
 import { findAmounts } from '../language/amounts';
-import { BRINGING } from '../language/cues';
+import { PAST } from '../language/cues';
 import { CLOSURE } from '../language/events';
-import { ORNAMENT } from '../language/headings';
-import {
-  APPLYING,
-  BARE_NAME,
-  DEADLINE_WORD,
-  DEBIT,
-  ENGLISH_PAPERWORK,
-  FORM,
-  HANDING_IN,
-  PAYING,
-  PAYMENT,
-  WORK,
-} from '../language/paperwork';
-import { pattern, type Stretch } from '../language/pattern';
-import { ASIDE, LIST_PARTICLE, type Phrase } from '../language/phrases';
-import { isThing, NO_THING } from '../language/things';
-import { type Clause, clausesOf } from './clauses';
+import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING, PAYMENT, WORK } from '../language/paperwork';
+import { isEnglish } from '../language/phrases';
+import { BRINGING, ENGLISH_BROUGHT } from '../language/requests';
+import { isThing } from '../language/things';
+import { type Clause, clausesOf, isDeadline, within } from './clauses';
+import { dayMeant, lastDayOf } from './days';
+import { eventsIn } from './event-names';
 import type { Finding, Notice } from './finding';
-import { nameAt, subjectOf, topicOf, wordsAt } from './naming';
-import { join, NO_SPAN, type Span, slice, stretchesOf, trim, without } from './span';
+import { wordsAt } from './naming';
+import type { Occasions } from './occasions';
+import {
+  ANY_OBJECT,
+  deadlineNamed,
+  isPaperwork,
+  LIKELY_PAPER,
+  paperBefore,
+  paperIn,
+  SURELY_PAPER,
+  wishIn,
+} from './paper-names';
+import { join, NO_SPAN, type Span, withWord } from './span';
 import type { Statement } from './statement';
+import { englishThings } from './thing-english';
 
-/** Words at a deadline that are no part of what is due. */
-const DUE_WORDS = pattern`(?:の? ?(?:提出|最終)?(?:締切|期限)日?時?(?:です)?|必着|厳守|消印有効|まで(?:に.*)?|期間|(?<=.{2}) ?を?提出(?:日|のこと)?|\b(?:deadline|due|return(?:ed)?|no later than|by|on)\b:?)`;
-const ACTION = pattern`申込|申請|応募|エントリー|予約|注文|回答|出欠|引落|口座振替|振込|集金|支払|納入|提出|連絡|申し出|受付|募集|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
-const NO_PAPER =
-  /^(?:下記|上記|以下|別紙|担任|事務室?|職員室|窓口|期限|締切日?|期日|現金|釣り?銭|手数料|振込手数料|残高|都合|ご都合|必要事項|連絡帳|結果|詳細|無料|提出|お願い)$/;
-
-const isPaperwork = (words: string): boolean =>
-  (FORM.test(words) || PAYMENT.test(words) || ENGLISH_PAPERWORK.test(words)) && !NO_PAPER.test(words);
-
-/** How likely a phrase is what a sentence wants handed in or paid. */
-function weigh(statement: Statement, phrase: Phrase): number {
-  const words = wordsAt(statement, phrase);
-  const isObject = /^(?:[をはがも]|について)$/.test(phrase.particle);
-  if (NO_PAPER.test(words) || (NO_THING.test(words) && !isPaperwork(words)) || words.length < 2) return 0;
-  if (phrase.particle === '-' && !/^[ -~]+$/.test(words)) return 0;
-  const isVerb = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登録|予約)$/.test(words) && !isObject;
-  const known = isPaperwork(words) && !isVerb ? 4 : WORK.test(words) ? 3 : 0;
-  return (
-    known -
-    (phrase.particle === 'の' && known ? 0.5 : 0) +
-    (isObject ? 1.5 : 0) +
-    (known && !BARE_NAME.test(words) ? 1 : 0)
-  );
-}
-
-/** The paper or payment that a stretch of a sentence names, with those listed beside it: 保健調査票と問診票. */
-function paperIn(statement: Statement, { start, end }: Stretch, least: number): Span | null {
-  const phrases = statement.phrases.filter((phrase) => phrase.start >= start && phrase.start < end);
-  const weights = phrases.map((phrase) => weigh(statement, phrase));
-  const best = weights.lastIndexOf(Math.max(...weights));
-  if ((weights[best] ?? 0) < least) return null;
-  const isLinked = (at: number): boolean =>
-    LIST_PARTICLE.test(phrases[at]?.particle ?? '') && (weights[at] ?? 0) >= 3 && (weights[at + 1] ?? 0) >= 3;
-  let [first, last] = [best, best];
-  while (isLinked(first - 1)) first--;
-  while (isLinked(last)) last++;
-  return join(
-    phrases.slice(first, last + 1).map((phrase) => nameAt(statement, phrase)),
-    '・',
-  );
-}
-
-const wholeOf = ({ span }: Statement): Stretch => ({ start: 0, end: span.text.length });
-
-/** The paper that the lines just before were about. */
-function paperBefore(statement: Statement, notice: Notice): Span | null {
-  const earlier = notice.statements.slice(Math.max(0, statement.order - 3), statement.order).reverse();
-  const near = earlier.filter(
-    (each) =>
-      each.section === statement.section &&
-      !each.row &&
-      !clausesOf(each).some(({ role }) => role === 'limit' || role === 'due'),
-  );
-  return near.map((each) => paperIn(each, wholeOf(each), 4)).find(Boolean) ?? null;
-}
-
-/** What the sentence offers to those who want it: 預かり保育 in 預かり保育を利用される方は. */
-function wishIn(statement: Statement): Span | null {
-  const wished = statement.phrases.find(({ end }) =>
-    /^〼*[をにへの]ご?(?:希望|利用|購入|参加|注文)(?:を?ご?希望)?(?:され|する|の方|者)/.test(
-      statement.skeleton.slice(end),
-    ),
-  );
-  const name = wished && nameAt(statement, wished);
-  return name && !BARE_NAME.test(name.text) ? name : null;
-}
-
-/** A deadline named by its own words, else by its label or verb; a name that says nothing alone gets a subject. */
-export function deadlineNamed(own: Span, verb: Span, statement: Statement, notice: Notice): Finding {
-  const tidy = (span: Span): Span =>
-    trim(without(without(without(span, ORNAMENT), DUE_WORDS), /\((?:全員|厳守)?\)|[「」『』<>【】]/), ' :、。・-—()');
-  const [name, label] = [tidy(own), tidy(verb)];
-  const heading = subjectOf(statement.section.heading);
-  const action = stretchesOf(statement.span.text, ACTION).map(({ start, end }) => slice(statement.span, start, end))[0];
-  const fieldName = statement.label?.field === 'fee' ? statement.label.span : null;
-  const headed = heading && isPaperwork(heading.text) ? heading : null;
-  const chosen = [
-    name,
-    BARE_NAME.test(label.text) ? null : label,
-    wishIn(statement) ? action : null,
-    headed,
-    paperBefore(statement, notice),
-    label,
-    fieldName,
-    action,
-  ].find((each) => each?.text);
-  const isBare = !chosen || BARE_NAME.test(chosen.text.replace(ASIDE, ''));
-  const topic =
-    wishIn(statement) ??
-    (heading && !BARE_NAME.test(heading.text) && (!statement.section.isSlip || !notice.subject)
-      ? heading
-      : (notice.subject ?? topicOf(statement, notice)));
-  const subject = isBare && topic && !topic.text.includes(chosen?.text ?? '\0') ? topic : undefined;
-  return {
-    kind: 'submit',
-    name: (isBare && !subject ? (topic ?? chosen) : chosen) ?? NO_SPAN,
-    subject,
-    borrowedName: !name.text,
-    statement,
-    day: null,
-    times: [],
-    notes: [],
-  };
-}
+/** 10日までにお願いします, 10日までに顧問へ。 */
+const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|から。?$)/;
+/** A sheet that goes back filled in is handed in, even where the verb is 持たせて. */
+const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
+/** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
+const DATED_BY_EVENT = /の(?:日|当日|前日|際)(?:の朝)?(?:まで)?に|当日(?:の朝)?(?:まで)?に/;
 
 /** Whether a clause asks for a paper or money, and not for a thing (持たせて) or for nothing (15日まで行います). */
-export function asksForPaperwork(statement: Statement, clause: Clause): boolean {
-  if (clause.role !== 'limit' && clause.role !== 'due') return false;
-  const { text } = statement.span;
-  const rest = text.slice(clause.start);
-  const paper = paperIn(statement, clause, 4) ?? (clause.start > 0 ? null : paperIn(statement, wholeOf(statement), 4));
-  if (BRINGING.test(rest) && !HANDING_IN.test(rest) && !/お願い/.test(rest))
-    return statement.label?.field === 'fee' || (paper !== null && isPaperwork(paper.text) && !/用紙$/.test(paper.text));
-  const objects = statement.phrases
-    .filter(({ particle }) => /^[をは]$/.test(particle))
+export function asksForPaperwork(statement: Statement, clause: Clause, notice: Notice): boolean {
+  const rest = statement.span.text.slice(clause.start);
+  const work = paperIn(statement, LIKELY_PAPER, clause);
+  if (!isDeadline(clause))
+    return (
+      clause.role === 'plain' &&
+      /カード|シート/.test(work?.text ?? '') &&
+      BRINGING.test(rest) &&
+      FILLED_IN.test(rest) &&
+      /^に/.test(statement.span.text.slice(clause.day.end))
+    );
+  if (statement.label?.field === 'deadline' || statement.label?.field === 'fee') return true;
+  const objects = within(clause, statement.phrases)
+    .filter(({ particle }) => /^(?:[をは ]|への)$/.test(particle))
     .map((phrase) => wordsAt(statement, phrase));
-  if (
-    !paper &&
-    !PAYING.test(rest) &&
-    !APPLYING.test(rest) &&
-    objects.some((words) => isThing(words) && !WORK.test(words) && !/通知表/.test(words))
-  )
-    return false;
-  if (statement.label?.field === 'deadline') return true;
-  const asks = [HANDING_IN, PAYING, APPLYING, DEADLINE_WORD, DEBIT].some((cue) => cue.test(rest));
-  return asks || (!CLOSURE.test(rest) && (paper !== null || /までに[^。]*(?:お願い|ください|[へに]$)/.test(rest)));
+  const earlier = clause.start > 0 ? paperIn(statement, SURELY_PAPER) : null;
+  const paper =
+    paperIn(statement, SURELY_PAPER, clause) ??
+    (objects.some(isThing) ? null : (earlier ?? paperBefore(statement, notice)));
+  const isPaper = paper !== null && isPaperwork(paper.text);
+  if (ENGLISH_BROUGHT.test(rest) && englishThings(statement.span).length) return false;
+  if (BRINGING.test(rest) && !HANDING_IN.test(rest)) return isPaper && !/用紙$/.test(paper.text);
+  if (PAYING.test(rest) || APPLYING.test(rest) || DEBIT.test(rest)) return true;
+  const isForThing = objects.some((name) => isThing(name) && !WORK.test(name));
+  if (isForThing && !paperIn(statement, SURELY_PAPER, clause)) return false;
+  return (
+    HANDING_IN.test(rest) ||
+    DEADLINE_WORD.test(rest) ||
+    (!CLOSURE.test(rest) && (paper !== null || work !== null || ASKS_BY_THEN.test(rest)))
+  );
+}
+
+function ownName(statement: Statement, clause: Clause, notice: Notice): Span {
+  const { text } = statement.span;
+  const before = paperBefore(statement, notice);
+  const sure =
+    paperIn(statement, SURELY_PAPER, clause) ??
+    (isEnglish(text) && clause.end < text.length ? null : paperIn(statement, SURELY_PAPER));
+  // 参加費は500円です。申込書を添えて…
+  if (sure && before && /添えて|とともに|と一緒に/.test(text) && PAYMENT.test(before.text) !== PAYMENT.test(sure.text))
+    return join([sure, before], '・');
+  const likely = sure ?? (/封筒/.test(text) ? before : null) ?? paperIn(statement, LIKELY_PAPER, clause);
+  if (likely || wishIn(statement) || before || statement.label?.field === 'fee') return likely ?? NO_SPAN;
+  const [occasion] = isEnglish(text) ? eventsIn(statement, clause) : [];
+  return occasion
+    ? withWord(occasion.name, PAYING.test(text) ? ' payment' : '')
+    : (paperIn(statement, ANY_OBJECT, clause) ?? NO_SPAN);
+}
+
+/** The sum in the clause, or the only one near a sentence that asks for money. */
+function amountOf(statement: Statement, clause: Clause, name: Span): number | undefined {
+  const { span, section, order } = statement;
+  const [own] = within(clause, findAmounts(span.text));
+  const isPayment = PAYMENT.test(name.text) || PAYING.test(span.text) || DEBIT.test(span.text);
+  const nearby = section.statements
+    .filter((each) => Math.abs(each.order - order) <= 2)
+    .flatMap((each) => findAmounts(each.span.text));
+  return (own ?? (isPayment && nearby.length === 1 ? nearby[0] : undefined))?.yen;
 }
 
 function deadlineAt(statement: Statement, clause: Clause, notice: Notice): Finding {
-  const named = (least: number): Span | null =>
-    paperIn(statement, clause, least) ?? paperIn(statement, wholeOf(statement), least);
-  const name = named(4) ?? (/封筒/.test(statement.span.text) ? paperBefore(statement, notice) : null) ?? named(3);
-  const fallback =
-    name || wishIn(statement) || paperBefore(statement, notice) || statement.label?.field === 'fee'
-      ? null
-      : paperIn(statement, clause, 1);
-  const within = ({ start }: Stretch): boolean => start >= clause.start && start < clause.end;
-  const amounts = findAmounts(statement.span.text).filter(within);
-  const isPayment =
-    PAYMENT.test(name?.text ?? '') || PAYING.test(statement.span.text) || DEBIT.test(statement.span.text);
-  const nearby = statement.section.statements
-    .filter(({ order }) => Math.abs(order - statement.order) <= 2)
-    .flatMap(({ span }) => findAmounts(span.text));
-  const { date, endDate } = clause.day;
+  const named = deadlineNamed(ownName(statement, clause, notice), NO_SPAN, statement, notice);
   return {
-    ...deadlineNamed(name ?? fallback ?? NO_SPAN, NO_SPAN, statement, notice),
-    day: { ...clause.day, date: endDate ?? date, endDate: null },
-    times: statement.times.filter(within),
-    amountYen: (amounts[0] ?? (isPayment && nearby.length === 1 ? nearby[0] : undefined))?.yen,
+    ...named,
+    day: lastDayOf(clause.day),
+    times: within(clause, statement.times),
+    amountYen: amountOf(statement, clause, named.name),
   };
 }
 
@@ -179,7 +107,31 @@ function deadlineAt(statement: Statement, clause: Clause, notice: Notice): Findi
 export function readProseDeadlines(notice: Notice): Finding[] {
   return notice.statements.flatMap((statement) =>
     clausesOf(statement)
-      .filter((clause) => asksForPaperwork(statement, clause))
+      .filter((clause) => asksForPaperwork(statement, clause, notice))
       .map((clause) => deadlineAt(statement, clause, notice)),
   );
+}
+
+/** Papers that are due on the day of an event, or the day before. */
+export function readUndatedDeadlines(notice: Notice, occasions: Occasions): Finding[] {
+  return notice.statements.flatMap((statement) => {
+    const { text } = statement.span;
+    const isAsked =
+      statement.isSentence &&
+      !statement.days.length &&
+      DATED_BY_EVENT.test(text) &&
+      HANDING_IN.test(text) &&
+      !/連絡|お知らせ/.test(text);
+    const name = isAsked && !PAST.test(text) ? paperIn(statement, LIKELY_PAPER) : null;
+    const occasion = name && occasions.of(statement, text.replace(name.text, ''));
+    return name && occasion
+      ? [
+          {
+            ...deadlineNamed(name, NO_SPAN, statement, notice),
+            day: dayMeant(occasion.day, text),
+            parent: occasion.event,
+          },
+        ]
+      : [];
+  });
 }

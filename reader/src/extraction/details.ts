@@ -6,6 +6,9 @@ import type { Occasions } from './occasions';
 import { join } from './span';
 import type { Statement } from './statement';
 
+/** 集合は9時ではなく9時半です */
+const CORRECTION = /ではなく|に変更|に変わ/;
+
 /** The hours of an undated statement that bear on when to arrive. */
 function hoursOf({ span, label, times, isSentence }: Statement): Statement['times'] {
   if (CONTACT.test(span.text) || PAST.test(span.text) || label?.field === 'aside' || label?.field === 'deadline')
@@ -52,6 +55,7 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
           !each.times.length),
     );
     for (const session of sessions) {
+      if (hours.length && CORRECTION.test(statement.span.text)) session.times = [];
       const knowsStart = session.times.some(({ role }) => role === 'start' || role === 'plain');
       session.times = [...session.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
       if (statement.line.label && (field === 'place' || field === 'fee'))

@@ -6,7 +6,7 @@ import { ORNAMENT } from '../language/headings';
 import { APPLYING, DEADLINE_WORD, DEBIT, FORM, PAYMENT } from '../language/paperwork';
 import { blotted } from '../language/pattern';
 import { ASIDE, isEnglish } from '../language/phrases';
-import { isThing } from '../language/things';
+import { endsInThing, isThing, THING_WORD } from '../language/things';
 import { findTimes, type TimeMention } from '../language/times';
 import { around, join, type Span, slice, split, stretchesOf, trim, without } from './span';
 
@@ -39,7 +39,10 @@ function kindOf(text: string): Piece['kind'] {
   if (RULED_OUT.test(bare)) return 'event';
   return BROUGHT.test(bare) ||
     PACKED_LUNCH.test(bare) ||
-    (isThing(bare) && !isEventName(bare) && isThing(bare.slice(-4)) && bare.length <= 6)
+    (endsInThing(bare) &&
+      !isEventName(bare) &&
+      !FORM.test(bare) &&
+      ((bare.length <= 8 && THING_WORD.test(bare)) || bare.split(/[・と]/).filter(endsInThing).length > 1))
     ? 'bring'
     : 'event';
 }

@@ -11,7 +11,7 @@ import type { PageText } from '../page';
 import { readSchedule } from '../schedule/read-schedule';
 import { calendarLines } from './calendar-lines';
 import type { Calendar } from './days';
-import { readProseDeadlines } from './deadlines';
+import { readProseDeadlines, readUndatedDeadlines } from './deadlines';
 import { addDetails } from './details';
 import type { Finding, Notice } from './finding';
 import { type Header, readHeader } from './header';
@@ -67,6 +67,7 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
   addDetails(dated, notice, occasions);
   const undated = [
     ...readUndatedEvents(notice, occasions),
+    ...readUndatedDeadlines(notice, occasions),
     ...readPaperLists(notice, dated, occasions),
     ...readThings(notice, occasions, calendar),
   ];

@@ -61,7 +61,11 @@ function noticeDateOf(
       const isEventLike =
         date > capturedOn && (mention.weekday !== undefined || findTimes(text).length > 0 || paragraph.size > 1.3);
       const isMasthead =
-        ISSUE_NUMBER.test(text) || PERIODICAL.test(rest) || OFFICE_HOLDER.test(rest) || ADDRESSEE.test(rest.trim());
+        (date <= capturedOn && depth < 0.15 && (Boolean(mention.year) || date > addDays(capturedOn, -8))) ||
+        ISSUE_NUMBER.test(text) ||
+        PERIODICAL.test(rest) ||
+        OFFICE_HOLDER.test(rest) ||
+        ADDRESSEE.test(rest.trim());
       const score =
         (isIssued ? 3 : isAlone || isMasthead ? 2 : -2) +
         (mention.year ? 2 : 0) -
@@ -101,7 +105,7 @@ function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span |
           (isAlone || OFFICE_HOLDER.test(after.slice(0, 6)) || /^長/.test(after) ? 2 : 0) +
           (/発行|主催|差出人|from/i.test(text) && start < 4 ? 3 : 0) +
           (/立|PTA|父母/.test(name.text) ? 0.5 : 0) -
-          ((ADDRESSEE.test(text) && after.length < 6) ||
+          ((ADDRESSEE.test(text) && after.length < 9) ||
           /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラウンド|にて|\d階)/.test(after) ||
           (/^[ぁ-ん]{0,4}の/.test(name.text) && name.text.length < 7)
             ? 4
@@ -175,7 +179,7 @@ function wholeTitle(title: Candidate, candidates: Candidate[]): Candidate[] {
 /** A group chat bears its name and the number of its members: < FCはやて U-10 (24). */
 function chatGroupOf(candidates: Candidate[]): Candidate | undefined {
   return candidates.slice(0, 4).flatMap((candidate) => {
-    const name = /^[<く‹←]? ?(?:\d{1,3}\+? )?(?!受信|メール|inbox)([^<].{2,30}?) ?\(\d{1,3}\)[^\p{L}]{0,8}$/diu.exec(
+    const name = /^[<く‹←]? ?(?:\d{1,3}\+? )?(?!受信|メール|inbox)([^< く].{2,30}?) ?\(\d{1,3}\)[^\p{L}]{0,8}$/diu.exec(
       candidate.span.text,
     )?.indices?.[1];
     return name && candidate.depth < 0.12 && !TITLE_WORD.test(candidate.span.text)
@@ -200,15 +204,27 @@ export function readHeader(
     };
   });
   const group = chatGroupOf(candidates);
-  if (group) return { title: group.span, issuer: group.span, noticeDate: null, used: new Set([group.paragraph]) };
+  const [noticeDate = null, dateline] = noticeDateOf(candidates, capturedOn, style) ?? [];
+  if (group)
+    return {
+      title: group.span,
+      issuer: group.span,
+      noticeDate,
+      used: new Set([group.paragraph, dateline ?? group.paragraph]),
+    };
   const title = best(candidates.map((candidate) => [candidate, titleScore(candidate)]));
   const parts = title ? wholeTitle(title, candidates) : [];
-  const [noticeDate = null, dateline] = noticeDateOf(candidates, capturedOn, style) ?? [];
   const issuer = issuerOf(candidates, title?.paragraph) ?? null;
   const isOwnWord = (word: Span): boolean =>
     word.text !== issuer?.text && !findDates(word.text).some(({ year }) => year);
   const words = split(without(join(parts.map(({ span }) => span)), ORNAMENT, ' '), / /).filter(isOwnWord);
   const holdsNoItem = ({ span }: Candidate): boolean => !findDates(span.text).length;
-  const used = [...parts.filter(holdsNoItem).map(({ paragraph }) => paragraph), ...(dateline ? [dateline] : [])];
+  const nicknames = PERIODICAL.test(title?.span.text ?? '')
+    ? candidates.slice(0, 4).filter((each) => each.paragraph.size > 1.6 && !isEventName(each.span.text))
+    : [];
+  const used = [
+    ...[...nicknames, ...parts].filter(holdsNoItem).map(({ paragraph }) => paragraph),
+    ...(dateline ? [dateline] : []),
+  ];
   return { title: words.length ? join(words) : null, issuer, noticeDate, used: new Set(used) };
 }

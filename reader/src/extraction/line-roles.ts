@@ -4,12 +4,12 @@ import { isEventName } from '../language/events';
 import { EMPTY_HEADING, IDLE_HEADING, ORNAMENT, TITLE_WORD } from '../language/headings';
 import { blotted } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
-import { endsInThing, THING_WORD } from '../language/things';
+import { endsInThing } from '../language/things';
 import { findTimes } from '../language/times';
 import type { DatedPart } from './dated-lines';
 import { isSentence, type Line } from './lines';
 import type { Row } from './statement';
-import { thingsInRun } from './thing-lists';
+import { listedThings, thingsInRun } from './thing-lists';
 
 const LARGE_TYPE = 1.13;
 const HEADING_BULLET = /[■◆◎●◇○〇★☆▼▶♪\d①-⑳]|\p{Extended_Pictographic}/u;
@@ -42,7 +42,7 @@ export function isThingLine(line?: Line): boolean {
     !line.day &&
     !isSentence(line.span.text) &&
     !hasFigures(line.span.text) &&
-    THING_WORD.test(line.span.text)
+    listedThings(line.span).some(({ name }) => endsInThing(name.text))
   );
 }
 
@@ -74,6 +74,7 @@ export function isHeading(
   { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName }: Neighbours,
 ): boolean {
   const text = wordsOf(line);
+  if (line.label?.field === 'remark' && !line.span.text) return true;
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
   if (findDates(line.span.text).length && !/予定|行事/.test(text)) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
@@ -89,6 +90,7 @@ export function isHeading(
     return false;
   const isLarger = line.paragraph.size >= LARGE_TYPE && line.paragraph.size > 1.08 * (next?.paragraph.size ?? 1);
   if (isLarger && isSentence(text) && !/ました|、/.test(text)) return true;
+  if (/お願いします|ください/.test(text)) return false;
   if (isSentence(text) && !/^[^、]{2,16}(?:ます|しょう|う!?|!)$/.test(text)) return false;
   if (awaitsValue || (rowAwaitsName && previous && follows(line, previous))) return false;
   if (inThingList && isThingLine(next) && line.paragraph.size < LARGE_TYPE && !isEventName(text)) return false;

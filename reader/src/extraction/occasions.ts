@@ -1,5 +1,5 @@
-import { PAST } from '../language/cues';
-import { isClosure } from '../language/events';
+import { GIVING, PAST } from '../language/cues';
+import { ALSO_CALLED, GOES_WITH, isClosure, isRoutine, REHEARSAL } from '../language/events';
 import { announcedField } from '../language/fields';
 import { clausesOf } from './clauses';
 import type { Day } from './days';
@@ -12,137 +12,164 @@ import type { Section, Statement } from './statement';
 export interface Occasion {
   day: Day;
   event?: Finding;
-  /** Taken from the notice as a whole, and from nothing near the statement. */
+  /** Nothing near the statement ties it to this day, or another day is almost as likely. */
   guessed?: boolean;
 }
 
+/** What ties a statement to an event, and how strongly. The strongest sum wins. */
+const WEIGHT = {
+  namedByIt: 10,
+  inItsParagraph: 9,
+  namedByItsHeading: 6,
+  inParagraphBefore: 5,
+  sameSection: 4,
+  titleOfTheNotice: 4,
+  rightUnderItsRow: 3.5,
+  laterInSection: 2.5,
+  firstOfTheLetter: 2,
+  sectionBefore: 2,
+  usualForIt: 1,
+  unlikelyKind: -2.5,
+};
+const LEAST_TIE = 2;
 /** More days than this in a row are a schedule, to whose last or first day the next line has no tie. */
 const LONGEST_PROGRAMME = 4;
-const REHEARSAL = /予行|練習(?!試合)|リハーサル|説明会|事前|準備|振替|代休/;
-const POINTS_BACK = /当日|本番|この日|その日|初日|その際|on the day|that day/i;
 
-const occasionAt = (event?: Finding, guessed = false): Occasion | null =>
-  event?.day ? { day: event.day, event, guessed } : null;
+/** 第1回の持ち物(第2回も同じ) is first of all about the first. */
+const LIKEWISE = /[^ (]*も(?:同じ|同様|共通).*/;
+
+/** How well a text names an event. Of 運動会 and 運動会総練習, 運動会 names the first. */
+function naming({ name, subject }: Finding, text: string): number {
+  if (ALSO_CALLED.some(([said, event]) => said.test(text) && event.test(name.text))) return 2;
+  const shared = Math.max(namedBy(name.text, text), namedBy(subject?.text ?? '', text));
+  const isRehearsal = REHEARSAL.test(name.text) && !REHEARSAL.test(text);
+  return shared && Math.min(shared, 6) + shared / name.text.length - (isRehearsal ? 1.5 : 0);
+}
+
+const bestOf = <T>(list: readonly T[], score: (each: T) => number): T | undefined =>
+  list
+    .map((each) => ({ each, score: score(each) }))
+    .filter(({ score: value }) => value > 0)
+    .sort((a, b) => b.score - a.score)[0]?.each;
 
 /** Finds the event that a statement is about, from its words, its neighbours, its heading and the notice's title. */
 export class Occasions {
   private readonly events: Finding[];
   private readonly notice: Notice;
+  private readonly schedules: Set<Section>;
+  private readonly titled: Finding | undefined;
+  private readonly first: Finding | undefined;
 
   constructor(findings: readonly Finding[], notice: Notice) {
     this.events = findings
       .filter(({ kind, role, day }) => kind === 'event' && role !== 'rainDate' && day)
       .sort((a, b) => a.statement.order - b.statement.order);
     this.notice = notice;
+    const dayCount = ({ statements }: Section): number =>
+      new Set(statements.map(({ row }) => row?.day.date).filter(Boolean)).size;
+    this.schedules = new Set(notice.sections.filter((section) => dayCount(section) > LONGEST_PROGRAMME));
+    this.titled = this.named(notice.subject?.text ?? '');
+    const held = notice.isPeriodical ? [] : this.events.filter(({ name }) => !isClosure(name.text));
+    this.first = held.find(({ statement }) => statement.label?.field === 'when') ?? held[0];
   }
 
-  /** The event that a text names. Of 運動会 and 運動会総練習, 運動会 names the first. */
+  /** The event that a text names. */
   named(text: string): Finding | undefined {
-    const scored = this.events.map((event) => {
-      const shared = Math.max(namedBy(event.name.text, text), namedBy(event.subject?.text ?? '', text));
-      const isRehearsal = REHEARSAL.test(event.name.text) && !REHEARSAL.test(text);
-      return { event, score: shared && shared + shared / event.name.text.length - (isRehearsal ? 1.5 : 0) };
-    });
-    return scored.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score)[0]?.event;
+    return bestOf(this.events, (event) => naming(event, text));
   }
 
   /** The event of a day; of several, the one that the text names. */
   on(day: Day, text = ''): Finding | undefined {
     const sameDay = this.events.filter((event) => event.day?.date === day.date);
-    return sameDay.find(({ name }) => sharedWord(name.text, text)) ?? sameDay.find(({ role }) => role !== 'routine');
+    return bestOf(sameDay, (event) => naming(event, text)) ?? sameDay.find(({ name }) => !isRoutine(name.text));
   }
 
-  /** What a letter is about: the event of its title, or else its first. */
-  main(): Finding | undefined {
-    const held = this.events.filter(({ name }) => !isClosure(name.text));
-    if (this.notice.isPeriodical) return undefined;
-    return (
-      this.named(this.notice.subject?.text ?? '') ??
-      held.find(({ statement }) => statement.label?.field === 'when') ??
-      held[0]
-    );
-  }
-
-  /** The event last spoken of in the statement's section, or the first of a short run of rows. */
-  private before(statement: Statement): Finding | undefined {
-    const earlier = this.events.filter(
-      (event) => event.statement.section === statement.section && event.statement.order <= statement.order,
-    );
-    const last = earlier.at(-1);
-    if (
-      last &&
-      !last.statement.row &&
-      statement.line.label === null &&
-      statement.label?.field === 'bring' &&
-      earlier[0]?.statement.row
-    )
-      return earlier[0];
-    if (!last?.statement.row) return earlier.find((event) => event.statement === last?.statement);
-    const start = this.notice.statements
-      .slice(0, last.statement.order)
-      .findLastIndex(({ row, label }) => !row || label?.field === 'bring');
-    const run = earlier.filter((event) => event.statement.order > start);
+  /**
+   * The row that a statement stands right under. After a bare run of sessions (第1回, 第2回) that is the first of them;
+   * after a whole schedule it is none.
+   */
+  private rowAbove(statement: Statement): Finding | undefined {
+    const rows = this.events.filter((each) => each.statement.section === statement.section && each.statement.row);
+    const last = rows.findLast((each) => each.statement.order < statement.order);
+    if (!last || isNote(statement.line) || statement.order - last.statement.order > 6) return undefined;
+    const start = this.notice.statements.slice(0, last.statement.order).findLastIndex(({ row }) => !row);
+    const run = rows.filter((each) => each.statement.order > start && each.statement.order <= last.statement.order);
     const areSessions = run.every(
-      (event) => event.borrowedName || event.subject || sharedWord(event.name.text, last.name.text),
+      (each) => each.borrowedName || each.subject || sharedWord(each.name.text, last.name.text),
     );
     if (areSessions) return run[0];
-    const rowsGoOn = statement.section.statements.some(({ order, row }) => order > statement.order && row);
-    const isApart = last.statement.order < statement.order - 2 || isNote(statement.line);
-    if (rowsGoOn && !isApart) return last;
-    return run.length > LONGEST_PROGRAMME
-      ? undefined
-      : (run.find((event) => event === this.main()) ?? (this.notice.isPeriodical ? last : run[0]));
+    return last !== rows.at(-1) || run.length <= 2 ? last : undefined;
   }
 
-  /** What the sentences just before, in the same paragraph, spoke of. */
-  private inParagraph(statement: Statement, words: string): Occasion | null {
-    const neighbours = this.notice.statements
-      .slice(Math.max(0, statement.order - 4), statement.order)
-      .filter(({ line }) => line === statement.line);
-    for (const neighbour of neighbours.reverse()) {
-      const day = clausesOf(neighbour).find(({ role }) => role === 'plain')?.day;
-      if (day && (this.on(day) || POINTS_BACK.test(words) || !neighbour.days[1]))
-        return { day, event: this.on(day, neighbour.span.text) };
-      const named = PAST.test(neighbour.span.text) ? null : occasionAt(this.named(neighbour.span.text));
-      if (named) return named;
-    }
-    return null;
+  /** The tie that comes from the section in which an event stands. */
+  private bySection(event: Finding, statement: Statement): number {
+    const { section, order, row } = event.statement;
+    if (row && !event.borrowedName && this.schedules.has(section)) return 0;
+    if (section === statement.section)
+      return order > statement.order
+        ? WEIGHT.laterInSection
+        : WEIGHT.sameSection + (row ? 0 : 0.5 / (statement.order - order + 1));
+    const isNext = this.notice.statements[(statement.section.statements[0]?.order ?? 0) - 1]?.section === section;
+    return isNext && statement.label && !subjectOf(statement.section.heading) ? WEIGHT.sectionBefore : 0;
   }
 
-  /** The event of the statement's section. Under a heading such as お願い or 持ち物, that of the whole letter or of the section before. */
-  private inSection(statement: Statement): Occasion | null {
-    const { section } = statement;
-    const subject = subjectOf(section.heading);
-    const near = this.before(statement);
-    const lead = section.statements.findLast(
-      (each) => each.order < statement.order && each.days.length > 0 && announcedField(each.span.text),
-    );
-    if (lead?.days[0] && statement.label) return { day: lead.days[0], event: this.on(lead.days[0]) };
-    const isTitled = this.named(this.notice.subject?.text ?? '') !== undefined;
-    if (near && (subject || !isTitled || near.statement.row)) return occasionAt(near);
-    const isShort = ({ statements }: Section): boolean =>
-      new Set(statements.map(({ row }) => row)).size <= LONGEST_PROGRAMME + 1;
-    const firstOf = (each?: Section): Finding | undefined =>
-      each && isShort(each) ? this.events.find((event) => event.statement.section === each) : undefined;
-    const own = subject && (this.named(subject.text) ?? firstOf(section));
-    if (own) return occasionAt(own);
-    const main = this.main();
-    if (main) return occasionAt(main, subject !== null || this.events.length > LONGEST_PROGRAMME);
-    const isLabelled = !subject && statement.label !== null && !section.heading;
-    return occasionAt(
-      isLabelled ? firstOf(this.notice.sections[this.notice.sections.indexOf(section) - 1]) : undefined,
-      true,
-    );
+  /** Days and events that the sentences around a statement speak of; the nearest one before counts most. */
+  private inParagraph(statement: Statement): { day: Day; tie: number }[] {
+    const { order, line, label, section } = statement;
+    const lead = label && section.statements.findLast((each) => each.order < order && announcedField(each.span.text));
+    const near = this.notice.statements
+      .slice(Math.max(0, order - 4), order + 2)
+      .filter((each) => each !== statement && each.section === section && each.isSentence);
+    return [...(lead ? [lead] : []), ...near].flatMap((each) => {
+      const isOwnLine = each.line === line || each === lead;
+      if (!isOwnLine && (line.bullet || label || each.order > order)) return [];
+      const dated = clausesOf(each).find(({ role }) => role === 'plain' || each === lead)?.day;
+      const day = dated ?? (PAST.test(each.span.text) || each.order > order ? null : this.named(each.span.text)?.day);
+      const before =
+        each === lead
+          ? WEIGHT.namedByIt
+          : (isOwnLine ? WEIGHT.inItsParagraph : WEIGHT.inParagraphBefore) - (order - each.order) / 2;
+      const isIdle = dated && !this.on(dated) && GIVING.test(each.span.text);
+      return day && !isIdle ? [{ day, tie: each.order > order ? WEIGHT.laterInSection : before }] : [];
+    });
   }
 
-  /** `words` are the statement's words that may name an event: all but the things that it asks for. */
-  of(statement: Statement, words: string): Occasion | null {
-    const { row, label } = statement;
+  /** `words` are the statement's words that may name an event, which the `things` that it asks for are not. */
+  of(statement: Statement, words: string, things = ''): Occasion | null {
+    const { row, label, section } = statement;
     if (row) return { day: row.day, event: this.on(row.day, row.statements[0]?.span.text) };
-    const own = this.named(`${label?.qualifier.text ?? ''} ${words}`);
-    const near = this.before(statement);
-    const isNearer =
-      own && near && !label?.qualifier.text && namedBy(near.name.text, words) >= namedBy(own.name.text, words);
-    return occasionAt(isNearer ? near : own) ?? this.inParagraph(statement, words) ?? this.inSection(statement);
+    const [own, heading] = [
+      `${label?.qualifier.text.replace(LIKEWISE, '') ?? ''} ${words}`,
+      subjectOf(section.heading)?.text.replace(LIKEWISE, '') ?? '',
+    ];
+    const above = this.rowAbove(statement);
+    const spoken = this.inParagraph(statement);
+    const paragraphTie = (day: Day | null): number =>
+      Math.max(0, ...spoken.filter((each) => each.day.date === day?.date).map(({ tie }) => tie));
+    const ties = this.events.map((event) => {
+      const [byWords, byHeading] = [naming(event, own), naming(event, heading)];
+      const { text } = event.name;
+      const tie =
+        (byWords > 0 ? WEIGHT.namedByIt + 2 * byWords : 0) +
+        (byHeading > 0 ? WEIGHT.namedByItsHeading + byHeading / 2 : 0) +
+        paragraphTie(event.day) +
+        this.bySection(event, statement) +
+        (event === above ? WEIGHT.rightUnderItsRow + (this.schedules.has(section) ? WEIGHT.sameSection : 0) : 0) +
+        (event === this.titled ? WEIGHT.titleOfTheNotice : event === this.first ? WEIGHT.firstOfTheLetter : 0) +
+        (GOES_WITH.some(([thing, kind]) => thing.test(things) && kind.test(text))
+          ? WEIGHT.usualForIt * (label ? 2 : 1)
+          : 0) +
+        (isClosure(text) || isRoutine(text) || event.doubt ? WEIGHT.unlikelyKind : 0);
+      return { day: event.day as Day, event, tie };
+    });
+    const eventless = spoken
+      .filter(({ day }) => !this.on(day))
+      .map(({ day, tie }) => ({ day, event: undefined, tie: tie + WEIGHT.sameSection }));
+    const [best, ...others] = [...ties, ...eventless].sort((a, b) => b.tie - a.tie);
+    if (!best || best.tie < LEAST_TIE) return null;
+    const rival = others.find(
+      ({ day, event }) => day.date !== best.day.date && event?.name.text !== best.event?.name.text,
+    );
+    return { day: best.day, event: best.event, guessed: best.tie - (rival?.tie ?? 0) < LEAST_TIE + 0.5 };
   }
 }

@@ -173,6 +173,7 @@ class Outliner implements Outline {
       parts.length &&
       !line.label &&
       !line.hanging &&
+      this.statements.at(-1)?.span.text &&
       ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
       !parts.every(({ words }) => isThing(words.text) || FORM.test(words.text))
     )
@@ -195,7 +196,7 @@ class Outliner implements Outline {
       const named = statement.days.findLast(
         (day) => day.month && day.date >= (calendar.noticeDate ?? calendar.capturedOn),
       );
-      calendar = { ...calendar, month: named?.month ?? calendar.month };
+      calendar = { ...calendar, month: named?.month ?? calendar.month, lastNamed: calendar.lastNamed ?? named?.date };
       const field = announcedField(sentence.text);
       if (field) this.label = { field, span: NO_SPAN, qualifier: NO_SPAN, lead: statement.order };
     }

@@ -4,12 +4,13 @@ import { CLOSURE, EVENT_WORD, isEventName } from '../language/events';
 import { APPLYING, DEADLINE_WORD, FORM, PAYMENT, WORK } from '../language/paperwork';
 import { ASIDE } from '../language/phrases';
 import { isThing } from '../language/things';
-import { deadlineNamed } from './deadlines';
+import { lastDayOf } from './days';
 import { type Piece, piecesOf } from './entry';
+import { eventsIn } from './event-names';
 import type { Finding, Notice } from './finding';
 import { isSentence } from './lines';
 import { eventTopicOf, sharedWord, subjectOf } from './naming';
-import { eventIn } from './prose-events';
+import { deadlineNamed } from './paper-names';
 import { join, NO_SPAN, type Span, slice, stretchesOf } from './span';
 import type { Row, Statement } from './statement';
 import { listedThings } from './thing-lists';
@@ -23,7 +24,6 @@ const isEntry = ({ isSentence: isProse, label, row }: Statement): boolean =>
   !isProse && (label === row?.label || !label || label.field === 'name');
 
 function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice): Finding {
-  const { date, endDate } = row.day;
   const label = row.label && ['deadline', 'fee', 'handIn'].includes(row.label.field) ? row.label.span : NO_SPAN;
   const isPaper =
     [FORM, PAYMENT, WORK, APPLYING].some((sign) => sign.test(piece.name.text.replace(ASIDE, ''))) ||
@@ -34,7 +34,7 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
   );
   return {
     ...deadlineNamed(isPaper || !label.text ? piece.name : NO_SPAN, label, statement, notice),
-    day: { ...row.day, date: endDate ?? date, endDate: null },
+    day: lastDayOf(row.day),
     times: piece.times,
     notes: piece.notes,
     amountYen: findAmounts(join([...row.statements.map(({ span }) => span), line]).text)[0]?.yen,
@@ -53,7 +53,7 @@ function eventName(row: Row, own: Span, statement: Statement, notice: Notice): P
     return { name: own };
   if (own.text && (row.nameLeads || (isBeside && !isLabelled)))
     return { name: own, subject: topic && !sharedWord(topic.text, own.text) ? topic : undefined };
-  const told = row.statements.filter((each) => each.isSentence).flatMap((each) => eventIn(each)?.name ?? []);
+  const told = row.statements.filter((each) => each.isSentence).flatMap((each) => eventsIn(each)[0]?.name ?? []);
   const bracketed = row.statements.flatMap(({ span }) =>
     stretchesOf(span.text, ASIDE).map(({ start, end }) => slice(span, start + 1, end - 1)),
   );
@@ -82,8 +82,8 @@ function findingsAt(row: Row, notice: Notice): Finding[] {
       times: piece.times,
       notes: [...piece.notes, statement.line.remark ?? NO_SPAN],
     };
-    if (piece.kind === 'bring' || (field === 'bring' && isThing(text))) {
-      return field === 'bring'
+    if ((piece.kind === 'bring' && !(field === 'deadline' && at === 0)) || (field === 'bring' && isThing(text))) {
+      return field === 'bring' || field === 'deadline'
         ? []
         : listedThings(piece.name).map((thing) => ({ ...base, ...thing, kind: 'bring', times: [] }));
     }

@@ -10,11 +10,11 @@ export interface Thing {
 }
 
 const SEPARATOR =
-  /[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=名)ノ(?=名)|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
+  /(?<![\p{sc=Han}ァ-ヺ名])[口ロ](?=名)|[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=名)ノ(?=名)|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
 const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
 /** 2枚, 1人2本ずつ, ×2 */
 const QUANTITY =
-  /(?:各|[1一]人 ?)?[×x]? ?[\d一二三]+(?:~\d+)? ?(?:枚|本|個|組|足|着|冊|箱|袋|つ|セット|まい|ほん|ぼん|こ|日分)(?:ずつ|程度|ほど|くらい|以上)?|[×x] ?\d+$/;
+  /(?:各|[1一]人 ?)?[×x]? ?[\d一二三]+(?:~\d+)? ?(?:枚|本|個|組|足|着|冊|箱|袋|合|つ|セット|まい|ほん|ぼん|こ|日分)(?:ずつ|程度|ほど|くらい|以上)?|[\d,]+円(?:以内|程度|まで|分)?|[×x] ?\d+$/;
 const FRAME =
   /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です)$/i;
 const NOT_LISTED =
@@ -40,8 +40,9 @@ export function listedThings(list: Span): Thing[] {
       RULED_OUT.test(bare.text) ||
       asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
     const isPlausible =
-      (isThing(name.text) && !/ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
+      (isThing(name.text) && !/NG$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
       (name.text.length >= 2 &&
+        !/NG|OK/.test(name.text) &&
         name.text.length <= (inEnglish ? 30 : 14) &&
         !NO_THING.test(name.text) &&
         /\p{L}{2}/u.test(name.text) &&

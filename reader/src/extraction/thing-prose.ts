@@ -1,149 +1,174 @@
-import { BRINGING, NOT_AFTER_ALL, PAST, RULED_OUT, SUPPLIED, WEARING } from '../language/cues';
+import { PAST, QUESTION, RULED_OUT, SUPPLIED } from '../language/cues';
 import { isEventName } from '../language/events';
-import { HANDING_IN } from '../language/paperwork';
-import { anyOf, type Stretch } from '../language/pattern';
+import { anyOf, everywhere, type Stretch } from '../language/pattern';
 import { ASIDE, isEnglish, LIST_PARTICLE, type Phrase } from '../language/phrases';
-import { isThing, NO_THING } from '../language/things';
+import { BRINGING, DESCRIBING, MAYBE_BRINGING, NOT_AFTER_ALL, OTHER_VERB, PREPARING } from '../language/requests';
+import { endsInThing, isThing, NO_THING } from '../language/things';
+import { clausesOf, within } from './clauses';
 import { nameAt, wordsAt } from './naming';
 import { slice, stretchesOf } from './span';
 import type { Statement } from './statement';
-import { listedThings, type Thing } from './thing-lists';
+import { englishThings } from './thing-english';
+import type { Thing } from './thing-lists';
 
 /** A thing, and where in its sentence it is asked for. */
 export interface AskedThing extends Thing {
   at: number;
 }
 
-const REQUEST = anyOf([BRINGING, WEARING, /(?<=まで[にの][^。]{0,12})(?:提出|お出し|出して|お届け|お願い)/]);
-/** Requests that are as often about something else, and so count only for a known thing. */
-const WEAK_REQUEST =
-  /^(?:お?忘れ|必要|いります|要ります|使|集め|登|お越し|ご?参加|来|き|集合|おいで|提出|お出し|出して|お届け|お願い|ご?準備|返却|お戻し|戻して|届けて|運|搬入)/;
-/** What comes before this is the reason or the occasion, not the request. */
-const REASON_END = /(?:ので|ため(?:に|、)|ますが|ですが|ますから|ですから|ません[がの]?、|不要で|なく、)/;
+interface Request extends Stretch {
+  /** Only a known thing can be its object. */
+  isWeak: boolean;
+}
+
 /** After an object, a verb that makes it part of the next noun: くつを入れる袋, 名前を書いた. */
 const MODIFIES_NEXT = /^〼*[をがの][\p{sc=Han}ぁ-ん]{1,7}?[たるうくむぶすだい](?=[名\p{sc=Han}ァ-ヺ]|もの|ため)/u;
-const QUANTITY_END = /[\d一二三]+(?:枚|本|個|組|足|着|冊|つ|まい)(?:ずつ|程度)?$/;
+const QUANTITY_END = /[\d一二三]+(?:枚|本|個|組|足|着|冊|合|つ|まい|日分)(?:ずつ|程度)?$/;
+/** What may stand between a thing and its verb: a count, a day, a place, an adverb. */
+const ADVERBS =
+  /^(?:[〼〓、 \d]|[一二三各]?人?[\d一二三]+[枚本個組つ冊]ずつ|[一二三][枚本個組つ冊]|[枚本個組つ冊人]|ずつ|程度|ほど|必ず|忘れずに|毎日|各自|全員|再度|まで|当日|朝|[にはのへごお]|学校|園|担任|お子様|お子さん)*$/;
+/** What ends the part of a sentence that a topic governs. */
+const TOPIC_ENDS = /ので|ため[、に]|ますが|ですが|ません|不要|なし|なく/;
+/** ズボンに名前を書いて, リュックに入れて */
+const THING_WITH_NI = /^〼*には?(?:必ず|大きく|すべて)?(?:名前|なまえ|記名)/;
+const BAG_FILLED = /^(?:.*リュック.*|.*バッグ)に(?:入れ|まとめ)/;
 
-function thingsBefore(statement: Statement, request: Stretch, from: number): Phrase[] {
-  const { skeleton, span } = statement;
-  const verb = span.text.slice(request.start, request.end);
-  const isWeak = WEAK_REQUEST.test(verb);
-  const reasonEnd = stretchesOf(skeleton.slice(0, request.start), REASON_END).at(-1)?.end ?? 0;
-  const wordsOf = (phrase: Phrase): string => wordsAt(statement, phrase).replace(QUANTITY_END, '');
-  const isKnown = (phrase: Phrase): boolean =>
-    isThing(wordsOf(phrase)) && !(isEventName(wordsOf(phrase)) && !isThing(wordsOf(phrase).slice(-3)));
-  const ownVerb = (phrase: Phrase): boolean =>
-    phrase.end + 8 < request.start || !span.text.slice(phrase.end, request.start).match(/^.{0,2}$/);
-
-  const pick = (start: number, knownOnly: boolean): Phrase[] => {
-    const phrases = statement.phrases
-      .filter((phrase) => phrase.start >= start && phrase.start < request.start)
-      .map((phrase) => (phrase.end > request.start ? { ...phrase, end: request.start, particle: 'を' } : phrase))
-      .filter(
-        (phrase) =>
-          wordsOf(phrase) && !(ownVerb(phrase) && MODIFIES_NEXT.test(skeleton.slice(phrase.end, request.start))),
-      );
-    const takes = WEARING.test(`で${verb}`) ? /^[をはもで]$/ : /^(?:[をはもが]|について)$/;
-    const isObject = (phrase: Phrase): boolean =>
-      takes.test(phrase.particle) ||
-      (phrase.particle === 'に' &&
-        /^〼*には?(?:必ず|大きく|すべて)?(?:名前|なまえ|記名)/.test(skeleton.slice(phrase.end))) ||
-      (phrase.particle === 'の' && request.start - phrase.end <= 2) ||
-      (isKnown(phrase) && /^[ 、]$/.test(phrase.particle));
-    const isPossible = (phrase: Phrase): boolean =>
-      !NO_THING.test(wordsOf(phrase)) && !isEventName(wordsOf(phrase)) && wordsOf(phrase).length >= 2;
-    const known = phrases.filter((phrase) => isObject(phrase) && isKnown(phrase));
-    const direct = phrases.findLast(
-      (phrase) =>
-        /^[をもの]$/.test(phrase.particle) &&
-        isObject(phrase) &&
-        isPossible(phrase) &&
-        /^〼*.(?:[、\d各一-三必忘]|ご|$|ずつ|[枚本個組つずれに毎日〓まで])*$/.test(
-          skeleton.slice(phrase.end, request.start),
-        ),
-    );
-    const topic =
-      known.length || direct
-        ? undefined
-        : ['は', 'を']
-            .map((particle) => phrases.findLast((phrase) => phrase.particle === particle && isPossible(phrase)))
-            .find(Boolean);
-    const chosen = new Set([
-      ...known,
-      ...(knownOnly ? [] : [direct ?? topic].filter((phrase) => phrase !== undefined)),
-    ]);
-    for (const phrase of [...phrases].reverse()) {
-      const next = phrases.find((each) => each.start > phrase.start && chosen.has(each));
-      const gap = next ? skeleton.slice(phrase.end, next.start).replaceAll('〼', '') : '';
-      const isListed =
-        next &&
-        LIST_PARTICLE.test(phrase.particle) &&
-        (isKnown(phrase) || (isPossible(phrase) && gap.length <= 1 && !knownOnly));
-      if (isListed) chosen.add(phrase);
-    }
-    return phrases.filter((phrase) => chosen.has(phrase));
-  };
-  const own = pick(Math.max(from, reasonEnd), isWeak);
-  return own.length ? own : pick(from, true);
+function requestsIn(statement: Statement): Request[] {
+  const { span, skeleton } = statement;
+  const all = stretchesOf(span.text, anyOf([BRINGING, MAYBE_BRINGING, /(?<=に)まとめ/]))
+    .filter(({ start }) => skeleton[start] !== '〼')
+    .map((stretch) => ({ ...stretch, isWeak: span.text.slice(stretch.start).search(BRINGING) !== 0 }));
+  // 寄贈品は30日までに玄関の箱へ。
+  const isCutShort =
+    !all.length && clausesOf(statement).some(({ role }) => role === 'limit') && !/ます|です/.test(span.text);
+  return isCutShort ? [{ start: span.text.length, end: span.text.length, isWeak: true }] : all;
 }
 
-/** 記名して持たせてください names nothing: the thing is that of the sentence before. */
-function spokenOf(previous: Statement, at: number): AskedThing[] {
-  if (RULED_OUT.test(previous.span.text) || askedThings(previous).length) return [];
-  const thing = previous.phrases.findLast(
-    (phrase) => /^(?:[をはが]|について)$/.test(phrase.particle) && isThing(wordsAt(previous, phrase)),
+function isAsked({ span }: Statement, request: Request): boolean {
+  const after = span.text.slice(request.end).replace(ASIDE, '');
+  return /^お?忘れ/.test(span.text.slice(request.start)) || !NOT_AFTER_ALL.test(after);
+}
+
+const bareWords = (statement: Statement, phrase: Phrase): string =>
+  wordsAt(statement, phrase).replace(QUANTITY_END, '');
+const isKnown = (name: string): boolean =>
+  endsInThing(name) || (isThing(name) && !isEventName(name) && !NO_THING.test(name) && !/[費代料金]$/.test(name));
+const isPossible = (name: string): boolean =>
+  name.length >= 2 && !/^[\d一二三]人/.test(name) && !NO_THING.test(name) && !isEventName(name);
+
+/** Whether a phrase is an object of the request, and not of some verb on the way to it. */
+function isObjectOf(statement: Statement, phrase: Phrase, request: Request): boolean {
+  const { span, skeleton } = statement;
+  const name = bareWords(statement, phrase);
+  const between = skeleton.slice(phrase.end, request.start);
+  const gap = between.replace(/^〼* ?〓*(?:など|等|のみ|だけ)?[をもはがでのに]?/, '');
+  const isDirect = ADVERBS.test(gap);
+  const onlyPrepares = !OTHER_VERB.test(
+    span.text
+      .slice(request.start - gap.length, request.start)
+      .replace(ASIDE, '')
+      .replace(everywhere(PREPARING), ''),
   );
-  return thing ? [{ name: nameAt(previous, thing), notes: [], at }] : [];
+  if (!isDirect && MODIFIES_NEXT.test(between)) return false;
+  if (!isKnown(name))
+    return (
+      !request.isWeak &&
+      isPossible(name) &&
+      (/^[をも]$/.test(phrase.particle) || between === 'の' || between === 'のご') &&
+      (isDirect || (phrase.particle === 'を' && onlyPrepares && !/を/.test(gap)))
+    );
+  switch (phrase.particle) {
+    case 'は':
+    case 'について':
+      return !TOPIC_ENDS.test(gap) && (!request.isWeak || !/を/.test(gap.replace(everywhere(PREPARING), '')));
+    case 'が':
+      return isDirect || /^(?:あり|あれ|ござい)/.test(gap);
+    case 'に':
+      return THING_WITH_NI.test(between) || BAG_FILLED.test(span.text.slice(phrase.start, request.end));
+    case 'で':
+    case 'の':
+      return isDirect && gap.length <= 1;
+    default:
+      return /^[をも 、]?$/.test(phrase.particle) && onlyPrepares;
+  }
 }
 
-const ENGLISH_REQUEST =
-  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up )?in|(?:don['’]t|not) forget|remember|come in)\b(?! to\b)/i;
-const ENGLISH_LIST_END =
-  /[.;:!]|,? \b(?:to|for|on|by|so|as|because|if|when|that|which|each|every|from|at|in|but|is|are|will)\b(?![^(]*\))|$/i;
+/** The phrases that a request asks for: its objects, and whatever is listed with them. */
+function objectsOf(statement: Statement, request: Request, from: number): Phrase[] {
+  const phrases = within({ start: from, end: request.start }, statement.phrases)
+    .map((phrase) => (phrase.end > request.start ? { ...phrase, end: request.start, particle: 'を' } : phrase))
+    .filter((phrase) => bareWords(statement, phrase));
+  const chosen: Phrase[] = [];
+  for (const phrase of phrases.toReversed()) {
+    const name = bareWords(statement, phrase);
+    const toNext = chosen[0] && statement.skeleton.slice(phrase.end, chosen[0].start).replaceAll('〼', '');
+    const isListed =
+      toNext !== undefined &&
+      LIST_PARTICLE.test(phrase.particle) &&
+      (isKnown(name) ? !OTHER_VERB.test(toNext) : isPossible(name) && toNext.length <= 1);
+    const listsOn =
+      /^[とや・]$/.test(phrase.particle) || (phrase.particle === '、' && !chosen.length && phrase !== phrases.at(-1));
+    if (isListed || (!listsOn && isObjectOf(statement, phrase, request))) chosen.unshift(phrase);
+  }
+  const known = chosen.filter((phrase) => isKnown(bareWords(statement, phrase)));
+  const isDoneTo = (phrase: Phrase): boolean =>
+    phrase.particle === 'を' && !known.includes(phrase) && known.some(({ particle }) => particle === 'は');
+  if (chosen.length || request.isWeak) return chosen.filter((phrase) => !isDoneTo(phrase));
+  // コンパスを使うので、持参してください
+  const used = statement.skeleton.slice(0, request.start).search(/(?:使[いう]|使用|必要)[^、]{0,5}(?:ので|ため)/);
+  if (used > from) return objectsOf(statement, { start: used, end: used, isWeak: true }, from);
+  return phrases
+    .filter(
+      (phrase) =>
+        phrase.particle === 'は' &&
+        isPossible(bareWords(statement, phrase)) &&
+        !TOPIC_ENDS.test(statement.skeleton.slice(phrase.end, request.start)),
+    )
+    .slice(-1);
+}
 
-function englishThings({ span }: Statement): AskedThing[] {
-  return stretchesOf(span.text, ENGLISH_REQUEST).flatMap(({ start, end }) => {
-    const lead = span.text.slice(0, start).split(/[,;]/).at(-1) ?? '';
-    if (RULED_OUT.test(lead.slice(-24)) && !/forget/.test(span.text.slice(start, end))) return [];
-    const rest = slice(span, end + (/^:/.test(span.text.slice(end)) ? 1 : 0));
-    const things = listedThings(slice(rest, 0, rest.text.search(ENGLISH_LIST_END)));
-    const isSure =
-      /^(?:bring|wear|pack)/i.test(span.text.slice(start, end)) || things.some(({ name }) => isThing(name.text));
-    return isSure ? things.map((thing) => ({ ...thing, at: start })) : [];
+function thingAt(statement: Statement, phrase: Phrase, at: number): AskedThing {
+  const { span, skeleton } = statement;
+  const whole = statement.phrases.find(({ start, end }) => start === phrase.start && end === phrase.end);
+  const name = whole ? nameAt(statement, whole) : slice(span, phrase.start, phrase.end);
+  const described = DESCRIBING.exec(span.text.slice(0, phrase.start))?.[0].length ?? 0;
+  const aside = /^〼+/.exec(skeleton.slice(phrase.end))?.[0].length ?? 0;
+  const notes = aside ? [slice(span, phrase.end + 1, phrase.end + aside - 1)] : [];
+  return { name: described ? slice(span, phrase.start - described, phrase.end) : name, notes, at };
+}
+
+function namedThings(statement: Statement, requests: Request[]): AskedThing[] {
+  let from = 0;
+  return requests.flatMap((request) => {
+    const supplied = stretchesOf(statement.span.text.slice(0, request.end + 4), SUPPLIED).at(-1);
+    const objects = objectsOf(statement, request, Math.max(from, supplied?.end ?? 0));
+    const asked = isAsked(statement, request);
+    if (objects.length || !asked) from = request.end;
+    const named = objects.filter((phrase) => objects.length === 1 || bareWords(statement, phrase) !== '荷物');
+    return asked ? named.map((phrase) => thingAt(statement, phrase, request.start)) : [];
   });
+}
+
+/** 記名して、9日までに持たせてください names nothing, and means the things of the sentence before. */
+export function asksWithoutNaming(statement: Statement): boolean {
+  const requests = requestsIn(statement);
+  const plain = requests.find((request) => !request.isWeak && isAsked(statement, request));
+  return plain !== undefined && !PAST.test(statement.span.text) && !namedThings(statement, requests).length;
+}
+
+/** The known things that a sentence speaks of without asking for them. */
+export function thingsSpokenOf(statement: Statement): AskedThing[] {
+  const known = statement.phrases.filter(
+    (phrase) => /^(?:[をはがとや、]|について)$/.test(phrase.particle) && isKnown(bareWords(statement, phrase)),
+  );
+  return RULED_OUT.test(statement.span.text) || SUPPLIED.test(statement.span.text.replace(/配[布付]し/, ''))
+    ? []
+    : known.map((phrase) => thingAt(statement, phrase, 0));
 }
 
 /** The things that a sentence asks to be brought or worn. */
-export function askedThings(statement: Statement, previous?: Statement): AskedThing[] {
-  const { span, skeleton } = statement;
-  if (PAST.test(span.text)) return [];
-  if (isEnglish(span.text)) return englishThings(statement);
-  const requests = stretchesOf(span.text, REQUEST).filter(
-    ({ start }) => skeleton[start] !== '〼' || /^〼+$/.test(skeleton),
-  );
-  const found = requests.flatMap((request, at) => {
-    const after = span.text.slice(request.end).replace(ASIDE, '');
-    const isAsked = /^お?忘れ/.test(span.text.slice(request.start)) || !NOT_AFTER_ALL.test(after);
-    const supplied = stretchesOf(span.text.slice(0, request.end + 4), SUPPLIED).at(-1);
-    const from = Math.max(requests[at - 1]?.end ?? 0, supplied?.end ?? 0);
-    const isHandedIn = HANDING_IN.test(after) && request.end - request.start < 3;
-    return isAsked && !isHandedIn
-      ? thingsBefore(statement, request, from).map((phrase) => ({ phrase, at: request.start }))
-      : [];
-  });
-  const [request] = requests;
-  const isOpen =
-    request &&
-    !found.length &&
-    !WEAK_REQUEST.test(span.text.slice(request.start)) &&
-    !NOT_AFTER_ALL.test(span.text.slice(request.end));
-  if (isOpen && previous?.line === statement.line && !/[をも]/.test(skeleton.slice(0, request.start).slice(-6)))
-    return spokenOf(previous, request.start);
-  return found.flatMap(({ phrase, at }) => {
-    const whole = statement.phrases.find(({ start }) => start === phrase.start) as Phrase;
-    const name = whole.end === phrase.end ? nameAt(statement, whole) : slice(span, phrase.start, phrase.end);
-    const aside = /^〼+/.exec(skeleton.slice(phrase.end))?.[0].length ?? 0;
-    const notes = aside ? [slice(span, phrase.end + 1, phrase.end + aside - 1)] : [];
-    return [{ name, notes, at }];
-  });
+export function askedThings(statement: Statement): AskedThing[] {
+  const { text } = statement.span;
+  if (PAST.test(text) || QUESTION.test(text)) return [];
+  return isEnglish(text) ? englishThings(statement.span) : namedThings(statement, requestsIn(statement));
 }

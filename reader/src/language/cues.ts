@@ -1,21 +1,3 @@
-import { anyOf } from './pattern';
-
-/** Asking that something be brought. The request form matters: 園で用意します asks for nothing. */
-export const BRINGING = anyOf([
-  /持たせ|持って(?:き|来|くる|こ[さら]|いき|行き|いく|行く|登[校園]|集合|参加|お越し|ください)|お持ち(?!帰|の|で|し)|ご?持参|携行/,
-  /ご?(?:用意|準備)(?:を?して(?=、|くだ|お[いき]|いただ|[き来]|持|ほし|ね|あげ|もら)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|が必要|をお忘れ)/,
-  /お?忘れ(?:ず|な[いく]|た場合|ると)|お預け|返却|お戻し|戻して|運んで|運び込|搬入|お届け|届けて|(?:かばん|カバン|リュック|ランドセル|バッグ)に入れて/,
-  /(?<=を[^を、]{0,8})お願い|(?<=[がも])(?:必要(?:です|と|に)|いります|要ります)|(?<=を[^を、]{0,8})(?:使います|使用します|集めて(?:い|お))/,
-]);
-
-/** Asking that something be worn. Its thing may take で: 運動靴で登園. */
-export const WEARING =
-  /着用|着せて|着て来|着てく|着て(?=、|登|お越し|参加)|[は履]いて(?=き|来|、|登|く|お越し)|[は履]かせて|かぶって|かぶらせ|(?<=で、?)(?:登[校園所](?:し|させ|を|くだ|に|と|です)|お越し|ご?参加(?:し|くだ|させ)|来て|きて|きましょう|来ましょう|集合|おいで)/;
-
-/** After a request's verb, what turns it round: 持たせないで, ご用意は不要, 持参には及びません. */
-export const NOT_AFTER_ALL =
-  /^[^、。]{0,10}?(?:ないで(?!ください.*忘れ)|ないよう|ません|不要|なくて|ご?遠慮|禁止|不可|控え|ありがとう|ました)/;
-
 /** A thing or an event that is ruled out. */
 export const RULED_OUT =
   /不要|禁止|不可|厳禁|いりません|要りません|必要(?:は|も)?(?:ありません|ございません|なし|ない)|なし|無し|ご遠慮|使いません|使えません|できません|\b(?:no|not|never|without)\b|n['’]t\b/i;
@@ -42,7 +24,7 @@ export const RAIN =
 
 /** A date that has changed. */
 export const CHANGE =
-  /変更|延期|繰り?[上下]げ|延長|延ば|改め|訂正|\b(?:moved|postponed|rescheduled|changed|extended|brought forward)\b/i;
+  /変更|変わ[りっ]|延期|繰り?[上下]げ|延長|延ば|改め|訂正|\b(?:moved|postponed|rescheduled|changed|extended|brought forward)\b/i;
 
 /** After a date, what shows it to be the one that no longer holds. */
 export const FORMER_AFTER =
@@ -62,8 +44,16 @@ export const HAPPENING =
   /行い|行う|行われ|おこない|実施|開催|催し|開き|開かれ|あります|ございます|予定(?:して|です)|始ま|開始|スタート|再開|終了|終わり|行きま|出かけ|をします|いたします|になります|となります|とします|です|決まり|決定|変更|延期|\b(?:will|is|are|begins?|starts?|takes? place|held|ends?|join|invited?|moved|postponed|rescheduled)\b/i;
 
 /** How to reach the school, or what to do when absent: its hours and days are not the family's. */
-export const CONTACT = /問合せ|電話|TEL|FAX|[☎℡]|欠席|遅刻|(?:受付|営業|開館|窓口)時間|平日|\boffice\b|\babsen/i;
+export const CONTACT =
+  /問合せ|電話|\b(?:TEL|FAX)\b|[☎℡]|欠席|遅刻|(?:受付|営業|開館|窓口)時間|平日|\boffice\b|\babsen/i;
 
 /** The end of a sentence, as against a heading or an entry of a list. */
 export const SENTENCE_END =
   /(?:[。]|(?:ます|です|ません|ました|でした|ください|ましょう|ませ|願い致|ますね|ですね|ますよ|ますか|ですか)[^ぁ-ん\p{sc=Han}ァ-ヺ\d]{0,4}|[a-z]{2}[.!?]|\d[.!])[)」 ]*$/u;
+
+/** The school hands something out or sends it home, which asks nothing of the family. */
+export const GIVING =
+  /配[布付]|配り|持ち帰|お渡しします|渡します|お知らせ(?:いた)?します|連絡(?:いた)?します|お伝えします|掲示|公開中|お送りします|お返しします|返金|\b(?:sent home|send home|come home|be sent)\b/i;
+
+/** A question, as in a group chat. */
+export const QUESTION = /(?:ますか|ですか|でしょうか)[?。]?$/;

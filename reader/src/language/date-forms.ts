@@ -36,7 +36,7 @@ const NO_FRACTION =
 /** Ways to write a day that can stand alone, most exact first. */
 export const DATE_FORMS: RegExp[] = [
   // 2026/5/22, 2026-05-22, R8.5.22
-  pattern`(?<!\d)(?<year>${YEAR}) ?[./-] ?(?<month>\d{1,2}) ?[./-] ?(?<day>\d{1,2})(?![\d-])`,
+  pattern`(?<!\d)(?<year>${YEAR}) ?[./-] ?(?<month>\d{1,2}) ?[./-] ?(?<day>\d{1,2})(?:(?![\d-])|(?=\d\d:\d\d))`,
   // 令和8年5月22日, 五月二十二日, 5がつ22にち, 7月7・8・9日, 5月22(金)
   pattern`${NO_NUMBER_BEFORE}${YEAR_PART}(?<month>${N})${GATSU}(?<day>${N})(?:${NICHI}(?!間)|${WEEKDAY_AHEAD}|${MORE_DAYS_AHEAD})`,
   // Friday, October 16, 2026

@@ -28,7 +28,7 @@ const FORMS = DATE_FORMS.map(everywhere);
 const FURTHER = pattern`^${FURTHER_DAY}`;
 const RANGE_LINK = /^ ?(?:[~\-―—ー→⇒▶►➡]|から、?|より|to |through |thru |until |till ) ?(?:翌年?|同月?)?/i;
 /** An hour may stand between the two ends of a range: 1月20日 10:00~2月19日. */
-const RANGE_LINK_AFTER_HOUR = /^ ?(?:午[前後])?\d{1,2}(?::\d\d|時(?:\d\d?分|半)?) ?(?:~|から) ?/;
+const RANGE_LINK_AFTER_HOUR = /^ ?(?:(?:午[前後])?\d{1,2}(?::\d\d|時(?:\d\d?分|半)?)|正午) ?(?:~|から|より) ?/;
 const LIST_LINK = /^ ?(?:[・、,.&]|と|および|及び|または|又は|もしくは|,? ?(?:and|or) ) ?/i;
 const LONGEST_LIST = 31;
 

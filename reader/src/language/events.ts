@@ -11,7 +11,7 @@ export const OCCASIONS = `
   つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
   給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種
   稽古 特訓 訪問 打合 衣装合わせ ごっこ 月見 節分 水泳 スケート スキー 登山 散歩 さんぽ 点検 開園 開校 観察会 講話 学級会 公演 本番 選考 入試
-  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育`;
+  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 配布会 引継ぎ 飾り付け 試走`;
 const ENGLISH_OCCASIONS = `
   trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
   bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
@@ -30,7 +30,7 @@ const CLOSURE_ITSELF = pattern`${CLOSURE}(?:日|期間|開始|です|の日)?(?:
 export const EARLY_DISMISSAL = anyOf([
   /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
   /(?:一斉|集団)下校|(?:\d|[時分半頃]|ごろ)に? ?(?:完全)?(?:下校|降園)|(?:下校|降園)(?:時[刻間])? ?\d/,
-  /early (?:dismissal|release|finish|closure)|half[- ]day|minimum day/,
+  /early (?:dismissal|release|finish|closure)|(?:school|class(?:es)?) (?:will )?(?:finish|end|close|be dismissed|dismiss)(?:e?s)? early|half[- ]day|minimum day/,
 ]);
 
 /** Words that name an event wherever they stand in a phrase. */
@@ -39,7 +39,7 @@ export const ENGLISH_EVENT_WORD = pattern`\b${words(ENGLISH_OCCASIONS)}s?\b`;
 
 /** Endings that make a phrase an event's name: お楽しみ会, 離任式, 創立記念日. */
 const EVENT_ENDING =
-  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談)$/;
+  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談|拾い|の ?かい|の会)$/;
 
 export function isEventName(name: string): boolean {
   return [EVENT_WORD, EVENT_ENDING, CLOSURE, EARLY_DISMISSAL, ENGLISH_EVENT_WORD].some((sign) => sign.test(name));
@@ -74,3 +74,28 @@ export const PACKED_LUNCH = /お?弁当(?!箱|給食|なし|不要|[はも]?(?:�
 export function isClosure(name: string): boolean {
   return CLOSURE_ITSELF.test(name);
 }
+
+/** Ways to speak of an event without its name: 3学期のはじめの日 is the day of the 始業式. */
+export const ALSO_CALLED: [said: RegExp, event: RegExp][] = [
+  [
+    /新学期|学期の?(?:はじめ|始め|初め|最初|初日)|休み明け|first day/i,
+    /始業式|保育(?:始め|はじめ)|登校再開|term (?:starts|begins)|first day/i,
+  ],
+  [/学期の?(?:最後|最終日|おわり|終わり)|last day/i, /終業式|修了式|term ends|last day/i],
+  [/本番/, /発表会|音楽会|学芸会|運動会|コンクール|大会$/],
+  [/試合/, /大会|戦/],
+];
+
+/** Things that go with a kind of event. It only settles a tie. */
+export const GOES_WITH: [thing: RegExp, event: RegExp][] = [
+  [/弁当|敷物|しきもの|シート|リュック|おやつ|しおり|雨具/, /遠足|見学|校外|園外|旅行|ハイキング/],
+  [/エプロン|三角巾/, /調理|クッキング|もちつき|餅つき/],
+  [/軍手|ぐんて|長[靴ぐ]|ながぐつ/, /[掘ほ]り|田植|稲刈|除草|作業|清掃/],
+  [/雑巾|ぞうきん|上[履靴ばぐ]|通知表|宿題|ずきん|頭巾/, /始業式|掃除/],
+  [/スリッパ|名札|保護者証/, /参観|懇談|面談|公開|説明会|保護者会|発表会/],
+  [/水着|ゴーグル|水泳帽/, /プール|水泳|水遊び|スイミング/],
+  [/体操[服着]|体育着|[赤紅]白帽|はちまき/, /運動会|体育|測定|マラソン|持久走/],
+];
+
+/** What comes before or stands in for an event, and is not meant by the event's bare name: 運動会総練習. */
+export const REHEARSAL = /予行|練習(?!試合)|リハーサル|説明会|事前|準備|振替|代休|配[布付]/;

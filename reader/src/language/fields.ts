@@ -1,5 +1,5 @@
-import { BRINGING } from './cues';
 import { pattern, words } from './pattern';
+import { BRINGING } from './requests';
 
 /** What a label, or a column's heading, says of the text beside or under it. */
 export type Field =

@@ -38,12 +38,12 @@ export const IDLE_HEADING =
 const SCHOOLS = words(`
   小学校 中学校 高等学校 高校 学校 学園 学院 幼稚園 幼稚舎 保育園 保育所 こども園 子ども園 こどもえん ナーサリー プリスクール 保育室 児童館 児童センター
   公民館 図書館 センター クラブ 倶楽部 教室 スクール スイミング アカデミー スタジオ 塾 ゼミ ゼミナール 道場 少年団 合唱団 自治会 町内会 町会 子ども会
-  子供会 こども会 育成会 委員会 協議会 協会 連盟 父母の会 父母会 保護者会 後援会 PTA 学童 学童保育 育成室 バレエ 教育委員会
+  子供会 こども会 育成会 委員会 協議会 協会 連盟 父母の会 母の会 父母会 保護者会 後援会 PTA 学童 学童保育 育成室 バレエ 教育委員会
 `);
 const NAME_PART = '[^ 、。:;/|()「」【】<>]';
 
 /** An organisation's name, with its owner before it and its parents' association after. */
-export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{2,6}(?:教室|塾) ${NAME_PART}{2,8}[堂館舎園会]|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父母の会|父母会|保護者会))?(?![だ通生]|活動)|(?:[a-z'’.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
+export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{2,6}(?:教室|塾) ${NAME_PART}{2,8}[堂館舎園会]|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父?母の会|父母会|保護者会))?(?![だ通生]|活動)|(?<![a-z])(?!(?:summer|winter|no|after|to|at|the|our|dear) )(?:[a-z'’.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
 
 /** A post, before or after a name: 校長, 養護教諭. */
 export const OFFICE_HOLDER =

@@ -8,7 +8,7 @@ const EVERYDAY_WORDS = `
   ガード ハード パート パーク ベスト ブレザー ビニール プラスチック ガラス ゲーム スピーチ プレート ボード ボタン バザー ピーマン リトミック
   カウンセラー チェック チャレンジ キャリア コーチ チーム サークル スタジオ ステージ ロッカー トイレ ルール ポイント サイズ サイン コピー
   ください ございます いただき おねがい ありがとう ましょう ありません できません かけっこ おたより だより よてい もちもの しめきり すいどう
-  懇談 教諭 締切 申込 保護者 提出 持参 卒業 令和 雨天 順延 延期 振替 徴収 休園 登園 降園`;
+  懇談 教諭 締切 申込 保護者 提出 持参 卒業 令和 雨天 順延 延期 振替 徴収 休園 登園 降園 歯科 休業 こいのぼり`;
 
 /** Letters that a recogniser takes for one another, beside voicing marks and small kana. */
 const CONFUSED = [
@@ -59,6 +59,9 @@ const CONFUSED = [
   '帽幅',
   '靴軌',
   '袋装',
+  '歯菌',
+  '業案葉',
+  '雑維',
 ];
 const FIRST_OF_GROUP = new Map(CONFUSED.flatMap((group) => [...group].map((char) => [char, group.charAt(0)])));
 

@@ -33,10 +33,15 @@ export function skeletonOf(text: string, figures: readonly Stretch[]): string {
 const NOUN_LETTER = '[\\p{sc=Han}ァ-ヺーA-Za-z\\d々ヶ]';
 /** The kana inside 引き取り者 and at the end of 手洗い: okurigana, where no verb ending follows. */
 const OKURIGANA =
-  '(?<=\\p{sc=Han})(?:わせ|[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
+  '(?<=\\p{sc=Han})(?:わせ|[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違拾])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
 /** An unknown word in hiragana, which only its を gives away. */
-const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、)';
-const PHRASE = new RegExp(`(?:[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}|${KANA_OBJECT}`, 'gu');
+const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、|へ)';
+/** The hiragana start of どろんこ遊び or ひざ掛け: it follows a particle, and ends as no verb, particle or adverb does. */
+const KANA_START = `(?<=^|[、 ・〓〼はにをのでとやがも]|から|より)(?![はにをのでとやがもへ]|${words('から まで より ぜひ ただし しっかり ゆっくり たくさん あらかじめ ため いちばん なお また すこし きちんと いつ あれ これ それ ござい いた され させ しま おり あり なり すれ でき')})[ぁ-ん]{2,5}(?<![るたていなのはにをがでともやへらすずくうばだぐむぶつぬおご])`;
+const PHRASE = new RegExp(
+  `(?:${KANA_START}|[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}|${KANA_OBJECT}`,
+  'gu',
+);
 const PARTICLE =
   /^〼* ?〓*(?:など|等|ずつ|のみ|だけ|のほか|の他)?(について|として|には|では|から|まで|です|または|又は|および|及び|[はがをにでともへやのか、,・/。]|$)/;
 
@@ -60,7 +65,7 @@ function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
     const last = phrases.at(-1);
     const gap = last && text.slice(last.end, start);
     const isTitleCase =
-      last && /^[A-Z]\S* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
+      last && /^[A-Z][^ ,]* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
     if (last && (gap === ' ' || isTitleCase)) last.end = end;
     else phrases.push({ start, end, particle: ' ' });
   }

@@ -56,7 +56,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`(?:(?<next>来月)|今月)の? ?(?<day>${SMALL_NUMBER})日(?:\(${WEEKDAY}\))?`, dayOfMonth], // 来月3日
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,8}(?:提出|お願い|引落|振替)|締切|必着|[をが](?:締切|期限)|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe end of (?:the|this) month`, endOfMonth],
@@ -83,15 +83,24 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
     (today) => today,
   ],
 ];
+/** Days named from the day last spoken of. */
+const FOLLOWING: [RegExp, Reckon][] = [
+  [everywhere(pattern`(?<week>翌週)の?(?<weekday>${WEEKDAY})${YOUBI}`), onWeekday], // 翌週の月曜日
+  [/(?<=^|[、は])翌日(?=[はに])|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
+];
 const FORMS = RELATIVE_FORMS.map(([form, reckon]) => [everywhere(form), reckon] as const);
 
-/** Days such as 明日, 来週の金曜 and 今月末, reckoned from the day on which the text was written. */
-export function findRelativeDates(text: string, today: CalendarDate): RelativeDate[] {
+/** Days such as 明日, 来週の金曜 and 今月末, reckoned from the day of writing; 翌日 from the day last named. */
+export function findRelativeDates(text: string, today: CalendarDate, lastNamed?: CalendarDate): RelativeDate[] {
   const found: RelativeDate[] = [];
-  for (const [form, reckon] of FORMS) {
+  const forms = [
+    ...(lastNamed ? FOLLOWING : []).map(([form, reckon]) => [form, reckon, lastNamed ?? today] as const),
+    ...FORMS.map(([form, reckon]) => [form, reckon, today] as const),
+  ];
+  for (const [form, reckon, from] of forms) {
     for (const match of text.matchAll(form)) {
       const { start, end } = stretchOf(match);
-      const date = reckon(today, match.groups ?? {});
+      const date = reckon(from, match.groups ?? {});
       // "by" and "on" stay outside the date, where they say what kind of day it is.
       const preposition = /^(?:by|on|until|before) /i.exec(match[0])?.[0].length ?? 0;
       if (date && !found.some((other) => other.start < end && start < other.end))

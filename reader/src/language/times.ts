@@ -21,12 +21,14 @@ const TIME = everywhere(
     // 9時15分, 九時半, 1じ30ぷん; never 4時間, 5時限, 一時預かり
     pattern`(?!(?<!午[前後])一時(?![半一二三四五十]))(?<hour>${N}) ?(?:時(?![間限点期的代])|(?<=\d ?)じ(?!かん|げん))(?: ?(?:(?<half>半|はん)|(?<minute>${N}) ?(?:分|[ふぷ]ん)|(?<bareMinute>[0-5]\d)(?![\d日月年名人])))?`,
     // 9:30, 7.45am, 4.00-7.00pm, 3pm, 3-5pm
-    pattern`(?<clockHour>\d{1,2})(?: ?: ?(?<clockMinute>[0-5]\d)(?!\d)|(?:\.(?<dotMinute>[0-5]\d))?(?= ?(?:${AM_PM}|noon|o'clock|(?:-|to) ?\d{1,2}(?:[.:]\d\d)? ?${AM_PM})))(?: ?(?<after>${AM_PM}|noon))?`,
+    pattern`(?<clockHour>\d{1,2})(?: ?: ?(?<clockMinute>[0-5]\d)(?!\d)|(?<=\b(?:at|by|from) \d{1,2})\.(?<atMinute>[0-5]\d)|(?:\.(?<dotMinute>[0-5]\d))?(?= ?(?:${AM_PM}|noon|o'clock|(?:-|to) ?\d{1,2}(?:[.:]\d\d)? ?${AM_PM})))(?: ?(?<after>${AM_PM}|noon))?`,
     // The 10 of 10~12時
     pattern`(?<firstHour>\d{1,2})(?=~\d{1,2}時(?![間限]))`,
     /(?<noon>正午|\b(?:noon|midday)\b)/,
   ])})`,
 );
+/** After an hour, what shows that it no longer holds: 9時ではなく, 8:00→7:30に変更. */
+const SUPERSEDED = /^ ?(?:ではなく|(?:→|から) ?[\d:時分半]{2,6}[にへ]変)/;
 const RANGE_LINK = /^ ?(?:[~\-―—ー]|から|より|to|until) ?$/i;
 
 /** The words that give an hour its role, whether they follow it (9:15集合) or lead it (集合 9:15). */
@@ -34,7 +36,7 @@ const ROLE_WORDS: [TimeRole, RegExp][] = [
   ['reception', /受付|受け付け|うけつけ|開場|開門|入場|doors|registration|check-in|gates/i],
   [
     'meeting',
-    /集合|しゅうごう|集ま|あつま|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|預け|入り|at school|here by|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
+    /集合|しゅうごう|集ま|あつま|集合時[間刻]|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|預け|入り|at school|here by|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
   ],
   [
     'end',
@@ -74,7 +76,7 @@ interface Clock extends Stretch {
 function clockOf(match: RegExpExecArray): Clock {
   const parts = match.groups ?? {};
   const half = parts.before ?? parts.after;
-  const minute = parts.minute ?? parts.bareMinute ?? parts.clockMinute ?? parts.dotMinute ?? '0';
+  const minute = parts.minute ?? parts.bareMinute ?? parts.clockMinute ?? parts.dotMinute ?? parts.atMinute ?? '0';
   return {
     ...stretchOf(match),
     hour: parts.noon ? 12 : numberOf(parts.hour ?? parts.clockHour ?? parts.firstHour ?? ''),
@@ -92,7 +94,9 @@ function timeOf({ hour, minute, afternoon }: Clock, carried: boolean): WallTime 
 
 /** Every hour and range of hours in a text from `cleanText`, in order. */
 export function findTimes(text: string): TimeMention[] {
-  const clocks = [...text.matchAll(TIME)].map(clockOf).filter(({ hour, minute }) => hour <= 24 && minute < 60);
+  const clocks = [...text.matchAll(TIME)]
+    .map(clockOf)
+    .filter(({ hour, minute, end }) => hour <= 24 && minute < 60 && !SUPERSEDED.test(text.slice(end, end + 20)));
   const ranges: Omit<TimeMention, 'role'>[] = [];
   let carried = false;
   for (let at = 0; at < clocks.length; at++) {
