@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,reader,server}/**/*.test.ts'],
+    include: ['{core,reader,server,app}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

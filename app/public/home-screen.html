@@ -11,7 +11,6 @@
     <script src="/home-screen.js"></script>
     <style>
       body {
-        font: -apple-system-body;
         font-family: system-ui, sans-serif;
         line-height: 1.7;
         max-width: 30em;

@@ -4,12 +4,11 @@ import { fileURLToPath } from 'node:url';
 
 export const APP = fileURLToPath(new URL('..', import.meta.url));
 
-/** Runs Expo's command line without its calls home, and gives what it printed where `stdout` is 'pipe'. */
-export function expo(args, { cwd = APP, stdout = 'inherit' } = {}) {
-  return execFileSync(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args], {
+/** Runs Expo's command line without its calls home. */
+export function expo(args, { cwd = APP } = {}) {
+  execFileSync(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args], {
     cwd,
-    encoding: 'utf8',
-    stdio: ['ignore', stdout, 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }

@@ -1,7 +1,5 @@
-import { getRandomValues } from '../platform/random';
-
 const randomHex = (bytes: number): string =>
-  Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  Array.from(crypto.getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** A version 4 UUID. `crypto.randomUUID` is missing on plain HTTP. */
 export function newId(): string {

@@ -42,6 +42,7 @@ export interface Storage {
   list(table: Table, page?: { after: string; limit: number }): Promise<StoredRecord[]>;
   listUntil(table: Table, day: string): Promise<StoredRecord[]>;
   write(batch: Batch): Promise<boolean>;
+  close(): Promise<void>;
 }
 
 export interface PickedFile {

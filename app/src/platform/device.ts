@@ -1,5 +1,6 @@
 import { systemClock } from '@otayori/core/clock';
 import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
 import { Platform as Phone } from 'react-native';
 import type { Platform } from '../data/ports';
 import { connection, visibility } from './conditions';
@@ -15,6 +16,8 @@ function deviceName(): string {
 }
 
 export function devicePlatform(): Platform {
+  // Hermes has no `crypto`. Not `getRandomBytes`, which a development build answers from `Math.random`.
+  globalThis.crypto ??= { getRandomValues } as Crypto;
   return {
     clock: systemClock,
     // Sign-in's cookie is for browsers: here it would be a second copy of the credential, outside the keychain.

@@ -30,6 +30,7 @@ function browserTabs(): Tabs {
 }
 
 export function devicePlatform(): Platform {
+  document.documentElement.lang = deviceLanguage();
   const storage = openStorage();
   return {
     clock: systemClock,

@@ -47,9 +47,10 @@ async function schedule(reminders: Reminder[]): Promise<void> {
 
 export const notifier: Notifier = {
   async status() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'on';
-    return canAskAgain ? 'ask' : 'blocked';
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // On Android `granted` stays true when the app's notifications are switched off in Settings.
+    if (status === 'granted') return 'on';
+    return canAskAgain && !granted ? 'ask' : 'blocked';
   },
   async fix(status) {
     if (status === 'blocked') return Linking.openSettings();

@@ -1,6 +1,6 @@
 export type OutgoingFile = { name: string; mime: string } & ({ url: string } | { text: string });
 
-const LONGEST_NAME = 70;
+const LONGEST_NAME = 60;
 
 /** A notice's title may hold anything, and a file's name may not. The extension is kept. */
 export function safeFileName(name: string): string {

@@ -38,5 +38,6 @@ export function openStorage(): Storage {
       (await database()).getAll(table, IDBKeyRange.lowerBound(page?.after ?? '', true), page?.limit),
     listUntil: async (table, day) => (await database()).getAllFromIndex(table, 'until', IDBKeyRange.lowerBound(day)),
     write,
+    close: async () => (await database()).close(),
   };
 }

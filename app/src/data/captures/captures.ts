@@ -97,8 +97,8 @@ export function createCaptures({ platform, queue, replica, client, edits, refres
     async dropPage(id, index) {
       const capture = list.find(id);
       const others = capture?.files.filter((page) => page.index !== index) ?? [];
+      if (others.length === 0 && (replica.rows.get('notices', id)?.files.length ?? 0) <= 1) return discard(id);
       if (capture && !capture.registered) {
-        if (others.length === 0) return discard(id);
         await list.update(id, () => ({
           ...requeued(capture),
           files: others.map((page, at) => ({ ...page, index: at })),

@@ -36,7 +36,12 @@ export class Uploader {
   async upload(capture: StoredCapture): Promise<void> {
     const { id } = capture;
     try {
-      const { uploads } = await this.announce(capture);
+      const { notice, uploads } = await this.announce(capture);
+      // A refusal whose answer was lost.
+      for (const { index, name, state } of capture.files) {
+        const errorCode = notice.files.find((file) => file.index === index)?.errorCode;
+        if (errorCode && state === 'waiting') await this.mark(id, name, { state: 'refused', errorCode });
+      }
       for (const { url, index } of uploads) {
         const file = this.parts.list.find(id)?.files.find((candidate) => candidate.index === index);
         if (file?.state === 'waiting' && !file.replaces) await this.send(id, file, url);

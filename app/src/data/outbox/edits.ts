@@ -1,3 +1,4 @@
+import { tagKey } from '@otayori/core/family/tag-key';
 import type { UserPatch } from '@otayori/core/wire/account';
 import type { ChildPatch, ItemPatch, NewChild, NewItem, NewTag, NoticePatch, TagPatch } from '@otayori/core/wire/edits';
 import { newId } from '../ids';
@@ -61,7 +62,7 @@ export function createEdits(outbox: Outbox, rows: ShownRows, authorNow: () => Au
     deleteNotice: (id) => make({ table: 'notices', id, action: 'delete' }),
     restoreNotice: (id) => make({ table: 'notices', id, action: 'restore' }),
     addTag: (fields) =>
-      rows.views.tags().find((tag) => tag.name.toLowerCase() === fields.name.trim().toLowerCase())?.id ??
+      rows.views.tags().find((tag) => tagKey(tag.name) === tagKey(fields.name))?.id ??
       withNewId((id) => ({ table: 'tags', id, action: 'create', fields: { ...fields, id } })),
     patchTag: (id, fields) => make({ table: 'tags', id, action: 'patch', fields }),
     deleteTag: (id) => make({ table: 'tags', id, action: 'delete' }),

@@ -43,8 +43,10 @@ export class Transport {
       const response = await this.platform.fetch(url, { ...init, signal: dog.signal });
       dog.allow(BODY_MS);
       if (!response.ok) throw problemOf({ status: response.status, body: await response.text() });
-      this.setOnline(true);
-      return await read(response, dog);
+      const result = await read(response, dog);
+      // Only a whole answer counts: a Wi-Fi portal also says 200, and the live channel ends when the network does.
+      if (!response.headers.get('content-type')?.startsWith('text/')) this.setOnline(true);
+      return result;
     } catch (error) {
       const problem = error instanceof Problem ? error : new Problem('OFFLINE', error);
       this.setOnline(problem.code !== 'OFFLINE');

@@ -12,5 +12,6 @@ export async function pullInBackground(platform: Platform): Promise<void> {
     await reminders.check();
   } finally {
     stopper.abort();
+    await platform.storage.close();
   }
 }

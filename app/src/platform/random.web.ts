@@ -1,3 +1,0 @@
-export function getRandomValues(bytes: Uint8Array<ArrayBuffer>): Uint8Array {
-  return crypto.getRandomValues(bytes);
-}
