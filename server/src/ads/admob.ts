@@ -25,7 +25,7 @@ async function fetchKeys(url: string): Promise<Map<string, string>> {
 /** Gives the function that takes the query string of AdMob's server-side verification callback. */
 export function createAdmobVerifier(services: Services): (query: string) => Promise<void> {
   const { settings, clock, log } = services;
-  const { provider, admobKeysUrl, admobUnitIds } = settings.ads;
+  const { admobKeysUrl, admobUnitIds } = settings.ads;
   // A callback names `ca-app-pub-…/1234567890` by its last part.
   const ourUnits = Object.values(admobUnitIds).flatMap((unit) => unit?.split('/').at(-1) ?? []);
   let published: { at: number; keys: Promise<Map<string, string>> } | undefined;
@@ -47,7 +47,7 @@ export function createAdmobVerifier(services: Services): (query: string) => Prom
 
   return async (query) => {
     const [, encoded = '', signature = '', keyId] = SIGNED_QUERY.exec(query) ?? [];
-    const key = provider === 'admob' && keyId && (await keyOf(keyId));
+    const key = settings.ads.provider === 'admob' && keyId && (await keyOf(keyId));
     // AdMob signs the query as it reads once decoded.
     const content = percentDecoded(encoded);
     if (!key || !verify('sha256', Buffer.from(content), key, Buffer.from(percentDecoded(signature), 'base64url'))) {

@@ -66,13 +66,14 @@ export function createDoor(services: Services): Door {
     .prepare('device_standing');
 
   async function admit(token: string, audience: string): Promise<Caller> {
-    const pass = await readToken(token, await key, audience, clock.now());
-    const [device] = pass ? await standing.execute({ id: pass.deviceId }) : [];
+    const claims = await readToken(token, await key, audience, clock.now());
+    const [device] = claims ? await standing.execute({ id: claims.sub }) : [];
     if (device?.userId === null) throw deviceRevoked();
-    if (!pass || !device?.userId || device.session !== pass.session) {
+    if (!claims || !device?.userId || device.session !== claims.session) {
       throw new Failure('UNAUTHENTICATED', 'The token is missing, invalid or expired. Sign in again.');
     }
-    return { ...pass, ...device, userId: device.userId, services };
+    if (claims.family && claims.family !== device.familyId) throw noFamily();
+    return { ...device, userId: device.userId, deviceId: claims.sub, expiresAt: claims.exp * 1000, services };
   }
 
   async function admitMember(token: string, audience: string): Promise<Membership> {

@@ -35,7 +35,9 @@ export function createLiveChannels(): (member: Membership) => Promise<ReadableSt
     const ofDevice = byDevice.get(deviceId) ?? new Set();
     let output: ReadableStreamDefaultController<Uint8Array> | undefined;
     const stream = new ReadableStream<Uint8Array>({
-      start: (controller) => void (output = controller),
+      start(controller) {
+        output = controller;
+      },
       cancel: () => void release(),
     });
 
