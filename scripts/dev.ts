@@ -2,20 +2,13 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, request } from 'node:http';
 import { createRequire } from 'node:module';
-import { type AddressInfo, connect } from 'node:net';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
+import { freePort } from '../server/test/free-port';
 import { ROOT } from './freshness';
 
 // `npm run dev`: the server from its sources, restarted at each change, and Metro with fast refresh, behind one address.
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 const port = Number(process.env.PORT || 8787);
 const address = `http://localhost:${port}`;

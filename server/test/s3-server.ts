@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { vi } from 'vitest';
 import type { S3Settings } from '../src/settings/settings';
-import { freePort } from './scratch';
+import { freePort } from './free-port';
 
 /** SeaweedFS on loopback, with one bucket and one key. */
 export async function startS3Server(weed: string): Promise<{ settings: S3Settings; stop(): Promise<void> }> {

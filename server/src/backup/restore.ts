@@ -101,7 +101,7 @@ async function emptyTablesAt(client: PoolClient, version: number): Promise<() =>
   await run(
     await written(`select format('drop table %I cascade', tablename) from pg_tables where schemaname = 'public'`),
   );
-  await run(['drop schema if exists pgboss cascade', ...migrationsWhere((each) => each <= version)]);
+  await run(migrationsWhere((each) => each <= version));
   const addKeys = await written(
     `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${foreignKeys}`,
   );

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { restore } from '../backup/restore';
+import { isInUseElsewhere } from '../database/signals';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings/settings';
 import { withServices } from './run-task';
@@ -17,8 +18,10 @@ export async function restoreArchive(args: string[]): Promise<void> {
   const path = typedPath(name);
   if (!statSync(path, { throwIfNoEntry: false })?.isFile()) throw new OperatorError(`There is no file ${path}.`);
 
-  const { takenAt, families, notices, files } = await withServices(readSettings(process.env), (services) =>
-    restore(services, path, values.replace ?? false),
-  );
+  const { takenAt, families, notices, files } = await withServices(readSettings(process.env), async (services) => {
+    if (await isInUseElsewhere(services.pool))
+      throw new OperatorError('Another Otayori is using this database. Stop it first.');
+    return restore(services, path, values.replace ?? false);
+  });
   console.log(`Restored the backup of ${takenAt}. Families: ${families}, notices: ${notices}, files: ${files}.`);
 }

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
+import type { Pool } from 'pg';
 import type { Log } from '../observability/log';
 import type { Engine, Tx } from './database';
 
@@ -51,4 +52,10 @@ export async function openSignals(engine: Engine, log: Log): Promise<Signals & {
       closed = true;
     },
   };
+}
+
+/** Every process keeps one connection for signals, so those count the processes. */
+export async function isInUseElsewhere(pool: Pool): Promise<boolean> {
+  const listening = 'select from pg_stat_activity where datname = current_database() and query = $1';
+  return (await pool.query(listening, [`listen ${CHANNEL}`])).rows.length > 1;
 }
