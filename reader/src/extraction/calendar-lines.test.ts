@@ -77,3 +77,15 @@ it('reads a table of check-ups with a column for each grade', () => {
     ['2026-11-17', '歯科検診', [1, 2, 3]],
   ]);
 });
+
+it('reads both halves of a packing list that is set in two', () => {
+  const items = itemsOf('持ち物のお知らせ', ['品名|数|品名|数', 'しおり|1|パジャマ|1', '水筒|1|タオル|2']);
+  expect(items.map(({ title }) => title)).toEqual(['しおり', 'パジャマ', '水筒', 'タオル']);
+});
+
+it("makes one event of an interview's slots, and none of the names in them", () => {
+  const rows = ['時間|11/9(月)|11/10(火)|11/11(水)', '14:00～|青木|木村|佐藤', '14:20～|井上|小林|鈴木'];
+  expect(itemsOf('個人面談の日程', rows)).toMatchObject([
+    { title: '個人面談', date: '2026-11-09', endDate: '2026-11-11' },
+  ]);
+});

@@ -1,94 +1,108 @@
 import { findAmounts } from '../language/amounts';
 import { CONTACT, PAST } from '../language/cues';
+import { isClosure, isRoutine } from '../language/events';
+import type { TimeMention, TimeRole } from '../language/times';
 import type { Finding, Notice } from './finding';
-import { sharedWord } from './naming';
 import type { Occasions } from './occasions';
 import { join } from './span';
 import type { Statement } from './statement';
 
 /** 集合は9時ではなく9時半です */
 const CORRECTION = /ではなく|に変更|に変わ/;
+/** What a label makes of the hour beside it. */
+const HOUR_LABELS: [TimeRole, RegExp][] = [
+  ['meeting', /集合|登[校園]|meet|arriv/i],
+  ['reception', /受付|開場/],
+  ['end', /解散|下校|降園|帰|終了|迎え/],
+  ['departure', /出発/],
+];
 
-/** The hours of an undated statement that bear on when to arrive. */
-function hoursOf({ span, label, times, isSentence }: Statement): Statement['times'] {
+/** The hours of a statement that bear on when an event begins or ends. In prose, an hour needs a word to say so. */
+export function hoursOf({ span, label, times, isSentence: isProse }: Statement): TimeMention[] {
   if (CONTACT.test(span.text) || PAST.test(span.text) || label?.field === 'aside' || label?.field === 'deadline')
     return [];
-  const labelText = label && ['hour', 'when', 'place'].includes(label.field) ? label.span.text : null;
-  if (labelText === null)
-    return times.filter(
-      ({ role, start }) =>
-        role === 'meeting' ||
-        role === 'start' ||
-        role === 'reception' ||
-        (isSentence && role === 'plain' && /^[^、。]{0,12}(?:から|より)/.test(span.text.slice(start))),
-    );
-  const role = /集合|登[校園]/.test(labelText)
-    ? 'meeting'
-    : /受付|開場/.test(labelText)
-      ? 'reception'
-      : /解散|下校|降園|帰|終了/.test(labelText)
-        ? 'end'
-        : /出発/.test(labelText)
-          ? 'departure'
-          : null;
-  return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));
+  if (label && ['hour', 'when', 'place'].includes(label.field)) {
+    const role = HOUR_LABELS.find(([, word]) => word.test(label.span.text))?.[0];
+    return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));
+  }
+  const startsThen = ({ start }: TimeMention): boolean =>
+    !isProse || /^[^、。]{0,12}(?:から|より)/.test(span.text.slice(start));
+  return times.filter((time) =>
+    time.role === 'plain' ? startsThen(time) : time.role !== 'limit' && time.role !== 'departure',
+  );
 }
 
-/** Gives events the hours, places and costs that stand on other lines, and rain dates and deadlines their event. */
+function addTo(event: Finding, statement: Statement, hours: TimeMention[]): void {
+  const { line, span } = statement;
+  const field = statement.label?.field;
+  if (hours.length && CORRECTION.test(span.text)) event.times = [];
+  const knowsStart = event.times.some(({ role }) => role === 'start' || role === 'plain');
+  event.times = [...event.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
+  if (line.label && span.text && (field === 'place' || field === 'fee'))
+    event.notes = [...event.notes, join([line.label.span, span], ': ')];
+  if (field === 'fee') event.amountYen ??= findAmounts(span.text)[0]?.yen;
+}
+
+/** Gives events the hours, places and costs that stand on other lines. One hour serves all the days of one event. */
 export function addDetails(findings: readonly Finding[], notice: Notice, occasions: Occasions): void {
   for (const statement of notice.statements) {
-    const field = statement.label?.field;
-    const hours = hoursOf(statement);
-    if (statement.row || statement.section.isSlip || (!hours.length && field !== 'place' && field !== 'fee')) continue;
-    const [day] = statement.days;
-    const event = day
-      ? occasions.on(day, statement.span.text)
-      : occasions.of(statement, statement.isSentence ? statement.span.text : '')?.event;
-    if (!event || (day && (statement.days.length > 1 || field === 'fee'))) continue;
-    const sessions = findings.filter(
-      (each) =>
-        each === event ||
-        (each.kind === 'event' &&
-          each.name.text === event.name.text &&
-          each.statement.section === event.statement.section &&
-          !day &&
-          !each.times.length),
-    );
-    for (const session of sessions) {
-      if (hours.length && CORRECTION.test(statement.span.text)) session.times = [];
-      const knowsStart = session.times.some(({ role }) => role === 'start' || role === 'plain');
-      session.times = [...session.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
-      if (statement.line.label && (field === 'place' || field === 'fee'))
-        session.notes = [...session.notes, join([statement.line.label.span, statement.span], ': ')];
-      if (field === 'fee') session.amountYen ??= findAmounts(statement.span.text)[0]?.yen;
-    }
+    const { label, days, row, section, span } = statement;
+    const [hours, isDetail] = [
+      hoursOf(statement),
+      label?.field === 'place' || (label?.field === 'fee' && !days.length),
+    ];
+    if (section.isSlip || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
+    const event = days[0]
+      ? occasions.on(days[0], span.text)
+      : occasions.of(statement, statement.isSentence ? span.text : '')?.event;
+    if (!event) continue;
+    const isSession = (each: Finding): boolean =>
+      each.kind === 'event' &&
+      !row &&
+      !days.length &&
+      each.statement.section === event.statement.section &&
+      (each.name.text === event.name.text || Boolean(each.subject && each.subject.text === event.subject?.text)) &&
+      !each.times.length;
+    for (const each of findings.filter((finding) => finding === event || isSession(finding)))
+      addTo(each, statement, row ? [] : hours);
   }
+}
+
+function rainedOff(rainDate: Finding, findings: readonly Finding[], occasions: Occasions): Finding | undefined {
+  const { statement, name, day } = rainDate;
+  const earlier = findings.filter((each) => each.role !== 'rainDate' && (each.day?.date ?? '') < (day?.date ?? ''));
+  const beside = earlier.findLast((each) => each.kind === 'event' && each.statement.line === statement.line);
+  const above = earlier.find(
+    (each) => each.kind === 'submit' && each.statement.row && each.statement.order === statement.order - 1,
+  );
+  const dayBefore = earlier.findLast(
+    (each) => each.kind === 'event' && !isRoutine(each.name.text) && !isClosure(each.name.text),
+  );
+  return (
+    beside ??
+    occasions.named(name.text) ??
+    (statement.label && above) ??
+    occasions.of({ ...statement, row: null }, '')?.event ??
+    dayBefore
+  );
+}
+
+/** Ties rain dates and deadlines to their event. The reserve day of a deadline is a deadline too. */
+export function addParents(findings: readonly Finding[], occasions: Occasions): void {
   for (const finding of findings) {
     const { kind, role, name, subject, statement, day } = finding;
     if (role === 'rainDate') {
-      const above = findings.find((each) => each.statement.order === statement.order - 1 && each.statement.row);
-      if (above?.kind === 'submit') {
+      finding.parent = rainedOff(finding, findings, occasions) ?? undefined;
+      if (finding.parent?.kind === 'submit')
         Object.assign(finding, {
           kind: 'submit',
-          subject: above.name,
-          name: statement.label?.span ?? name,
-          parent: above,
+          subject: finding.parent.name,
+          name: statement.label?.span,
+          parent: undefined,
         });
-        continue;
-      }
-      const earlier = findings.filter(
-        (each) => each.kind === 'event' && !each.role && (each.day?.date ?? '') < (day?.date ?? ''),
-      );
-      const beside = earlier.findLast((each) => each.statement.line === statement.line);
-      finding.parent = beside ?? occasions.named(name.text) ?? occasions.of({ ...statement, row: null }, '')?.event;
     } else if (kind === 'submit') {
       const event = occasions.named(`${subject?.text ?? ''} ${name.text}`);
-      if (
-        event &&
-        (event.day?.date ?? '') >= (day?.date ?? '') &&
-        sharedWord(event.name.text, `${subject?.text}${name.text}`) >= 2
-      )
-        finding.parent = event;
+      if (event && (event.day?.date ?? '') >= (day?.date ?? '')) finding.parent = event;
     }
   }
 }

@@ -12,7 +12,7 @@ import { readSchedule } from '../schedule/read-schedule';
 import { calendarLines } from './calendar-lines';
 import type { Calendar } from './days';
 import { readProseDeadlines, readUndatedDeadlines } from './deadlines';
-import { addDetails } from './details';
+import { addDetails, addParents } from './details';
 import type { Finding, Notice } from './finding';
 import { type Header, readHeader } from './header';
 import { itemsOf, storable } from './items';
@@ -65,6 +65,7 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
   );
   const occasions = new Occasions(dated, notice);
   addDetails(dated, notice, occasions);
+  addParents(dated, occasions);
   const undated = [
     ...readUndatedEvents(notice, occasions),
     ...readUndatedDeadlines(notice, occasions),

@@ -11,10 +11,12 @@ import {
   PERIODICAL,
   TITLE_WORD,
 } from '../language/headings';
+import { madeOf } from '../language/pattern';
 import { findTimes } from '../language/times';
 import type { Paragraph } from '../layout/blocks';
 import { isSentence, labelIn } from './lines';
-import { join, NO_SPAN, type Span, slice, spanOf, split, stretchesOf, trim, without } from './span';
+import { sharedWord } from './naming';
+import { confidenceOf, join, NO_SPAN, type Span, slice, spanOf, split, stretchesOf, trim, without } from './span';
 
 export interface Header {
   title: Span | null;
@@ -35,6 +37,10 @@ const best = <T>(scored: [T, number][]): T | undefined =>
   scored.filter(([, score]) => score > 0).sort((a, b) => b[1] - a[1])[0]?.[0];
 const ISSUED = /発行|公開日?|更新日?|掲載日?|配信|送信|投稿|作成|受信|配[布付]|^date:|sent:|posted|published/i;
 const MASTHEAD_OWNER = /(?:^|[ 覧])([^ 覧]{2,10}(?:公民館|児童館|図書館|センター))だより/d;
+/** Large words on a flyer that are not its title. */
+const BANNER = madeOf(
+  /[^\p{L}]|参加|チーム|大?募集中?|受付中|無料|入場|申込|不要|開催|決定|至急|必見|限定|予告|歓迎|[者第回大]/u,
+);
 const ISSUE_NUMBER = /(?:No|vol)\.? ?\d+|第? ?[\d一二三四五六七八九十]+ ?号/i;
 
 function noticeDateOf(
@@ -119,14 +125,26 @@ function issuerOf(candidates: Candidate[], title: Paragraph | undefined): Span |
   );
 }
 
-function titleScore({ paragraph, span: { text }, depth }: Candidate): number {
+/** A title's words come back in the text; those of a catchphrase, or of lettering that was misread, do not. */
+function echoesOf({ paragraph, span }: Candidate, candidates: Candidate[]): number {
+  const others = paragraph.size > 1.5 ? candidates.filter((other) => other.paragraph !== paragraph) : [];
+  return Math.min(
+    3,
+    others.filter((other) => sharedWord(span.text, other.span.text) >= Math.min(5, Math.max(4, span.text.length / 2)))
+      .length,
+  );
+}
+
+function titleScore({ paragraph, span: { text }, depth: place }: Candidate): number {
+  const depth = place % 1;
   const bare = text.replace(ORNAMENT, '').trim();
   const letters = bare.match(/\p{L}/gu)?.length ?? 0;
   if (
+    BANNER.test(bare) ||
     letters < 2 ||
     bare.length > 60 ||
     bare.includes('。') ||
-    depth > 1 ||
+    place >= 2 ||
     ADDRESSEE.test(bare) ||
     /@|https?:|\.jp/.test(bare)
   )
@@ -144,8 +162,9 @@ function titleScore({ paragraph, span: { text }, depth }: Candidate): number {
     (isOrganisation ? 2 : 0) -
     (isSentence(bare) && !wording ? 1.5 : 0) -
     (letters < 4 ? 1 : 0) -
-    5 * Math.max(0, depth - 0.2) -
-    depth
+    (paragraph.size > 2 ? 2 : 5) * Math.max(0, depth - 0.2) -
+    place -
+    (place >= 1 ? 1 : 0)
   );
 }
 
@@ -200,7 +219,11 @@ export function readHeader(
     return {
       paragraph,
       span: spanOf(paragraph),
-      depth: paragraph.page + (paragraph.vertical ? byOrder : Math.min(byOrder, paragraph.box.y / pageHeight)),
+      depth:
+        paragraph.page +
+        (paragraph.vertical
+          ? Math.min(byOrder, 0.99)
+          : Math.min(paragraph.page ? 1 : byOrder, paragraph.box.y / pageHeight, 0.99)),
     };
   });
   const group = chatGroupOf(candidates);
@@ -212,7 +235,16 @@ export function readHeader(
       noticeDate,
       used: new Set([group.paragraph, dateline ?? group.paragraph]),
     };
-  const title = best(candidates.map((candidate) => [candidate, titleScore(candidate)]));
+  const title = best(
+    candidates.map((candidate) => [
+      candidate,
+      titleScore(candidate) > 0
+        ? titleScore(candidate) +
+          0.7 * echoesOf(candidate, candidates) +
+          (confidenceOf(candidate.span) < 0.5 ? -1.5 : 0)
+        : 0,
+    ]),
+  );
   const parts = title ? wholeTitle(title, candidates) : [];
   const issuer = issuerOf(candidates, title?.paragraph) ?? null;
   const isOwnWord = (word: Span): boolean =>

@@ -36,9 +36,16 @@ function titleOf(finding: Finding): string {
   return [shortSubject, name || (inEnglish ? 'deadline' : '締切')].filter(Boolean).join(inEnglish ? ' ' : 'の');
 }
 
-function roleOf({ kind, role, name, times, notes, parent }: Finding): ItemRole | null {
+function roleOf({ kind, role, name, times, notes, parent, borrowedName, statement }: Finding): ItemRole | null {
   if (kind !== 'event' || role) return role ?? (parent?.role === 'rainDate' ? 'rainDate' : null);
-  if (isRoutine(name.text) && !isClosure(name.text) && !EARLY_DISMISSAL.test(name.text)) return 'routine';
+  if (
+    isRoutine(name.text) &&
+    statement.row &&
+    !borrowedName &&
+    !isClosure(name.text) &&
+    !EARLY_DISMISSAL.test(name.text)
+  )
+    return 'routine';
   if (isClosure(name.text)) return 'closure';
   const endsEarly =
     times.some((hour) => hour.role === 'end') && EARLY_DISMISSAL.test(join(notes).text) && times.length === 1;

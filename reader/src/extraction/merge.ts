@@ -21,6 +21,10 @@ function isSameEvent(kept: Finding, later: Finding): boolean {
       (kept.times[0]?.time === later.times[0]?.time || !kept.times.length || !later.times.length)
     );
   }
+  const [first, second] = [kept, later].map(
+    ({ times }) => times.find(({ role }) => role === 'plain' || role === 'start')?.time,
+  );
+  if (first && second && first !== second && kept.name.text !== later.name.text && later.statement.row) return false;
   const bothAre = (sign: RegExp): boolean => sign.test(kept.name.text) && sign.test(later.name.text);
   const isVague = !later.statement.row && (later.borrowedName || later.doubt !== undefined);
   return (

@@ -129,7 +129,13 @@ class Outliner implements Outline {
 
   private keepLabel(line: Line, previous: Line | undefined, next: Line | undefined, awaitsValue: boolean): void {
     if (line.label) {
-      [this.label, this.labelStandsAlone] = [line.label, !line.span.text];
+      // The cells of a packing list repeat the label that stands over the table.
+      const repeats =
+        this.labelStandsAlone &&
+        this.label?.field === line.label.field &&
+        !line.label.qualifier.text &&
+        line.span.text !== '';
+      if (!repeats) [this.label, this.labelStandsAlone] = [line.label, !line.span.text];
       this.month = monthIn(line.label.qualifier.text) ?? this.month;
     } else if (line.day || (!line.hanging && !awaitsValue)) {
       const isList =

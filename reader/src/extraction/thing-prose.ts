@@ -1,6 +1,6 @@
 import { PAST, QUESTION, RULED_OUT, SUPPLIED } from '../language/cues';
 import { isEventName } from '../language/events';
-import { anyOf, everywhere, type Stretch } from '../language/pattern';
+import { anyOf, everywhere, madeOf, type Stretch } from '../language/pattern';
 import { ASIDE, isEnglish, LIST_PARTICLE, type Phrase } from '../language/phrases';
 import { BRINGING, DESCRIBING, MAYBE_BRINGING, NOT_AFTER_ALL, OTHER_VERB, PREPARING } from '../language/requests';
 import { endsInThing, isThing, NO_THING } from '../language/things';
@@ -25,8 +25,9 @@ interface Request extends Stretch {
 const MODIFIES_NEXT = /^〼*[をがの][\p{sc=Han}ぁ-ん]{1,7}?[たるうくむぶすだい](?=[名\p{sc=Han}ァ-ヺ]|もの|ため)/u;
 const QUANTITY_END = /[\d一二三]+(?:枚|本|個|組|足|着|冊|合|つ|まい|日分)(?:ずつ|程度)?$/;
 /** What may stand between a thing and its verb: a count, a day, a place, an adverb. */
-const ADVERBS =
-  /^(?:[〼〓、 \d]|[一二三各]?人?[\d一二三]+[枚本個組つ冊]ずつ|[一二三][枚本個組つ冊]|[枚本個組つ冊人]|ずつ|程度|ほど|必ず|忘れずに|毎日|各自|全員|再度|まで|当日|朝|[にはのへごお]|学校|園|担任|お子様|お子さん)*$/;
+const ADVERBS = madeOf(
+  /[〼〓、 \d一二三枚本個組つ冊人朝にはのへごお園]|ずつ|程度|ほど|必ず|忘れずに|毎日|各自?|全員|再度|まで|当日|学校|担任|子様|子さん/,
+);
 /** What ends the part of a sentence that a topic governs. */
 const TOPIC_ENDS = /ので|ため[、に]|ますが|ですが|ません|不要|なし|なく/;
 /** ズボンに名前を書いて, リュックに入れて */

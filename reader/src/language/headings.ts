@@ -1,4 +1,4 @@
-import { pattern, words } from './pattern';
+import { madeOf, pattern, words } from './pattern';
 
 /** What opens a line of a list, or a heading: ・, ■, (1), 1., 一、, an emoji. */
 export const BULLET =
@@ -11,11 +11,13 @@ export const ORNAMENT = /[●○◯◎◇◆■□▲△▼▽▶▷►★☆※
 export const TITLE_FRAME = pattern`^(?:【[^】]{1,6}】 ?|(?:令和|平成|R)? ?[\d元]{1,4} ?年度 ?|(?:re|fwd?|subject|件名): ?)+|(?: ?\((?:お願い|お知らせ|ご?案内|ご?依頼|通知|重要|再)\)|(?:について|に関する|に向けて|にあたって|に伴う|のしおり|だより)の?|[のと]? ?(?:お知らせ|ご?案内|お願い|お誘い|ご?連絡|要項|詳細)|[のと]?(?:実施|開催(?:決定)?|日程変更|日程|延期|変更|持ち物|参加者?募集)|[がを](?:始まります|募集します|ひらきます|開きます|行います|開催します|実施します|あります)|[!。 ]|\b(?:information|reminders?|letter|notice|update))+$`;
 
 /** Headings that could stand over anything. */
-export const EMPTY_HEADING = pattern`^(?:[\d・、]{1,5}(?:月|がつ|学期末?)の?|今[月週後]の?|来[月週]の?|こんげつの|主な|当日の|ご?家庭への?|保護者の(?:方|皆様)への?|おうちの(?:方|かた)への?|[ とや・]|から|より|の|${words(`
-  記 以上 お知らせ お願い ご案内 連絡 ご連絡 事項 その他 注意 諸注意 備考 予定 行事 日程 内容 詳細 概要 重要 流れ スケジュール 事務 担任 園 学校 保健室
+export const EMPTY_HEADING = madeOf(
+  pattern`[\d・、]{1,5}(?:月|がつ|学期末?)の?|今[月週後]の?|来[月週]の?|こんげつの|主な|当日の|これから|保健|ご?家庭への?|保護者の(?:方|皆様)への?|おうちの(?:方|かた)への?|${words(`
+  _ と や ・ から より の  記 以上 お知らせ お願い ご案内 連絡 ご連絡 事項 その他 注意 諸注意 備考 予定 行事 日程 内容 詳細 概要 重要 流れ スケジュール 事務 担任 園 学校 保健室
   持ち物 提出物 日時 期間 について 回覧 お申込 申込 方法 プログラム タイム 当日 年間 月間 週 表 カレンダー 確認 大切な 各位
   coming_up dates for your diary important upcoming events reminders notes key calendar
-`)})*$`;
+`)}`,
+);
 
 /** The title of a paper that comes round regularly, and has no one subject. */
 export const PERIODICAL =

@@ -1,4 +1,4 @@
-import { anyOf, pattern, words } from './pattern';
+import { anyOf, madeOf, pattern, words } from './pattern';
 
 /** The ending of a form's name: 参加票, 同意書, 口座変更届, 出欠. */
 export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?:委任|承諾)状|(?<![発代公])表|用紙|書類|問診|調査|調べ|アンケート|フォーム|出欠|出欠確認|はがき|葉書|ハガキ|申込|申請|応募|エントリー|予約|返事|回答|登録|注文|(?:申込|注文|集金|月謝)(?:袋|封筒)|ひょう|同意|承諾)$`;
@@ -38,4 +38,10 @@ export const HANDING_IN = anyOf([
 export const DEADLINE_WORD = /締切|期限|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
-export const BARE_NAME = pattern`^(?:[おご]|この|本)?(?:参加|出欠|出席|希望|利用|購入|注文|申込|確認|同意|承諾|調査|回答|受講|出演|提出|必要|応募|募集|予約|申請|集金|費|代|料|金|用|書|票|届|表|紙|袋|類|の|残|会費|返事|フォーム|アンケート|カード|はがき|葉書|封筒|エントリー|受付|登録|支払|振込|納入|連絡|申し出|口座|振替|再|引落|日|締切|期限|期間|額|実)*$`;
+export const BARE_NAME = madeOf(
+  pattern`^(?:[おご]|この|本)|${words(`
+    参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 フォーム アンケート カード
+    はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 口座 振替 引落 締切 期限 期間 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
+    form forms slip fee fees payment reply cost balance deposit
+  `)}`,
+);

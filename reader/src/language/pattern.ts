@@ -40,3 +40,9 @@ export function blotted(text: string, stretches: readonly Stretch[]): string {
     text,
   );
 }
+
+/** A test of whether a text is made of nothing but matches of a pattern. Unlike `^(?:…)*$` it never backtracks. */
+export function madeOf(parts: RegExp): { test(text: string): boolean } {
+  const part = everywhere(parts);
+  return { test: (text) => text.replace(part, '') === '' };
+}

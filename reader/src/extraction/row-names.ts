@@ -1,0 +1,49 @@
+import { SESSION } from '../language/entries';
+import { EVENT_WORD, isEventName } from '../language/events';
+import { ASIDE } from '../language/phrases';
+import { eventsIn } from './event-names';
+import type { Finding, Notice } from './finding';
+import { isSentence } from './lines';
+import { eventTopicOf, sharedWord, subjectOf } from './naming';
+import { type Span, slice, stretchesOf } from './span';
+import type { Row, Statement } from './statement';
+
+type Naming = Pick<Finding, 'name'> & Partial<Finding>;
+
+/** From this many days on, a section is a list, and the words at each day are that day's name. */
+const SHORTEST_LIST = 3;
+
+function isInList({ inCalendar, section }: Row): boolean {
+  return inCalendar || section.statements.filter((each) => each.row?.statements[0] === each).length >= SHORTEST_LIST;
+}
+
+/** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
+function mentionedAt({ statements }: Row): Span | undefined {
+  const told = statements
+    .filter((each) => each.isSentence)
+    .flatMap((each) => eventsIn(each).filter(({ name }) => isEventName(name.text)));
+  const bracketed = statements.flatMap(({ span }) =>
+    stretchesOf(span.text, ASIDE).map(({ start, end }) => slice(span, start + 1, end - 1)),
+  );
+  return told[0]?.name ?? bracketed.find(({ text }) => EVENT_WORD.test(text) && !isSentence(text));
+}
+
+/**
+ * The name of the event at a row. Under 日時, or on a flyer, the words beside a date are a place or a remark unless
+ * they name an event, and the name is the heading's or the title's.
+ */
+export function eventNameAt(row: Row, own: Span, statement: Statement, notice: Notice): Naming | null {
+  const inList = isInList(row);
+  const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
+  const topic = row.inCalendar ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
+  if (own.text) {
+    const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
+    if (SESSION.test(own.text)) return { name: own, subject };
+    if (isEventName(own.text) || !topic || (inList && (row.nameLeads || !isLabelled))) return { name: own };
+    if (row.nameLeads || (!isLabelled && !statement.times.length)) return { name: own, subject };
+  }
+  const mentioned = topic ? undefined : mentionedAt(row);
+  if (mentioned) return { name: mentioned };
+  const isEmptyDay = !isLabelled && inList && notice.isPeriodical && !isEventName(topic?.text ?? '');
+  return topic && !isEmptyDay ? { name: topic, borrowedName: true, notes: [own] } : null;
+}
