@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useUnloadWarning } from '../platform/browser-leaving';
 import { Sheet } from './Sheet';
 import { DiscardDialog } from './use-leave-guard';
 
@@ -13,6 +14,7 @@ interface FormSheetProps {
 
 export function FormSheet({ unsaved, onClose, children, ...sheet }: FormSheetProps): ReactNode {
   const [asking, setAsking] = useState(false);
+  useUnloadWarning(unsaved);
   return (
     <Sheet {...sheet} onClose={unsaved ? () => setAsking(true) : onClose}>
       {children}

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../i18n/common';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './ThemeProvider';
 import { CORNER, SPACE } from './theme';
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, children, actions }: SheetProps): ReactN
   const insets = useSafeAreaInsets();
   const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           aria-hidden
@@ -55,7 +56,7 @@ export function Sheet({ title, onClose, children, actions }: SheetProps): ReactN
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -11,3 +11,6 @@ export function textSize(fontSize: number, lineHeight: number, _maxScale?: numbe
 export function useFontScale(): number {
   return useWindowDimensions().fontScale;
 }
+
+/** For long passages. */
+export const RUNNING_TEXT: TextStyle = {};

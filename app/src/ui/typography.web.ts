@@ -30,3 +30,6 @@ export function useFontScale(): number {
   }, []);
   return scale;
 }
+
+/** Breaking only between phrases suits a label, and leaves a long passage ragged. */
+export const RUNNING_TEXT = { wordBreak: 'normal' } as TextStyle;

@@ -1,8 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { common } from '../i18n/common';
+import { useBrowserBack, useUnloadWarning } from '../platform/browser-leaving';
 import { Dialog } from './Dialog';
+import { goBack } from './go-back';
 
 export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactNode {
   return (
@@ -35,6 +37,8 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     if (released.current) leave();
     else setHeld({ leave });
   });
+  useBrowserBack('screen', useIsFocused() && unsaved ? goBack : null);
+  useUnloadWarning(unsaved);
   return {
     question: held && <DiscardDialog onDiscard={held.leave} onKeep={() => setHeld(null)} />,
     release() {

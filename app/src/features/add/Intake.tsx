@@ -3,12 +3,12 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { newId } from '../../data/ids';
 import type { PickedFile } from '../../data/ports';
 import { useEngine } from '../../data/react/DataProvider';
-import { common } from '../../i18n/common';
 import { Banner, ProblemBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { useAction } from '../../ui/use-action';
 import { useAdGate } from '../ads/use-ad-gate';
+import { t as queueWords } from '../queue/strings';
 import { PasteSheet } from './PasteSheet';
 import { sift } from './refusals';
 import { StackSorter } from './StackSorter';
@@ -72,7 +72,7 @@ export function Intake({ arrival, onEnd }: IntakeProps): ReactNode {
     <Sheet
       title={t('notAdded')}
       onClose={close}
-      actions={<Button variant="secondary" label={common('back')} onPress={close} />}
+      actions={<Button label={queueWords('chooseAnother')} onPress={close} />}
     >
       {notes}
     </Sheet>

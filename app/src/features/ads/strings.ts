@@ -11,9 +11,9 @@ export const t = defineStrings('ads', {
   },
   watch: { en: 'Watch an ad', ja: '広告を見る' },
   waiting: {
-    en: `{{count}} notices are waiting. Each needs an ad, or ${FREE} go free each day.`,
-    one: '1 notice is waiting. Watch an ad, or it goes free tomorrow.',
-    ja: `{{count}}件が追加待ちです。広告1回で1件、明日になれば${FREE}件まで無料で追加されます。`,
+    en: '{{count}} notices wait for an ad each, or for another day.',
+    one: '1 notice waits for an ad, or for tomorrow.',
+    ja: '{{count}}件が広告待ちです。明日の無料分でも進みます。',
   },
   loading: { en: 'Loading the ad…', ja: '広告を読み込んでいます…' },
   secondsLeft: { en: '{{count}} seconds to go', one: '1 second to go', ja: 'あと{{count}}秒' },

@@ -29,14 +29,15 @@ interface ItemRowProps {
   testID: string;
 }
 
-/** The item's kind, time and sum, and its children where the family has more than one. */
+/** The item's kind, time and sum, and its children unless they go without saying. */
 export function ItemFacts({ item, household }: Pick<ItemRowProps, 'item' | 'household'>): ReactNode {
   const [entry] = entriesOfItem(item, household);
   if (!entry) return null;
+  const ofNotice = entry.notice?.childIds ?? [];
+  const named = entry.siblings.length > 1 || ofNotice.length !== 1 || ofNotice[0] !== entry.child?.id;
   return (
     <Inline>
-      {household.children.length > 1 &&
-        entry.siblings.map(({ id, name, color }) => <Slip key={id} label={name} colour={color} />)}
+      {named && entry.siblings.map(({ id, name, color }) => <Slip key={id} label={name} colour={color} />)}
       <EntryFacts entry={{ ...entry, child: null, unchecked: false }} />
       {item.doubt && <Mark tone="amber" label={t('doubtful')} />}
     </Inline>

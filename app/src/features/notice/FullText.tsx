@@ -1,14 +1,41 @@
 import type { Match } from '@otayori/core/search/matches';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Highlighted } from '../../ui/Highlighted';
 import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
 import { themedStyles } from '../../ui/ThemeProvider';
 import { SPACE } from '../../ui/theme';
+import { RUNNING_TEXT } from '../../ui/typography';
 import { t } from './strings';
 
-/** A long paragraph is cut this far before the match, or the match could be a screen below its start. */
-const LONGEST_LEAD = 160;
+/** A paragraph is cut at a match this far into it, which could otherwise be a screen below where it starts. */
+const LONGEST_LEAD = 240;
+
+interface Passage extends Match {
+  text: string;
+  ranges: Match[];
+}
+
+function passagesOf(text: string, matches: Match[]): Passage[] {
+  return [...text.matchAll(/[^\n]+/g)].flatMap(({ index, 0: line }) => {
+    const lineEnd = index + line.length;
+    const inLine = matches.filter(({ start, end }) => start < lineEnd && end > index);
+    const starts = [index];
+    for (const { start } of inLine) if (start - (starts.at(-1) ?? 0) > LONGEST_LEAD) starts.push(start);
+    return starts.map((start, at) => {
+      const end = starts[at + 1] ?? lineEnd;
+      const ranges = inLine
+        .filter((match) => match.start < end && match.end > start)
+        .map((match) => ({ start: Math.max(match.start, start) - start, end: Math.min(match.end, end) - start }));
+      return { start, end, ranges, text: text.slice(start, end) };
+    });
+  });
+}
+
+const Paragraph = memo(function Paragraph({ passage: { text, ranges } }: { passage: Passage }): ReactNode {
+  return <Highlighted selectable text={text} ranges={ranges} style={RUNNING_TEXT} />;
+});
 
 interface FullTextProps {
   text: string;
@@ -20,35 +47,25 @@ interface FullTextProps {
   reveal: (target: View | null) => void;
 }
 
-/** No platform can tell where in a text a word stands, so the current match's paragraph is a view of its own. */
+/** A phone cannot tell where in a text a word stands, so the paragraph of the current match is scrolled to. */
 export function FullText({ text, matches, current, crop, reveal }: FullTextProps): ReactNode {
   const styles = useStyles();
-  const part = (from: number, to: number): ReactNode => {
-    const ranges = matches
-      .filter(({ start, end }) => start < to && end > from)
-      .map(({ start, end }) => ({ start: Math.max(start, from) - from, end: Math.min(end, to) - from }));
-    return to > from && <Highlighted selectable text={text.slice(from, to)} ranges={ranges} />;
-  };
-  if (!current) {
-    return (
-      <Section title={t('fullText')}>
-        <View style={layout.text}>{part(0, text.length)}</View>
-      </Section>
-    );
-  }
-  const lineStart = text.lastIndexOf('\n', current.start) + 1;
-  const from = current.start - lineStart > LONGEST_LEAD ? current.start : lineStart;
-  const to = `${text}\n`.indexOf('\n', current.end);
+  const passages = useMemo(() => passagesOf(text, matches), [text, matches]);
+  const lookedAt = current && passages.find(({ end }) => end > current.start);
   return (
     <Section title={t('fullText')}>
-      <View style={layout.text}>
-        {part(0, from === lineStart ? from - 1 : from)}
-        <View key={current.start} ref={reveal} testID="current-match" style={styles.current}>
-          {part(from, to)}
-          {crop}
-        </View>
-        {part(to + 1, text.length)}
-      </View>
+      <Stack gap="s" style={layout.text}>
+        {passages.map((passage) =>
+          passage === lookedAt ? (
+            <View key={passage.start} ref={reveal} testID="current-match" style={styles.current}>
+              <Paragraph passage={passage} />
+              {crop}
+            </View>
+          ) : (
+            <Paragraph key={passage.start} passage={passage} />
+          ),
+        )}
+      </Stack>
     </Section>
   );
 }
@@ -56,11 +73,5 @@ export function FullText({ text, matches, current, crop, reveal }: FullTextProps
 const layout = StyleSheet.create({ text: { paddingTop: SPACE.m } });
 
 const useStyles = themedStyles((colours) => ({
-  current: {
-    gap: SPACE.s,
-    marginVertical: SPACE.xs,
-    paddingLeft: SPACE.m,
-    borderLeftWidth: 3,
-    borderColor: colours.accent,
-  },
+  current: { gap: SPACE.s, paddingLeft: SPACE.m, borderLeftWidth: 3, borderColor: colours.accent },
 }));

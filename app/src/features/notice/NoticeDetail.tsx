@@ -35,7 +35,7 @@ import { useMatches } from './use-matches';
 import { useScrollTo } from './use-scroll-to';
 import { useShareOriginal } from './use-share-original';
 
-const PAGE_HEIGHT = { phone: 230, wide: 380 };
+const PAGE_HEIGHT = { phone: 200, wide: 380 };
 
 interface NoticeDetailProps {
   id: string;

@@ -18,10 +18,11 @@ const THUMBNAIL_HEIGHT = 160;
 export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: PageMark[]; height: number }): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState<number | null>(null);
+  const small = height <= THUMBNAIL_HEIGHT;
   if (!pages.length) return null;
   return (
-    <View role="group" aria-label={t('pages')} style={styles.desk}>
-      <ScrollView horizontal contentContainerStyle={styles.pages}>
+    <View role="group" aria-label={t('pages')} style={!small && styles.desk}>
+      <ScrollView horizontal contentContainerStyle={small ? styles.smallPages : styles.pages}>
         {pages.map((page) => (
           <Touchable
             key={page.id}
@@ -34,12 +35,12 @@ export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: Page
             <View style={[styles.page, { height, width: (height * page.width) / page.height }]}>
               <PageImage
                 page={page}
-                marks={marks}
-                size={height > THUMBNAIL_HEIGHT && page.index < SHARP_PAGES ? 'full' : 'thumbnail'}
+                marks={small ? [] : marks}
+                size={!small && page.index < SHARP_PAGES ? 'full' : 'thumbnail'}
               />
             </View>
             <View style={styles.lens}>
-              <Icon glyph={ZoomIn} tone="onAccent" size={15} />
+              <Icon glyph={ZoomIn} tone="onAccent" size={13} />
             </View>
           </Touchable>
         ))}
@@ -52,7 +53,8 @@ export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: Page
 const useStyles = themedStyles((colours) => ({
   desk: { borderRadius: CORNER.slip, backgroundColor: colours.cover },
   pages: { flexGrow: 1, justifyContent: 'center', gap: SPACE.m, padding: SPACE.m },
+  smallPages: { gap: SPACE.s, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
   target: { minWidth: TARGET, alignItems: 'center' },
   page: { borderWidth: 1, borderColor: colours.rule, backgroundColor: colours.sheet },
-  lens: { position: 'absolute', right: -4, bottom: -4, padding: 5, borderRadius: 20, backgroundColor: colours.accent },
+  lens: { position: 'absolute', right: -4, bottom: -4, padding: 4, borderRadius: 20, backgroundColor: colours.accent },
 }));

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useRef, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageImage } from '../../data/react/image-hooks';
 import { common } from '../../i18n/common';
@@ -16,6 +16,7 @@ import { announce } from '../../ui/announce';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { Overlay } from '../../ui/Overlay';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/ThemeProvider';
 import { SPACE } from '../../ui/theme';
@@ -49,7 +50,7 @@ export function PageViewer({ pages, marks, start, onClose }: PageViewerProps): R
     announce(nameOf(index + step));
   };
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('pages')} onRequestClose={onClose}>
+    <Overlay label={t('pages')} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[
@@ -91,7 +92,7 @@ export function PageViewer({ pages, marks, start, onClose }: PageViewerProps): R
           <IconButton icon={ChevronRight} label={t('next')} disabled={!pages[index + 1]} onPress={() => turn(1)} />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -9,6 +9,6 @@ export const t = defineStrings('pages', {
   next: { en: 'Next page', ja: '次のページ' },
   zoomIn: { en: 'Zoom in', ja: '拡大' },
   zoomOut: { en: 'Zoom out', ja: '縮小' },
-  marks: { en: 'Marks', ja: '印' },
+  marks: { en: 'Marks', ja: 'しるし' },
   notHere: { en: 'This page will show once you are online.', ja: 'このページは、オンラインになると表示されます。' },
 });

@@ -14,7 +14,7 @@ import { useAction } from '../../ui/use-action';
 import { refusalText } from '../add/refusals';
 import { t } from './strings';
 import { WaitingPicture } from './WaitingPicture';
-import type { Waiting } from './waiting';
+import { filesOf, type Waiting } from './waiting';
 
 /** The pages of a sheet that did not get through, each to be retaken, replaced or left out. */
 export function PageRepairs({ waiting }: { waiting: Waiting }): ReactNode {
@@ -23,7 +23,7 @@ export function PageRepairs({ waiting }: { waiting: Waiting }): ReactNode {
   const [refusal, setRefusal] = useState<string | null>(null);
   const { id, capture, notice } = waiting;
   const sourceType = (capture ?? notice)?.sourceType;
-  const files = (capture ?? notice)?.files ?? [];
+  const files = filesOf(waiting);
   const repair = useAction((perform: () => Promise<void>) => perform());
   const replace = async (index: number): Promise<void> => {
     const [file] = await (sourceType === 'pdf' ? pickPdfs() : pickImages(1));

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCapture } from '../../data/react/capture-hooks';
@@ -21,7 +21,7 @@ import { MissingNotice } from './MissingNotice';
 import { PageRepairs } from './PageRepairs';
 import { t } from './strings';
 import { WaitingPicture } from './WaitingPicture';
-import { isStuck, type Waiting, waitingOf } from './waiting';
+import { filesOf, isStuck, type Waiting, waitingOf } from './waiting';
 
 function Progress({ waiting }: { waiting: Waiting }): ReactNode {
   const { online } = useConnection();
@@ -52,28 +52,22 @@ function Progress({ waiting }: { waiting: Waiting }): ReactNode {
 function Processing({ waiting }: { waiting: Waiting }): ReactNode {
   const { captures } = useEngine();
   const [asking, setAsking] = useState(false);
-  const { id, stage, problem, capture } = waiting;
+  const { id, stage, problem } = waiting;
   const retry = useAction(() => captures.retry(id));
   const discard = async (): Promise<void> => {
     await captures.discard(id);
     goBack();
   };
   const stuck = isStuck(waiting);
-  // A file that was refused for what it is would be refused again, and holds nothing worth a question.
-  const hopeless =
-    stage === 'refused' && Boolean((capture ?? waiting.notice)?.files.some(({ errorCode }) => errorCode));
-  const nothingToLose = hopeless && capture?.files.length === 1;
+  // A file that was refused for what it is would be refused again.
+  const hopeless = stage === 'refused' && filesOf(waiting).some(({ errorCode }) => errorCode);
   return (
     <Screen
       title={stuck ? t(stage) : common('untitled')}
       actions={
         <>
           {stage !== 'reading' && (
-            <Button
-              variant="secondary"
-              label={common('discard')}
-              onPress={nothingToLose ? discard : () => setAsking(true)}
-            />
+            <Button variant="secondary" label={common('discard')} onPress={() => setAsking(true)} />
           )}
           {!stuck && <Button variant="secondary" label={t('leave')} onPress={goBack} />}
           {stuck && !hopeless && <Button label={common('retry')} busy={retry.busy} onPress={retry.run} />}
@@ -102,6 +96,17 @@ function Processing({ waiting }: { waiting: Waiting }): ReactNode {
   );
 }
 
+/** The server has let go of a notice whose only file it refused. Once the cause has been read, so does the device. */
+function OnlyFileRefused({ id, problem }: Pick<Waiting, 'id' | 'problem'>): ReactNode {
+  const { captures } = useEngine();
+  useEffect(() => () => void captures.discard(id), [captures, id]);
+  return (
+    <Screen title={t('refused')} actions={<Button label={t('chooseAnother')} onPress={() => router.replace('/add')} />}>
+      <ProblemBanner problem={problem} />
+    </Screen>
+  );
+}
+
 export function ProcessingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const notice = useNotice(id);
@@ -114,6 +119,9 @@ export function ProcessingScreen(): ReactNode {
     );
   }
   if (waiting.stage === 'draft') return <Redirect href="/camera" />;
+  const files = filesOf(waiting);
+  if (waiting.stage === 'refused' && files.length === 1 && files[0]?.errorCode)
+    return <OnlyFileRefused id={id} problem={waiting.problem} />;
   if (waiting.stage !== 'ready') return <Processing waiting={waiting} />;
   return <Redirect href={notice?.status === 'confirmed' ? `/notice/${id}` : `/notice/${id}/review`} />;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { useConnection } from '../../data/react/session-hooks';
@@ -17,13 +18,15 @@ function show([first, ...others]: Waiting[]): { label: string; onPress: () => vo
   };
 }
 
-/** A banner for each way in which sheets are not ready to review yet; none where none is. */
+/** A banner for each thing that sheets are waiting for; none while nothing waits. */
 export function QueuePrompts(): ReactNode {
   const waiting = useWaiting();
   const { online } = useConnection();
   const photos = waiting.flatMap(({ stage, capture }) => (stage === 'draft' ? (capture?.files ?? []) : [])).length;
   const stuck = waiting.filter(isStuck);
   const underWay = waiting.filter(isUnderWay);
+  const ready = waiting.filter(({ stage }) => stage === 'ready');
+  const [next] = ready;
   return (
     <>
       {photos > 0 && (
@@ -35,6 +38,17 @@ export function QueuePrompts(): ReactNode {
         />
       )}
       {stuck.length > 0 && <Banner tone="red" message={t('stuck', { count: stuck.length })} action={show(stuck)} />}
+      {next && (
+        <Banner
+          tone="amber"
+          icon={ListChecks}
+          message={t('unreviewed', { count: ready.length })}
+          action={{
+            label: t('startReview'),
+            onPress: () => router.push(`/notice/${next.id}/review${ready.length > 1 ? '?queue=1' : ''}`),
+          }}
+        />
+      )}
       <AdPrompt />
       {underWay.length > 0 && (
         <Banner

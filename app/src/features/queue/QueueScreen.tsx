@@ -12,7 +12,7 @@ import { AdPrompt } from '../ads/AdPrompt';
 import { t } from './strings';
 import { useWaiting } from './use-waiting';
 import { WaitingPicture } from './WaitingPicture';
-import { isStuck, isUnderWay, type Waiting } from './waiting';
+import { isStuck, type Waiting } from './waiting';
 
 function screenOf({ id, stage }: Waiting): Href {
   if (stage === 'draft') return '/camera';
@@ -24,7 +24,7 @@ export function QueueScreen(): ReactNode {
   const waiting = useWaiting();
   const loading = useReplicaStage() === 'loading';
   const ready = waiting.filter(({ stage }) => stage === 'ready');
-  const total = ready.length + waiting.filter(isUnderWay).length;
+  const total = waiting.length;
   const [first] = ready;
   return (
     <Screen

@@ -22,6 +22,7 @@ export const t = defineStrings('queue', {
     ja: 'ほかの端末から送信中です。その端末でアプリを開くと続きを送ります。',
   },
   leave: { en: 'Leave it running', ja: 'あとで見る' },
+  chooseAnother: { en: 'Choose another', ja: '選び直す' },
   page: { en: 'Page {{number}}', ja: '{{number}}ページ目' },
   pageAction: { en: '{{action}}: {{page}}', ja: '{{page}}：{{action}}' },
   retake: { en: 'Retake', ja: '撮り直す' },
@@ -63,5 +64,11 @@ export const t = defineStrings('queue', {
     ja: '{{count}}件が送信待ちです。つながったら送ります。',
   },
   underWay: { en: 'Reading {{count}} notices…', one: 'Reading 1 notice…', ja: '{{count}}件を読み取り中…' },
+  unreviewed: {
+    en: '{{count}} notices are ready to review.',
+    one: '1 notice is ready to review.',
+    ja: '確認待ちのおたよりが{{count}}件あります。',
+  },
+  startReview: { en: 'Review', ja: '確認する' },
   show: { en: 'Show', ja: '見る' },
 });

@@ -47,3 +47,9 @@ export function waitingList(captures: Capture[], unreviewed: NoticeRow[]): Waiti
 export const isStuck = ({ stage }: Waiting): boolean => stage === 'refused' || stage === 'failed';
 export const isUnderWay = ({ stage }: Waiting): boolean => ['queued', 'uploading', 'reading'].includes(stage);
 export const batchOf = ({ capture, notice }: Waiting): string | null => capture?.batchId ?? notice?.batchId ?? null;
+
+/** A capture may hold only the pages that were retaken; the notice knows of the rest. */
+export function filesOf({ capture, notice }: Waiting): { index: number; errorCode: WordedCode | null }[] {
+  const files = [...(notice?.files ?? []), ...(capture?.files ?? [])];
+  return [...new Map(files.map((file) => [file.index, file])).values()].sort((a, b) => a.index - b.index);
+}

@@ -31,7 +31,19 @@ const switcher =
 export function TitleField({ review: { form, notice }, inputRef }: FieldsProps): ReactNode {
   return (
     <form.Field name="title" validators={{ onChange: NoticePatch.shape.title }}>
-      {(field) => <TextField ref={inputRef} label={t('noticeTitle')} {...textProps(field)} value={notice.title} />}
+      {(field) => (
+        <TextField
+          ref={inputRef}
+          multiline
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit
+          label={t('noticeTitle')}
+          error={textProps(field).error}
+          value={notice.title}
+          onChangeText={(title) => field.handleChange(title.replace(/\n/g, ' '))}
+          style={styles.title}
+        />
+      )}
     </form.Field>
   );
 }
@@ -92,4 +104,4 @@ export function AboutFields({ review, inputRef }: FieldsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fields: { paddingTop: SPACE.m } });
+const styles = StyleSheet.create({ fields: { paddingTop: SPACE.m }, title: { minHeight: 66 } });

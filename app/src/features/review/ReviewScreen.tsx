@@ -28,14 +28,14 @@ import { t } from './strings';
 import { useNextInLine } from './use-next-in-line';
 import { useReview } from './use-review';
 
-const STRIP_HEIGHT = 96;
+const STRIP_HEIGHT = 86;
 /** The title's line, the Save bar and the margins around a page that fills a wide window. */
 const AROUND_THE_PAGE = 180;
 
 function ReviewForm({ stored, wholeQueue }: { stored: NoticeRow; wholeQueue: boolean }): ReactNode {
   const { edits } = useEngine();
   const toast = useToast();
-  const { wide } = useTheme();
+  const { wide, largeText } = useTheme();
   const { height } = useWindowDimensions();
   const inputs = { title: useRef<TextInput>(null), issuer: useRef<TextInput>(null) };
   const line = useNextInLine(stored, wholeQueue);
@@ -76,8 +76,12 @@ function ReviewForm({ stored, wholeQueue }: { stored: NoticeRow; wholeQueue: boo
           onKeep={() => form.setFieldValue('distinct', true)}
           onDelete={deletion.now}
         />
-        {!wide && pages}
-        <TitleField review={review} inputRef={inputs.title} />
+        <View style={[styles.head, !largeText && styles.across]}>
+          {!wide && <View style={!largeText && styles.thumbnails}>{pages}</View>}
+          <View style={!largeText && frame.fill}>
+            <TitleField review={review} inputRef={inputs.title} />
+          </View>
+        </View>
         <ChildrenField review={review} />
         {review.moves.map((move) => (
           <MoveOffer
@@ -145,5 +149,8 @@ export function ReviewScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   spread: { flex: 1, flexDirection: 'row', gap: SPACE.s, paddingLeft: SPACE.l },
+  head: { gap: SPACE.s },
+  across: { flexDirection: 'row', alignItems: 'flex-start' },
+  thumbnails: { maxWidth: '42%' },
   form: { gap: SPACE.xl, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl },
 });
