@@ -1,10 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { textThatIsCutOff } from './support/cut-off';
-import { expect, test } from './support/test';
+import { expect, GATE_ON, test } from './support/test';
 import { tour } from './support/tour';
 
-// An evening, so that Home has tomorrow's bag.
-test.use({ now: '2026-05-13T19:30:00+09:00' });
+test.use({ settings: GATE_ON, now: '2026-05-13T19:30:00+09:00' });
 test.setTimeout(360_000);
 
 const SMALL_PHONE = { width: 320, height: 568 };

@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import ICAL from 'ical.js';
 import { addItem, addSchoolMonth, addTag } from './support/school-month';
+import { button } from './support/steps';
 import { expect, fixture, test } from './support/test';
 
 const rowsOf = (page, group = '') => page.getByTestId(new RegExp(`^entry-${group}`));
 const tab = (page, name) => page.getByRole('link', { name });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const SIBLINGS_NOTICE = `引き渡し訓練のお知らせ
 下記のとおり引き渡し訓練を行います。
@@ -71,9 +71,9 @@ test.describe('on the evening before an outing', () => {
     const { page } = mother;
     const { ren } = await addSchoolMonth(mother);
     await mother.addNotice(`桜堤小学校
-集金と下校時刻のお知らせ
-5月22日(金)は職員研修のため、13時30分下校となります。
-教材費1,200円を集金袋に入れて、5月22日(金)までに提出してください。`);
+下校時刻のお知らせ
+5月22日(金) 13:30下校
+教材費1,200円を5月22日(金)までに提出してください。`);
     await addItem(mother, { kind: 'bring', title: '給食袋', weekdays: [5], childIds: [ren.id] });
 
     await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Tomorrow’s bag');

@@ -1,8 +1,8 @@
 import { addItem } from './support/school-month';
+import { button, topDialog } from './support/steps';
 import { expect, test } from './support/test';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const answer = (page, name) => button(page.getByRole('dialog').last(), name).click();
+const answer = (page, name) => button(topDialog(page), name).click();
 const codeIn = async (page, testId) => (await page.getByTestId(testId).innerText()).replaceAll(' ', '');
 const errand = (page) => page.getByRole('checkbox', { name: '健康観察カード' });
 

@@ -69,7 +69,13 @@ export function ChipGroup({ label, children, radio, scroll }: ChipGroupProps): R
 }
 
 const useStyles = themedStyles((colours) => ({
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: CORNER.control },
+  target: {
+    minHeight: TARGET,
+    paddingVertical: SPACE.xs,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+  },
   chip: {
     minHeight: 36,
     minWidth: TARGET,

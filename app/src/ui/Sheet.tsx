@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './ThemeProvider';
-import { CORNER, SPACE } from './theme';
+import { CORNER, SPACE, TARGET } from './theme';
 import { useEntrance } from './use-entrance';
 
 interface SheetProps {
@@ -22,9 +22,14 @@ interface SheetProps {
 /** Open for as long as it is rendered. It rises from the bottom, or stands in the middle of a wide window. */
 export function Sheet({ title, onClose, children, actions }: SheetProps): ReactNode {
   const styles = useStyles();
-  const { wide } = useTheme();
+  const { wide, largeText } = useTheme();
   const insets = useSafeAreaInsets();
   const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
+  const heading = (
+    <Text variant="heading" level={2} style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -39,13 +44,13 @@ export function Sheet({ title, onClose, children, actions }: SheetProps): ReactN
             onAccessibilityEscape={onClose}
             style={[styles.sheet, wide && styles.card, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
           >
-            <View style={styles.header}>
-              <Text variant="heading" level={2} style={styles.title}>
-                {title}
-              </Text>
+            <View style={styles.close}>
               <IconButton icon={X} label={common('close')} tone="pencil" onPress={onClose} />
             </View>
+            {!largeText && <View style={styles.header}>{heading}</View>}
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {/* In large text a long title would leave no room under it, so it scrolls too. */}
+              {largeText && heading}
               {children}
             </ScrollView>
             {actions && (
@@ -73,8 +78,16 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.sheet,
   },
   card: { borderRadius: CORNER.sheet },
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACE.l, padding: SPACE.s, paddingBottom: 0 },
-  title: { flex: 1, paddingVertical: 11 },
+  close: {
+    position: 'absolute',
+    top: SPACE.s,
+    right: SPACE.s,
+    zIndex: 1,
+    borderRadius: TARGET / 2,
+    backgroundColor: colours.sheet,
+  },
+  header: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  title: { paddingTop: 11, paddingRight: TARGET },
   content: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
   actions: { padding: SPACE.l, paddingTop: SPACE.s },
 }));

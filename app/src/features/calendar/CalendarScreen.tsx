@@ -5,7 +5,7 @@ import { router, useIsFocused } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReplicaStage } from '../../data/react/row-hooks';
 import { useToday } from '../../data/react/time-hooks';
 import { listed, longDate } from '../../i18n/wording';
@@ -22,7 +22,7 @@ import { EntryRow } from '../agenda/EntryRow';
 import { openEntry } from '../agenda/open-entry';
 import { useChildFilter } from '../agenda/use-child-filter';
 import { t as shell } from '../shell/strings';
-import { DayTitles, heightOfTitles } from './DayTitles';
+import { DayTitles, useRoomForTitles } from './DayTitles';
 import { PrintSheet } from './PrintSheet';
 import { t } from './strings';
 import { useDays } from './use-days';
@@ -30,7 +30,7 @@ import { useDays } from './use-days';
 /** The month at a glance. A day opens in a sheet, or beside the month on a wide window. */
 export function CalendarScreen(): ReactNode {
   const { wide } = useTheme();
-  const lines = useWindowDimensions().height >= 820 ? 3 : 2;
+  const { lines, height } = useRoomForTitles();
   const focused = useIsFocused();
   const loading = useReplicaStage() === 'loading';
   const today = useToday();
@@ -98,7 +98,7 @@ export function CalendarScreen(): ReactNode {
                 selected={wide ? day : picked}
                 onSelect={pick}
                 contentOf={contentOf}
-                contentHeight={heightOfTitles(lines)}
+                contentHeight={height}
               />
             )}
           </View>

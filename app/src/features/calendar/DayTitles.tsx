@@ -1,17 +1,33 @@
 import type { NestedEntry } from '@otayori/core/agenda/groups';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/ThemeProvider';
 
 const LINE = 17;
 
-/** The room under a day's numeral that shows this many titles. */
-export const heightOfTitles = (lines: number): number => lines * LINE;
+/** What a window's height must also hold: the title, the filter, the month's heading, six numerals and the tab bar. */
+const ALL_ELSE = 500;
 
-/** A glimpse of a day in its cell of the month. The day's list has the whole words, at the user's size. */
+/** How many titles each day shows, so that six weeks fill the window, and the room that they take. */
+export function useRoomForTitles(): { lines: number; height: number } {
+  const lines = Math.min(5, Math.max(1, Math.floor((useWindowDimensions().height - ALL_ELSE) / 6 / LINE)));
+  return { lines, height: lines * LINE };
+}
+
+/** A glimpse of a day in its cell of the month; dots for those who need large text.
+ * The day's list has the whole words, at the user's size. */
 export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number }): ReactNode {
-  const { colours } = useTheme();
+  const { colours, largeText } = useTheme();
+  if (largeText) {
+    return (
+      <View aria-hidden style={styles.dots}>
+        {rows.slice(0, 3).map(({ entry }) => (
+          <View key={entry.key} style={[styles.dot, { backgroundColor: entry.child?.color ?? colours.edge }]} />
+        ))}
+      </View>
+    );
+  }
   const shown = rows.slice(0, lines);
   const more = rows.length - shown.length;
   return (
@@ -36,6 +52,8 @@ export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number 
 }
 
 const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 3 },
+  dot: { width: 9, height: 9, borderRadius: 5 },
   titles: { gap: 2, paddingRight: 2 },
   slip: { flexDirection: 'row', height: LINE - 2, paddingLeft: 1, borderLeftWidth: 2 },
   clipped: { flex: 1, overflow: 'hidden' },

@@ -33,9 +33,10 @@ export function RecoverySheet({ onClose }: { onClose: () => void }): ReactNode {
         )
       }
     >
+      {code && <Code code={code} testID="recovery-code" />}
       <Text>{t('recoveryWhy')}</Text>
       {saved && !code && <Banner tone="amber" message={t('recoveryReplaces')} />}
-      {code && <Code code={code} testID="recovery-code" />}
+
       {code && <ShareButtons text={code} message={t('recoveryMessage', { code, server })} />}
       <ProblemBanner problem={make.problem} />
     </Sheet>

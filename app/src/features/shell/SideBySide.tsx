@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { useHasNotices } from '../../data/react/row-hooks';
 import { EmptyState } from '../../ui/States';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
 import { NoticeBeside } from './NoticeBeside';
@@ -35,6 +36,7 @@ export function useNoticePane(): NoticePane {
 export function SideBySide({ pane, children }: { pane: NoticePane; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { wide } = useTheme();
+  const hasNotices = useHasNotices();
   const { shown, close } = pane;
   return (
     <View style={styles.spread}>
@@ -52,7 +54,7 @@ export function SideBySide({ pane, children }: { pane: NoticePane; children: Rea
           </Suspense>
         </View>
       )}
-      {wide && !shown && (
+      {wide && !shown && hasNotices && (
         <View role="complementary" style={[styles.notice, styles.blank]}>
           <EmptyState title={t('chooseNotice')} />
         </View>

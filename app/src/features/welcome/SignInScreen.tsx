@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useEngine } from '../../data/react/DataProvider';
 import { useSession } from '../../data/react/session-hooks';
@@ -24,19 +24,22 @@ export function SignInScreen(): ReactNode {
   const chooseServer = (): void => setChoosingServer(true);
   return (
     <SafeAreaView role="main" style={frame.fill}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.page]}>
         <Cover />
         {ended === 'revoked' && <Banner tone="amber" message={t('revoked')} />}
-        <ProblemBanner problem={signIn.problem} onRetry={signIn.run} />
+
         <Text variant="caption" tone="pencil" centred>
           {t('noPassword')}
         </Text>
+      </ScrollView>
+      <View style={styles.column}>
+        <ProblemBanner problem={signIn.problem} onRetry={signIn.run} />
         <Button label={t('signIn')} busy={signIn.busy} onPress={needsServer ? chooseServer : signIn.run} />
         {!needsServer && <ReturnLinks />}
         {canChooseServer && (
           <Button variant="link" label={address ? t('serverNamed', { address }) : t('server')} onPress={chooseServer} />
         )}
-      </ScrollView>
+      </View>
       {choosingServer && (
         <EntrySheet
           kind="address"
@@ -52,5 +55,13 @@ export function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', gap: SPACE.s, padding: SPACE.l },
+  page: { flexGrow: 1, paddingBottom: 0 },
+  column: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
 });
