@@ -1,5 +1,6 @@
 import { backUpNightly } from './backup/nightly';
 import { vacuum } from './database/vacuum';
+import { checkExpoReceipt, EXPO_RECEIPTS } from './push/expo-push';
 import { FAMILY_ALERTS, sendDueBatchAlerts, sendFamilyAlert } from './push/family-alerts';
 import { sendDueReminders } from './push/reminders';
 import { concludeReading } from './reading/conclude';
@@ -16,6 +17,7 @@ export function planBackgroundWork(services: Services): void {
   const slots = pageReader.capacity;
   jobs.work(READ_PAGE, ({ pageReadingId }, job) => readPage(services, pageReadingId, job), { slots });
   jobs.work(CONCLUDE, ({ noticeId }, { signal }) => concludeReading(services, noticeId, signal));
+  if (settings.push.expo) jobs.work(EXPO_RECEIPTS, (ticket) => checkExpoReceipt(services, ticket));
   jobs.work(FAMILY_ALERTS, (alert) => sendFamilyAlert(services, alert));
 
   jobs.every('remind', '* * * * *', (signal) =>

@@ -7,7 +7,7 @@ import { badFile, useServer } from '../../test/scripted-reader';
 const newKeys = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const admob = newKeys();
 const keyServer = await startMockService(() => ({
-  json: { keys: [{ keyId: 3335741209, pem: admob.publicKey.export({ type: 'spki', format: 'pem' }) }] },
+  keys: [{ keyId: 3335741209, pem: admob.publicKey.export({ type: 'spki', format: 'pem' }) }],
 }));
 afterAll(keyServer.close);
 

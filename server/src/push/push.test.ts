@@ -1,48 +1,43 @@
-import { createDecipheriv, createECDH, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startMockService } from '../../test/mock-service';
 import { newFamily } from '../../test/people';
+import { startPushService } from '../../test/push-service';
 import { useServer } from '../../test/scripted-reader';
 import { isPushHost } from './push-hosts';
 
-const pushService = await startMockService(({ path, body }) => {
-  if (path !== '/expo') return { status: Number(path.split('/')[1]) };
-  const gone = JSON.parse(body).to.includes('gone');
+const GONE = { status: 'error', details: { error: 'DeviceNotRegistered' } };
+
+/** Knows at once that a token is `gone`, and only by the receipt that one is `uninstalled`. A ticket's id is its token. */
+const expo = await startMockService((body) => {
+  const asked = JSON.parse(body);
+  if (!asked.ids) return { data: asked.map(({ to }) => (to.includes('gone') ? GONE : { status: 'ok', id: to })) };
   return {
-    json: {
-      data: gone ? { status: 'error', details: { error: 'DeviceNotRegistered' } } : { status: 'ok', id: randomUUID() },
-    },
+    data: Object.fromEntries(asked.ids.map((id) => [id, id.includes('uninstalled') ? GONE : { status: 'ok' }])),
   };
 });
-afterAll(pushService.close);
+const expoPushesTo = (name) =>
+  expo.received.flatMap((body) => JSON.parse(body)).filter(({ to }) => to === `ExponentPushToken[${name}]`);
+afterAll(expo.close);
 
 const server = useServer({
-  env: { OTAYORI_PUSH_HOSTS: '127.0.0.1', OTAYORI_EXPO_PUSH: 'on', OTAYORI_EXPO_PUSH_URL: `${pushService.url}/expo` },
+  env: { OTAYORI_PUSH_HOSTS: '127.0.0.1', OTAYORI_EXPO_PUSH: 'on', OTAYORI_EXPO_PUSH_URL: expo.url },
 });
 
-/** A browser's subscription at a service that answers with `status`. `messages` decrypts what came, by RFC 8291. */
-async function subscribe(person, { status = 201, language = 'en' } = {}) {
-  const [browser, auth, path] = [createECDH('prime256v1'), randomBytes(16), `/${status}/${randomUUID()}`];
-  const keys = { p256dh: browser.generateKeys('base64url'), auth: auth.toString('base64url') };
-  const target = { kind: 'web', subscription: { endpoint: pushService.url + path, keys }, language };
+/** Subscribes the person's browser at a push service that answers with `status`. */
+async function subscribe(person, status = 201) {
+  const service = Object.assign(await startPushService(), { status });
+  onTestFinished(service.stop);
+  const target = { kind: 'web', subscription: service.subscription, language: 'en' };
   await person.ok('PUT /me/push', target);
-  const decrypt = ({ body }) => {
-    const [salt, sender, sealed] = [body.subarray(0, 16), body.subarray(21, 86), body.subarray(86)];
-    const info = Buffer.concat([Buffer.from('WebPush: info\0'), browser.getPublicKey(), sender]);
-    const secret = Buffer.from(hkdfSync('sha256', browser.computeSecret(sender), auth, info, 32));
-    const derive = (name, length) =>
-      Buffer.from(hkdfSync('sha256', secret, salt, `Content-Encoding: ${name}\0`, length));
-    const cipher = createDecipheriv('aes-128-gcm', derive('aes128gcm', 16), derive('nonce', 12)).setAuthTag(
-      sealed.subarray(-16),
-    );
-    return JSON.parse(Buffer.concat([cipher.update(sealed.subarray(0, -16)), cipher.final()]).subarray(0, -1));
-  };
-  return { target, messages: () => pushService.received.filter((request) => request.path === path).map(decrypt) };
+  return { target, messages: service.messages };
 }
 
 async function confirm(person, ...ids) {
   for (const id of ids) await person.ok(`POST /notices/${id}/confirm`);
-  await server.settled();
+  // Receipts are due in half an hour by the database's clock, which tests cannot move.
+  const hurry = `update pgboss.job set start_after = now() where state <= 'active' and name in ('family-alerts', 'expo-receipts')`;
+  await vi.waitUntil(async () => !(await server.services.pool.query(hurry)).rowCount, 30_000);
 }
 const added = async (person, fields) => (await person.addNotice(server.paper(), fields)).id;
 const pushesIn = ({ heard }) => heard.filter((event) => event.startsWith('event: push'));
@@ -64,10 +59,8 @@ describe('confirming a notice', () => {
     await server.settled();
 
     const message = { title: 'New notice: 遠足のお知らせ', body: '', data: { noticeId: id } };
-    expect([hers.messages(), his.messages()]).toEqual([[], [message]]);
-    expect(
-      pushService.received.filter(({ path }) => path === '/expo').map(({ body }) => JSON.parse(body)),
-    ).toMatchObject([{ to: 'ExponentPushToken[grandfather]', ...message }]);
+    expect([hers.messages, his.messages]).toEqual([[], [message]]);
+    expect(expoPushesTo('grandfather')).toMatchObject([message]);
     await vi.waitFor(
       () => expect(pushesIn(herOpenApp)).toEqual([expect.stringContaining('新しいおたより：遠足のお知らせ')]),
       10_000,
@@ -77,19 +70,18 @@ describe('confirming a notice', () => {
 
   test('clears a token that its service calls invalid, and keeps one that merely failed', async () => {
     const mother = await newFamily(server);
-    const [gone, busy] = [
-      await subscribe(await mother.invite(), { status: 410 }),
-      await subscribe(await mother.invite(), { status: 503 }),
-    ];
-    await (await mother.invite()).ok('PUT /me/push', {
-      kind: 'expo',
-      token: 'ExponentPushToken[gone]',
-      language: 'ja',
-    });
+    const [gone, busy] = [await subscribe(await mother.invite(), 410), await subscribe(await mother.invite(), 503)];
+    for (const name of ['gone', 'uninstalled', 'working']) {
+      await (await mother.invite()).ok('PUT /me/push', {
+        kind: 'expo',
+        token: `ExponentPushToken[${name}]`,
+        language: 'ja',
+      });
+    }
     await confirm(mother, await added(mother));
     await confirm(mother, await added(mother));
-    expect([gone.messages().length, busy.messages().length]).toEqual([1, 2]);
-    expect(pushService.received.filter(({ body }) => body.includes('[gone]'))).toHaveLength(1);
+    expect([gone.messages.length, busy.messages.length]).toEqual([1, 2]);
+    expect(['gone', 'uninstalled', 'working'].map((name) => expoPushesTo(name).length)).toEqual([1, 1, 2]);
   });
 
   test('reaches no browser that has signed out or passed to another user', async () => {
@@ -99,7 +91,7 @@ describe('confirming a notice', () => {
     await father.ok('POST /auth/signout');
     await (await newFamily(server)).ok('PUT /me/push', passedOn.target);
     await confirm(mother, await added(mother));
-    expect([signedOut.messages(), passedOn.messages()]).toEqual([[], []]);
+    expect([signedOut.messages, passedOn.messages]).toEqual([[], []]);
   });
 
   test('sends one push for a stack: at its last sheet, or when the reviewing stops', async () => {
@@ -113,12 +105,12 @@ describe('confirming a notice', () => {
     await confirm(mother, ...(await stack(randomUUID())));
     const [first, second, third] = await stack(randomUUID());
     await confirm(mother, first, second);
-    expect(his.messages()).toHaveLength(1);
+    expect(his.messages).toHaveLength(1);
     server.moveClock(3 * 60_000);
     await server.runSchedules('remind');
     await server.settled();
     await confirm(mother, third);
-    expect(his.messages().map(({ title }) => title)).toEqual(['3 new notices', '2 new notices']);
+    expect(his.messages.map(({ title }) => title)).toEqual(['3 new notices', '2 new notices']);
   });
 });
 
@@ -139,13 +131,13 @@ describe('a web device’s reminders', () => {
     await father.ok(`PATCH /items/${(await due(father, '済んだもの', '2030-05-16')).id}`, { done: true });
     await father.ok(`DELETE /items/${(await due(father, '消したもの', '2030-05-16')).id}`);
     await at('2030-05-15T19:59:00');
-    expect(hers.messages()).toEqual([]);
+    expect(hers.messages).toEqual([]);
     await at('2030-05-15T20:00:30');
     await mother.ok('PUT /me/push', hers.target);
     await due(father, '集金袋', '2030-05-16');
     await at('2030-05-15T20:01:30');
     await at('2030-05-16T07:00:30');
-    expect(hers.messages()).toEqual([
+    expect(hers.messages).toEqual([
       { title: 'Tomorrow Thu 5/16', body: 'Submit: 参加票', data: { date: '2030-05-16' } },
       { title: 'Today Thu 5/16', body: 'Submit: 集金袋', data: { date: '2030-05-16' } },
     ]);
@@ -160,7 +152,7 @@ describe('a web device’s reminders', () => {
     await due(mother, '水着', '2030-06-12');
     await due(mother, '雑巾', '2030-06-13');
     for (const time of ['10T18:00:30', '11T23:00:00', '13T07:00:30']) await at(`2030-06-${time}`);
-    expect(hers.messages().map(({ title }) => title)).toEqual(['In two days Wed 6/12', 'Today Thu 6/13']);
+    expect(hers.messages.map(({ title }) => title)).toEqual(['In two days Wed 6/12', 'Today Thu 6/13']);
   });
 });
 

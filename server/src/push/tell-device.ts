@@ -1,7 +1,8 @@
 import type { PushMessage } from '@otayori/core/wire/account';
 import type { DeviceRow } from '../schema/accounts';
 import type { Services } from '../services';
-import type { Delivery, PushAddress } from './push-sender';
+import type { PushAddress } from './push-sender';
+import type { Delivery } from './push-service';
 import { clearInvalidToken } from './targets';
 
 type Reachable = Pick<DeviceRow, 'id' | 'pushKind' | 'pushToken' | 'pushKeys'>;
