@@ -16,6 +16,8 @@ const textOf = (atom: Atom | undefined): string => plain(atom?.piece?.text ?? ''
 const isBulleted = (atom: Atom | undefined): boolean => BULLET.test(atom?.piece?.text ?? '');
 const isDayLed = (band: Atom[] = []): boolean => DAY.test(textOf(band[0]));
 
+const isDayRow = (band: Atom[]): boolean => isDayLed(band) && /^[月火水木金土日]$/.test(textOf(band[1]));
+
 /** The bands, from the first on, that keep to common columns, and those columns. */
 function alignedRun(bands: Atom[][], em: number): { body: Atom[][]; stacks: Atom[][] } {
   let stacks = stacksOf(bands[0] ?? [], COLUMN_GAP * em);
@@ -43,10 +45,10 @@ function alignedRun(bands: Atom[][], em: number): { body: Atom[][]; stacks: Atom
 export function alignedTable(bands: Atom[][], em: number): { cells: GridCell[]; bandCount: number } | null {
   const [top = []] = bands;
   const headed = top.length >= 3 && top.every((atom) => HEADING.test(textOf(atom)) && !isBulleted(atom));
-  if (!headed && !(isDayLed(top) && top.length >= 2)) return null;
+  if (!headed && !(isDayLed(top) && bands.slice(0, 3).some(isDayRow))) return null;
   const { body, stacks } = alignedRun(bands, em);
   const named = headed && stacks.length >= 3 && body.filter((band) => band.length >= 3).length >= 3;
-  const daily = body.filter((band) => isDayLed(band) && /^[月火水木金土日]$/.test(textOf(band[1]))).length >= 5;
+  const daily = body.filter(isDayRow).length >= 5;
   if (!named && !daily) return null;
 
   const columns = stacks.map((atoms) => ({ atoms: new Set(atoms), box: boxAround(atoms) }));

@@ -65,6 +65,9 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   const [top] = rights;
   if (both(isEntry) || (both(isDay) && lefts.length > 4))
     return top && (isEntry(top) || isDay(top) || top.text.startsWith('日')) ? 'list' : 'columns';
+  // ② 会場　③ 講師: numbers that count across are read across.
+  const before = top && /^[②-⑳]/.test(top.printed) && lefts.find(({ box }) => overlapY(box, top.box) > 0);
+  if (before && Number.parseInt(before.text, 10) + 1 === Number(top.printed.charAt(0).normalize('NFKC'))) return null;
   const bulleted = ({ printed }: Row): boolean => BULLET.test(printed);
   const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0]?.replace(/[①-⑳\d]/, '1');
   if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
@@ -107,9 +110,12 @@ export function columnsOf(bands: Atom[][], dividers: Stroke[], em: number): Colu
   const gutters = guttersOf(bands, dividers, em).map((gutter) => ({ gutter, height: heightOf(gutter) }));
   gutters.sort((a, b) => b.height - a.height || b.gutter.right - b.gutter.left - (a.gutter.right - a.gutter.left));
   for (const candidate of gutters) {
-    const { first, last, left: edge } = trimmed(bands, candidate.gutter, em);
-    const section = bands.slice(first, last + 1).flat();
-    const [left, right] = [section.filter(({ box }) => box.x < edge), section.filter(({ box }) => box.x >= edge)];
+    const { first, last, edges } = trimmed(bands, candidate.gutter);
+    const side = (isLeft: boolean): Atom[] =>
+      bands
+        .slice(first, last + 1)
+        .flatMap((band, index) => band.filter(({ box }) => box.x < (edges.get(first + index) ?? 0) === isLeft));
+    const [left, right] = [side(true), side(false)];
     const verdict = left.length > 0 && right.length > 0 && readDown(left, right, em);
     if (verdict)
       return {

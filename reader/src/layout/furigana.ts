@@ -1,4 +1,4 @@
-import { bottomOf, overlapX } from './geometry';
+import { bottomOf, overlapX, overlapY } from './geometry';
 import { inFlow, type Piece } from './pieces';
 
 const KANA = /[ぁ-ヿ]/g;
@@ -10,7 +10,9 @@ const isUnsure = ({ glyphs }: Piece): boolean => glyphs.some(({ confidence }) =>
 /** Furigana is kana at about half the size, hard above a kanji (or to its right in vertical text). */
 export function withoutFurigana(pieces: Piece[], exact: boolean): Piece[] {
   const bases = pieces.filter((piece) => GLOSSED.test(piece.text));
-  const above = pieces.filter((piece) =>
+  const largest = bases.reduce((most, { em }) => Math.max(most, em), 0);
+  const candidates = pieces.filter((piece) => piece.em < 0.72 * largest && (!exact || isKana(piece)));
+  const above = candidates.filter((piece) =>
     bases.some((base) => piece.em < 0.72 * base.em && glosses(piece, base, exact)),
   );
   const readings = new Set(above.filter((piece) => isKana(piece) && !/[、。]/.test(piece.text)));
@@ -24,6 +26,7 @@ export function withoutFurigana(pieces: Piece[], exact: boolean): Piece[] {
 }
 
 function glosses(reading: Piece, base: Piece, exact: boolean): boolean {
+  if (overlapY(reading.box, base.box) < -base.em) return false;
   const sides = base.glyphs.length === 1 ? [false, true] : [base.vertical];
   return sides.some((vertical) => {
     if (reading.glyphs.length > 1 && reading.vertical !== vertical) return false;

@@ -1,6 +1,6 @@
 import type { Box } from '@otayori/core/wire/reading';
 import type { Block } from './blocks';
-import { bottomOf, boxAround, median, rightOf, type Stroke } from './geometry';
+import { bottomOf, boxAround, rightOf, type Stroke } from './geometry';
 import { stacksOf } from './lines';
 import type { Piece } from './pieces';
 
@@ -13,13 +13,20 @@ export interface Gutter {
   right: number;
   first: number;
   last: number;
+  /** Where it lies in each band. */
+  edges: Map<number, number>;
 }
 
 /** In ems. */
 const NARROWEST_GUTTER = 0.75;
+const JOG = 4;
+/** In lines. */
+const LONGEST_TAIL = 4;
+
+type Strip = Pick<Gutter, 'left' | 'right'>;
 
 /** The widest part of a strip that a band leaves white. */
-function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right: number } {
+function narrowed({ left, right }: Strip, band: Atom[]): { left: number; right: number } {
   let widest = { left, right: left };
   let start = left;
   for (const { box } of [...band, { box: { x: right, y: 0, width: 0, height: 0 } }]) {
@@ -30,6 +37,17 @@ function narrowed({ left, right }: Gutter, band: Atom[]): { left: number; right:
   return widest;
 }
 
+/** Hand-placed articles differ in width, so a gutter may step aside, where text stands close on both sides of it. */
+function jogged({ left, right }: Strip, band: Atom[], em: number): Strip | null {
+  const reach = { left: left - JOG * em, right: right + JOG * em };
+  const strip = narrowed(reach, band);
+  const isWide = ({ box }: Atom): boolean => box.width > 8 * em;
+  const between =
+    band.some((atom) => isWide(atom) && atom.box.x < strip.left) &&
+    band.some((atom) => isWide(atom) && atom.box.x >= strip.right);
+  return between && strip.right - strip.left >= NARROWEST_GUTTER * em ? strip : null;
+}
+
 /** The white strips between things that stand side by side, each followed up and down as far as it stays white. */
 export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
   const boxes = bands.map(boxAround);
@@ -38,20 +56,29 @@ export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutt
   );
   const followed = (seed: Gutter, least: number): Gutter => {
     let gutter = seed;
+    const edges = new Map([[seed.first, seed.left]]);
+    let hasJogged = false;
     for (const [end, step] of [
       ['last', 1],
       ['first', -1],
     ] as const) {
       for (let next = bands[gutter[end] + step]; next; next = bands[gutter[end] + step]) {
-        const strip = narrowed(gutter, next);
+        let strip = narrowed(gutter, next);
+        if (strip.right - strip.left < 0.35 * least) {
+          const aside = jogged(gutter, next, em);
+          hasJogged ||= aside !== null;
+          strip = aside ?? strip;
+        }
         const isCrossed = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
           ({ from, to }) => from < strip.left - em && to > strip.right + em,
         );
         if (isCrossed || strip.right - strip.left < 0.35 * least) break;
         gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
+        edges.set(gutter[end], strip.left);
       }
+      if (hasJogged) gutter = { ...gutter, left: seed.left, right: seed.right };
     }
-    return gutter;
+    return { ...gutter, edges };
   };
 
   const gutters: Gutter[] = [];
@@ -63,7 +90,13 @@ export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutt
       const stacks = stacksOf(atoms, 0.1 * em);
       for (const [at, stack] of stacks.slice(1).entries()) {
         const before = stacks[at] ?? [];
-        const seed = { left: rightOf(boxAround(before)), right: boxAround(stack).x, first: index, last: index };
+        const seed = {
+          left: rightOf(boxAround(before)),
+          right: boxAround(stack).x,
+          first: index,
+          last: index,
+          edges: new Map(),
+        };
         const least = ([...before, ...stack].every((atom) => atom.piece) ? NARROWEST_GUTTER : 0.1) * em;
         const isKnown = gutters.some(
           ({ left, right, last }) => last >= index && left >= seed.left && right <= seed.right,
@@ -75,21 +108,26 @@ export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutt
   return gutters;
 }
 
-/** A heading under the left column belongs to what follows, and a date above the right one to what came before. */
-export function trimmed(bands: Atom[][], gutter: Gutter, em: number): Gutter {
-  const hasLeft = (band: Atom[]): boolean => band.some(({ box }) => box.x < gutter.left);
-  const hasRight = (band: Atom[]): boolean => band.some(({ box }) => box.x >= gutter.left);
-  const section = bands.slice(gutter.first, gutter.last + 1);
-  const boxes = section.map(boxAround);
-  const gaps = boxes.map((box, index) => box.y - bottomOf(boxes[index - 1] ?? box));
-  const wide = Math.min(1.2 * em, median(gaps.slice(1)) + 0.3 * em);
-  const [leftStart, rightEnd] = [section.findIndex(hasLeft), section.findLastIndex(hasRight)];
-  const start = Math.max(
-    section.findIndex(hasRight),
-    gaps.findLastIndex((gap, index) => index <= leftStart && gap > wide),
-  );
-  const tail = gaps.map((gap, index) => (index > rightEnd && index >= section.length - 4 ? gap : 0));
-  const end =
-    gutter.last < bands.length - 1 && Math.max(...tail) > Math.max(0, wide) ? tail.indexOf(Math.max(...tail)) : -1;
-  return { ...gutter, first: gutter.first + start, last: end < 0 ? gutter.last : gutter.first + end - 1 };
+/**
+ * Lines at either end of a gutter that stand on one side only may belong to what comes before or after: the last line
+ * of a paragraph, a date at the right, the next heading. The columns begin and end at the widest gap among them.
+ */
+export function trimmed(bands: Atom[][], gutter: Gutter): Gutter {
+  const indices = Array.from({ length: gutter.last - gutter.first + 1 }, (_, offset) => gutter.first + offset);
+  const on = (isLeft: boolean): number[] =>
+    indices.filter((index) => bands[index]?.some(({ box }) => box.x < (gutter.edges.get(index) ?? 0) === isLeft));
+  const gapAbove = (index: number): number => {
+    const [above, band] = [bands[index - 1], bands[index]];
+    return above && band ? boxAround(band).y - bottomOf(boxAround(above)) : Infinity;
+  };
+  const atWidestGap = (cuts: number[]): number =>
+    cuts.reduce((best, cut) => (gapAbove(cut) > 1.1 * gapAbove(best) + 1 ? cut : best));
+  const [left, right] = [on(true), on(false)];
+  const bothBegun = Math.max(left[0] ?? gutter.first, right[0] ?? gutter.first);
+  const rightEnded = Math.max(right.at(-1) ?? gutter.last, gutter.last - LONGEST_TAIL);
+  return {
+    ...gutter,
+    first: atWidestGap(indices.filter((index) => index <= bothBegun)),
+    last: atWidestGap([gutter.last + 1, ...indices.filter((index) => index > rightEnded)]) - 1,
+  };
 }

@@ -2,7 +2,7 @@ import type { Box } from '@otayori/core/wire/reading';
 import { runsDown } from './cell-text';
 import { boxAround, median, overlapY, rightOf, runsOf } from './geometry';
 import { cellsOf, type GridCell } from './grid';
-import { type Figure, withHiddenRules } from './lattice';
+import { type Figure, withHiddenRules, withoutRim } from './lattice';
 import { rowsOf } from './lines';
 import type { Sheet } from './paragraphs';
 import { inFlow, type Piece } from './pieces';
@@ -26,7 +26,8 @@ function holdsLines({ pieces }: { pieces: Piece[] }): boolean {
 export function contentsOf(drawn: Figure, pieces: Piece[], inner: Figure[], { em, exact }: Sheet): Contents {
   const { box, xs, ys } = drawn.lattice;
   if (xs.length < 2 || ys.length < 2) return { table: null, frames: [] };
-  const cells = cellsOf(drawn, pieces, em, true);
+  const figure = withoutRim(drawn, pieces, em);
+  const cells = cellsOf(figure, pieces, em, true);
   const filled = cells.filter(isFilled);
   const beside = (cell: GridCell): boolean =>
     filled.some((other) => other !== cell && overlapY(cell.box, other.box) > 0);
@@ -35,7 +36,7 @@ export function contentsOf(drawn: Figure, pieces: Piece[], inner: Figure[], { em
     return { table: null, frames: filled.filter((cell) => cell.closed && holdsLines(cell)) };
   }
   return {
-    table: withoutCaptions(exact ? cells : cellsOf(withHiddenRules(drawn, pieces, em), pieces, em, false)),
+    table: withoutCaptions(exact ? cells : cellsOf(withHiddenRules(figure, pieces, em), pieces, em, false)),
     frames: [],
   };
 }

@@ -32,6 +32,7 @@ export interface Figure {
 
 /** In ems. No text fits between rules that are closer, so they are one double rule. */
 export const NARROWEST = 0.7;
+const RIM = 1.4;
 
 export function figureOf(ruling: Ruling, em: number): Figure {
   const lines = (strokes: Stroke[], others: Stroke[]): number[] => {
@@ -74,13 +75,42 @@ export function withHeadingRow(figure: Figure, pieces: Piece[], em: number): Fig
   return figureOf({ across, down: [...figure.ruling.down, ...xs.map((at) => ({ at, from: band.y, to: box.y }))] }, em);
 }
 
+/** A frame drawn close round a table leaves a blank strip along its sides, which is no row or column. */
+export function withoutRim(figure: Figure, pieces: Piece[], em: number): Figure {
+  const inner = (lines: number[], centreOf: (box: Box) => number): number[] => {
+    const isBlank = (slot: number): boolean =>
+      lines.length > 4 &&
+      (lines[slot + 1] ?? 0) - (lines[slot] ?? 0) < RIM * em &&
+      !pieces.some(({ box }) => slotIn(lines, centreOf(box)) === slot);
+    return lines.slice(Number(isBlank(0)), lines.length - Number(isBlank(lines.length - 2)));
+  };
+  const [xs, ys] = [inner(figure.lattice.xs, centreX), inner(figure.lattice.ys, centreY)];
+  const clipped = (strokes: Stroke[], lines: number[], ends: number[]): Stroke[] =>
+    strokes
+      .filter(({ at }) => at > (lines[0] ?? 0) - 0.5 * em && at < (lines.at(-1) ?? 0) + 0.5 * em)
+      .map(({ at, from, to }) => ({ at, from: Math.max(from, ends[0] ?? 0), to: Math.min(to, ends.at(-1) ?? 0) }));
+  if (xs.length + ys.length === figure.lattice.xs.length + figure.lattice.ys.length) return figure;
+  const ruling = { across: clipped(figure.ruling.across, ys, xs), down: clipped(figure.ruling.down, xs, ys) };
+  return { ruling, lattice: { xs, ys, box: boxBetween(xs[0] ?? 0, ys[0] ?? 0, xs.at(-1) ?? 0, ys.at(-1) ?? 0) } };
+}
+
 /** Puts back the rules of a table that a fold, a shadow or pale ink hid, where its text shows that they are there. */
 export function withHiddenRules(figure: Figure, pieces: Piece[], em: number): Figure {
   const { xs, ys, box } = figure.lattice;
   if (xs.length < 3 || ys.length < 4) return figure;
+  // A smudge or a bit of a crease, which is far too short to be a column's rule in so long a table.
+  const lengthAt = (x: number): number =>
+    figure.ruling.down.reduce((sum, { at, from, to }) => sum + (Math.abs(at - x) < NARROWEST * em ? to - from : 0), 0);
+  const isStray = ({ at }: Stroke): boolean => ys.length > 8 && lengthAt(at) < 0.15 * box.height;
   const across = hiddenRows(figure.lattice, pieces).map((at) => ({ at, from: box.x, to: rightOf(box) }));
   const down = hiddenColumns(figure.lattice, pieces, em).map((at) => ({ at, from: box.y, to: bottomOf(box) }));
-  return figureOf({ across: [...figure.ruling.across, ...across], down: [...figure.ruling.down, ...down] }, em);
+  return figureOf(
+    {
+      across: [...figure.ruling.across, ...across],
+      down: [...figure.ruling.down.filter((stroke) => !isStray(stroke)), ...down],
+    },
+    em,
+  );
 }
 
 /** A row as high as two or three, with a number at the start of each part or the headings in the first. */

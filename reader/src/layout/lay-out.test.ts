@@ -86,6 +86,25 @@ describe('columns and frames', () => {
     expect(new Set(blocks.map(({ region }) => region)).size).toBe(1);
   });
 
+  it('finds the gutter between columns whose lines are not level', () => {
+    const page = printPage([
+      beside(
+        'Please send a hat and a\nteddy for the picnic on\nthe last day of term.',
+        'The summer school opens\nin July. Forms are due\nby noon on 19 June.',
+      ),
+    ]);
+    for (const line of page.lines.slice(3)) for (const { box } of [line, ...line.glyphs]) box.y += 16;
+    expect(layOut([page]).fullText.split('\n')[0]).toMatch(
+      /^Please send a hat and a teddy for the picnic on the last day of term\./,
+    );
+  });
+
+  it('reads cards that stand side by side one at a time', () => {
+    expect(
+      linesOf(beside('場所\n中央公園\n北門\n持ち物\n水筒\n帽子', '対象\n小学生\n20名\nおみやげ\nバッジ')).slice(3, 7),
+    ).toEqual(['持ち物', '水筒', '帽子', '対象']);
+  });
+
   it('gives each framed box a region of its own', () => {
     const { blocks } = layOut([printPage([beside(framed('持ち物\n・水筒'), framed('禁止\n・ゲーム'))])]);
     expect(blocks.map(({ text }) => text)).toEqual(['持ち物', '・水筒', '禁止', '・ゲーム']);

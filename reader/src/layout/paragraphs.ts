@@ -59,12 +59,13 @@ export function paragraphOf(lines: readonly Line[], { sheet, region, vertical }:
 /** Gathers lines, in reading order, into paragraphs. */
 export function paragraphsFrom(lines: Line[], measure: Measure, setting: Setting): Paragraph[] {
   const { sheet, vertical } = setting;
-  const dividers = vertical
-    ? []
-    : sheet.ruling.across.filter(
-        ({ from, to }) =>
-          from < measure.box.x - 0.2 * sheet.em && to > measure.box.x + measure.box.width + 0.2 * sheet.em,
-      );
+  const dividers =
+    vertical || lines.length < 2
+      ? []
+      : sheet.ruling.across.filter(
+          ({ from, to }) =>
+            from < measure.box.x - 0.2 * sheet.em && to > measure.box.x + measure.box.width + 0.2 * sheet.em,
+        );
   const divided = (last: Line, next: Line): boolean =>
     dividers.some(({ at }) => at > bottomOf(last.box) && at < next.box.y);
   let labelled: Line | undefined;

@@ -86,13 +86,13 @@ export function piecesOf(page: PageText, downRules: Rule[]): Piece[] {
   return withoutShadows(pieces);
 }
 
-/** Outlined and shadowed lettering draws its text twice. */
+/** Outlined and shadowed lettering draws its text twice in quick succession. */
 function withoutShadows(pieces: Piece[]): Piece[] {
   const seen = new Map<string, Box[]>();
   return pieces.filter(({ text, box, em }) => {
     const boxes = seen.get(text) ?? [];
     seen.set(text, boxes);
-    return !boxes.some(({ x, y }) => Math.hypot(x - box.x, y - box.y) < 0.3 * em) && boxes.push(box);
+    return !boxes.slice(-8).some(({ x, y }) => Math.hypot(x - box.x, y - box.y) < 0.3 * em) && boxes.push(box);
   });
 }
 

@@ -9,6 +9,8 @@ export interface Ruling {
 
 /** In ems: the widest radius of a frame's rounded corner. */
 const CORNER = 2;
+/** In each direction. A page with more has a map or a drawing on it, whose short lines can go. */
+const MOST_RULES = 400;
 
 export const downRulesOf = ({ down }: Ruling): Rule[] =>
   down.map(({ at, from, to }) => ({ x1: at, y1: from, x2: at, y2: to }));
@@ -23,9 +25,10 @@ export function rulingOf(page: PageText, em: number, slack: number, exact: boole
   // In a picture, a short upright is more often a letter's stroke, joined by blur to the rules above and below it.
   const shortest = (isDown: boolean): number => (isDown && !exact ? 2.8 : 0.9) * em;
   const printed = (strokes: Stroke[], isDown: boolean): Stroke[] =>
-    joinCollinear(exact ? strokes : withoutCreases(strokes, page, isDown, em), slack).filter(
-      ({ from, to }) => to - from > shortest(isDown),
-    );
+    joinCollinear(exact ? strokes : withoutCreases(strokes, page, isDown, em), slack)
+      .filter(({ from, to }) => to - from > shortest(isDown))
+      .sort((a, b) => b.to - b.from - (a.to - a.from))
+      .slice(0, MOST_RULES);
   const ruling = { across: printed(across, false), down: printed(down, true) };
   squareCorners(ruling, em, slack);
   return ruling;

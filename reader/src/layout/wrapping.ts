@@ -133,7 +133,7 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [
     true,
     ({ full, measure, before, next }) =>
-      full && measure.known && (marks.isProse(before + next.text) || /^[~〜ぁ-ヿ]$/.test(next.text)),
+      measure.known && ((full && marks.isProse(before + next.text)) || /^[~〜ぁ-ん]$/.test(next.text)),
   ],
   [
     true,
@@ -158,7 +158,7 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [
     true,
     ({ full, last, before, next }) =>
-      full && isWide(last, /[ぁ-ん]/.test(before) ? 7 : 13) && marks.isProse(before + next.text),
+      full && isWide(last, /[ぁ-んa-z]/.test(before) ? 7 : 13) && marks.isProse(before + next.text),
   ],
   // 水筒、帽子、レジャー／シート
   [true, ({ full, last, indented }) => full && !indented && isWide(last, 12) && /.[、・/,]/.test(last.text)],

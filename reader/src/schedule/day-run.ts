@@ -23,7 +23,7 @@ interface Known {
 }
 
 /** A cell that says more than this holds no misread day. */
-const LONGEST_MISREADING = /^.{0,3}(?: ?\(.{1,2}\))?$/;
+const LONGEST_MISREADING = /^(?:.{0,3}|[ -~]{0,5})(?: ?\(.{1,2}\))?$/;
 
 /** The nearest day with this weekday after one that is known, or else before one. */
 function byWeekday(weekday: number, before: Known | undefined, after: Known | undefined): number | null {

@@ -95,8 +95,9 @@ export function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, 
       const over = Array.from({ length: field.columnSpan }, (_, offset) =>
         headingsOver(fields, field.column + offset, strip.firstRow),
       );
-      // A cell that is merged across lessons or dishes is none of them, but one across grades is for them all.
+      // A cell that is merged across dishes is none of them, but one across grades is for them all.
       const spansFields =
+        !fields.turned &&
         over.some((names) => names.at(-1) !== over[0]?.at(-1)) &&
         !over.every((names) => BY_GRADE.test(names.at(-1)?.text ?? ''));
       const names = [...new Set(spansFields ? [] : over.flat())].filter(
@@ -105,7 +106,7 @@ export function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, 
       const headings = names.flatMap(({ paragraphs }) => paragraphs);
       const further =
         !fields.turned &&
-        strip.firstRow === 0 &&
+        over.flat().length === 0 &&
         field.column !== columns[0] &&
         fields.at(field.row, columns[0] ?? 0)?.text !== '';
       if (!days.some(({ line }) => line))
