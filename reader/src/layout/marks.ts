@@ -27,15 +27,14 @@ export const SENTENCE_END =
 /** What cannot end a line that is complete. */
 export const OPEN_END =
   /(?:[、(「『&]|[^・]・|(?<!^(?:Dear|Hello|Hi|Yours|Sincerely|Warmly|Regards|Best|Kind|Thank)\b.*),)$/;
-/** A date, an hour or a sum that is cut in two: 5月／22日, 午前／9時, 12日／(金). */
-export const CUT_NUMBER =
-  /(?:\d月|[\d/]|午[前後]|令和|\d時)\n\d+[日時分年円月]|\d\n[月日時分円年]|[\d日]\n\([月火水木金土日]\)|\d[/:]\n\d/;
+/** A date, an hour or a sum that is cut in two: 5月／22日, 午前／9時. */
+export const CUT_NUMBER = /(?:\d月|[\d/]|午[前後]|令和|\d時)\n\d+[日時分年円月]|\d\n[月日時分円年]|\d[/:]\n\d/;
 /** 遠足について, ☆ 今月のねらい ☆. */
 export const HEADING =
   /^[^、。]*(?:について|に向けて|お知らせ|おしらせ|お願い|おねがい|ご案内|の予定|よてい|[方様]へ|[】〉》>])$|^([^\p{L}\p{N}]).*\1$/u;
 /** What cannot begin a line that is new. */
 export const OPEN_START =
-  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|[ぁ-ん]{1,2}。|まで|です|ます|ください|\([^)]*\)[、・])/;
+  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|[ぁ-ん]{1,2}。|\([月火水木金土日]\)|ました|ません|まで|です|ます|ください|\([^)]*\)[、・])/;
 /** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
 export const PARTICLE_END =
   /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;

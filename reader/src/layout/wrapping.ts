@@ -62,7 +62,7 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   ],
   [false, ({ next }) => isBulleted(next)],
   [true, ({ next }) => marks.OPEN_START.test(next.text)],
-  // 5月／22日, 12日／(金)
+  // 5月／22日
   [
     true,
     ({ full, head, last, next }) =>
@@ -148,7 +148,11 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [
     false,
     ({ first, head, last, next }) =>
-      first && isBulleted(head) && last.text.split(last.text.charAt(0)).length > 3 && marks.isProse(next.text),
+      first &&
+      isBulleted(head) &&
+      !isPunctuated(last.text) &&
+      last.text.split(last.text.charAt(0)).length > 3 &&
+      marks.isProse(next.text),
   ],
   // A signature, set flush right.
   [
@@ -167,6 +171,7 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     true,
     ({ first, head, last, next, indented, before }) =>
       !indented &&
+      (!last.gapped || isPunctuated(before)) &&
       isWide(last, 11) &&
       marks.isProse(before) &&
       marks.isProse(next.text) &&
@@ -194,7 +199,9 @@ export function continues(run: readonly Line[], next: Line, measure: Measure, ex
   // OCR measures Latin type and short lines poorly.
   const rough = next.text.length < 6 || !FULL_WIDTH.test(next.text) || !FULL_WIDTH.test(last.text);
   const alike = Math.max(em, next.em) < (rough && !exact ? 1.6 : 1.28) * Math.min(em, next.em);
-  if (!alike || gap > widestGap || gap < -0.6 * em || overlapX(boxAround(run.slice(-2)), next.box) < -em) return false;
+  const isHeading = exact && em > 1.07 * next.em && !isPunctuated(last.text);
+  if (!alike || isHeading || gap > widestGap || gap < -0.6 * em || overlapX(boxAround(run.slice(-2)), next.box) < -em)
+    return false;
   const first = run.length === 1;
   const hanging = hangsFrom(head, next);
   const at: Break = {
