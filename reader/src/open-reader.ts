@@ -13,7 +13,7 @@ import { readPage, type Workshop } from './processes/read-page';
 import type { ReaderOptions } from './reader-options';
 
 export interface Reader extends PageReader {
-  /** The default `NoticeReader`, which works in this reader's light processes. */
+  /** The default one, which works in this reader's light processes, or else the operator's model server. */
   noticeReader: NoticeReader;
 }
 
@@ -60,6 +60,10 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
     },
   };
 
+  const textReader: NoticeReader = {
+    read: (pages, { capturedOn, signal }) =>
+      light.run('extractNotice', [pages.map(({ text }) => text), capturedOn], { signal, rank: 1 }),
+  };
   const reader: Reader = {
     capacity: cores,
     engine: () => engine,
@@ -69,10 +73,9 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
       if (signal) setMaxListeners(0, signal);
       return readPage(workshop, file, index, { signal, rank: pagesBegun++ });
     },
-    noticeReader: {
-      read: (pages, { capturedOn, signal }) =>
-        light.run('extractNotice', [pages.map(({ text }) => text), capturedOn], { signal, rank: 1 }),
-    },
+    noticeReader: options.modelServer
+      ? (await import('./model-server/model-server-reader')).modelServerReader(options.modelServer, textReader)
+      : textReader,
     async close() {
       closing.abort();
       await Promise.all([light.close(), ocr.close(), heic.close()]);

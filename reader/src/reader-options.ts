@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { OcrEngine } from '@otayori/core/wire/reading';
+import { type ModelServer, modelServerFrom } from './model-server/settings';
 import type { ReaderStatus } from './models/status';
 
 export interface ReaderOptions {
@@ -11,6 +12,8 @@ export interface ReaderOptions {
   hubUrl?: string;
   /** How many OCR processes may run, each on one core. */
   cores?: number;
+  /** Takes the default `NoticeReader`'s place. */
+  modelServer?: ModelServer;
   /** Starts nothing, and looks for no model, until a page needs it. */
   lazy?: boolean;
   onStatus?(status: ReaderStatus): void;
@@ -36,5 +39,6 @@ export function readerOptionsFrom(env: Record<string, string | undefined>): Read
     modelsDir: folder ? resolve(folder) : undefined,
     cores: cores ? Number(cores) : undefined,
     hubUrl: hubUrl || undefined,
+    modelServer: modelServerFrom(env),
   };
 }

@@ -59,3 +59,10 @@ export function percentiles(values: Uint8Array, shares: number[], step = 1): num
     return level;
   });
 }
+
+/** Part of a grey bitmap. */
+export function columnsOf({ data, width, height }: Bitmap, left: number, right: number): Bitmap {
+  const part = blankBitmap(right - left, height);
+  for (let y = 0; y < height; y++) part.data.set(data.subarray(y * width + left, y * width + right), y * part.width);
+  return part;
+}

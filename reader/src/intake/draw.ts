@@ -17,7 +17,7 @@ function pipelineFor({ data, width, height }: PagePixels): Sharp {
 }
 
 async function cleanPageOf(pixels: PagePixels, text: PageText): Promise<CleanPage> {
-  return { ...(await encodePage(pipelineFor(pixels))), text };
+  return { ...(await encodePage(() => pipelineFor(pixels))), text };
 }
 
 export async function drawPdfPage(pdfium: Pdfium, file: Uint8Array, index: number): Promise<DrawnPage> {

@@ -7,12 +7,15 @@ export interface PageImages {
   thumbnail: Uint8Array;
 }
 
-export async function encodePage(page: Sharp): Promise<PageImages> {
-  const thumbnail = page
-    .clone()
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', kernel: 'linear', withoutEnlargement: true });
+/** Takes a maker of pipelines, since cloning one would copy all its pixels. */
+export async function encodePage(page: () => Sharp): Promise<PageImages> {
+  const thumbnail = page().resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, {
+    fit: 'inside',
+    kernel: 'linear',
+    withoutEnlargement: true,
+  });
   return {
-    jpeg: await page.jpeg({ quality: 80, optimiseCoding: false }).toBuffer(),
+    jpeg: await page().jpeg({ quality: 80, optimiseCoding: false }).toBuffer(),
     thumbnail: await thumbnail.jpeg({ quality: 72 }).toBuffer(),
   };
 }

@@ -10,7 +10,11 @@ function brightestAcross({ data, width, height }: Bitmap, radius: number): Bitma
     row.fill(0).set(data.subarray(y * width, (y + 1) * width), radius);
     for (let covered = 1; covered < window; covered *= 2) {
       const reach = Math.min(covered, window - covered);
-      for (let x = 0; x + reach < row.length; x++) row[x] = Math.max(row[x]!, row[x + reach]!);
+      for (let x = 0; x + reach < row.length; x++) {
+        // The larger of the two without a branch, which noise would make the processor guess wrong half the time.
+        const less = row[x]! - row[x + reach]!;
+        row[x]! -= less & (less >> 31);
+      }
     }
     for (let x = 0; x < width; x++) out[x * height + y] = row[x]!;
   }

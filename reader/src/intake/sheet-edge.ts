@@ -13,7 +13,7 @@ const LEAN = 12 * DEGREE;
 /** A step in log brightness past which an edge is no more convincing. */
 const CLEAR_STEP = 0.1;
 const LEAST_SUPPORT = 0.4;
-const SAMPLES = 48;
+const SAMPLES = 32;
 
 export function reachOf(points: Point[], angle: number): number {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];

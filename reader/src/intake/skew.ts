@@ -1,7 +1,7 @@
 import type { Bitmap } from './bitmap';
 
 const DEGREE = Math.PI / 180;
-const MOST_MARKS = 6000;
+const MOST_MARKS = 3000;
 
 /** Pixels that are clearly darker than those two steps to either side: the strokes of print. As x, y, x, y, … */
 function strokesOf({ data, width, height }: Bitmap): number[] {

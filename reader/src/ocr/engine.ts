@@ -14,7 +14,12 @@ export interface Engine {
   findLines(page: Bitmap, share: number): Promise<Trace[]>;
   /** Reads one line, dark on light. The glyphs of a `vertical` one lie on their left sides. */
   readStrip(strip: Bitmap, vertical: boolean): Promise<Mark[]>;
-  /** The same, as cheaply as may be, where only the confidence matters. */
+  /** Reads one as cheaply as may be, where only the confidence matters. */
   glance(strip: Bitmap): Promise<Mark[]>;
   close(): Promise<void>;
+}
+
+/** Whether a character is printed at about half the width of a kanji. */
+export function isNarrow(character: string): boolean {
+  return character.charCodeAt(0) < 0x2000;
 }

@@ -31,7 +31,8 @@ export async function preparePicture(picture: Bitmap, engine: Engine): Promise<P
   const prepared: PreparedPage[] = [];
   for (const page of tall ? slices(picture) : [await flatten(picture)]) {
     const [survey, correction] = await surveyPage(page, engine, { square: tall });
-    prepared.push({ survey, images: await encodePage(pipelineOf(corrected(page, survey, correction))) });
+    const clean = corrected(page, survey, correction);
+    prepared.push({ survey, images: await encodePage(() => pipelineOf(clean)) });
   }
   return prepared;
 }

@@ -1,7 +1,8 @@
 import type { RefusalCode } from '../refusal';
+import type { Tasks } from './tasks';
 
 export interface Request {
-  task: string;
+  task: keyof Tasks;
   args: unknown[];
 }
 

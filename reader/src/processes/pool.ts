@@ -67,10 +67,11 @@ export class Pool {
   }
 
   private dispatch(): void {
-    while (this.waiting.length > 0) {
+    for (let job = this.waiting[0]; job; job = this.waiting[0]) {
       const child = [...this.children].find((one) => one.alive && !this.busy.has(one)) ?? this.startChild();
       if (!child) return;
-      void this.work(child, this.waiting.shift()!);
+      this.waiting.shift();
+      void this.work(child, job);
     }
   }
 

@@ -29,7 +29,7 @@ function batchesOf(strips: Strip[], processes: number): Strip[][] {
       batches.push([]);
       room = Math.max(SMALLEST_BATCH, left / (2 * processes));
     }
-    batches.at(-1)!.push(strip);
+    batches.at(-1)?.push(strip);
     room -= strip.bitmap.width;
     left -= strip.bitmap.width;
   }

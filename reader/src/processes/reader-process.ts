@@ -1,7 +1,7 @@
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
 import { type Answer, OUT_OF_MEMORY, type Request } from './messages';
-import { createTasks } from './tasks';
+import { createTasks, type Tasks } from './tasks';
 
 // The watch runs on a thread of its own, since a decoder that is stuck never returns to the event loop.
 const WATCH = `
@@ -17,11 +17,11 @@ new Worker(WATCH, { eval: true, execArgv: [], workerData }).unref();
 process.on('SIGINT', () => {}).on('SIGTERM', () => {});
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 
-const tasks = createTasks() as unknown as Record<string, (...args: unknown[]) => Promise<unknown>>;
+const tasks = createTasks() as Record<keyof Tasks, (...args: unknown[]) => Promise<unknown>>;
 
 async function answer({ task, args }: Request): Promise<Answer> {
   try {
-    return { value: await tasks[task]!(...args) };
+    return { value: await tasks[task](...args) };
   } catch (error) {
     if (error instanceof Refusal) return { code: error.code, message: error.message };
     return error instanceof Error ? { message: error.message, stack: error.stack } : { message: String(error) };

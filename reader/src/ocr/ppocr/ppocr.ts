@@ -1,31 +1,55 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { load } from 'js-yaml';
 import { InferenceSession } from 'onnxruntime-node';
-import { parse } from 'yaml';
-import { DETECTOR, RECOGNISER } from '../../models/catalogue';
+import { DETECTOR, type Model, RECOGNISER } from '../../models/catalogue';
 import type { Engine } from '../engine';
+import { allowLowLines, weighClasses } from './adapt-recogniser';
+import { priorsOf } from './alphabet';
 import { type DetectorSettings, detectLines } from './detect';
-import { recognise } from './recognise';
+import { editedModel, type Graph } from './onnx';
+import { quantiseBlocks } from './quantise';
+import { type Recognise, recognise } from './recognise';
+import { QUICK, readTwice } from './second-look';
 
-export async function openPpocr(modelsDir: string): Promise<Engine> {
-  const open = (model: string) =>
-    InferenceSession.create(join(modelsDir, model, 'inference.onnx'), { intraOpNumThreads: 1, logSeverityLevel: 3 });
-  const describe = async (model: string) => parse(await readFile(join(modelsDir, model, 'inference.yml'), 'utf8'));
-  const [detector, recogniser] = [await open(DETECTOR.name), await open(RECOGNISER.name)];
-  const { PreProcess, PostProcess } = await describe(DETECTOR.name);
-  const { mean, std } = PreProcess.transform_ops.find((step: object) => 'NormalizeImage' in step).NormalizeImage;
-  const settings: DetectorSettings = {
+/** What is read of the two models' inference.yml. */
+interface Description {
+  PreProcess: { transform_ops: { NormalizeImage?: { mean: number[]; std: number[] } }[] };
+  PostProcess: { thresh: number; box_thresh: number; unclip_ratio: number; character_dict: unknown[] };
+}
+
+/** Left to itself, onnxruntime takes every core of the machine. Here cores are used by running several processes. */
+const ONE_THREAD = { intraOpNumThreads: 1, logSeverityLevel: 3 } as const;
+
+function detectorSettings({ PreProcess, PostProcess }: Description): DetectorSettings {
+  const { mean, std } = PreProcess.transform_ops.find((step) => step.NormalizeImage)!.NormalizeImage!;
+  return {
     mean,
     std,
     threshold: PostProcess.thresh,
     boxThreshold: PostProcess.box_thresh,
     unclipRatio: PostProcess.unclip_ratio,
   };
-  const alphabet = ['', ...(await describe(RECOGNISER.name)).PostProcess.character_dict.map(String), ' '];
+}
+
+/** PP-OCRv6, from a folder whose files have been checked. */
+export async function openPpocr(modelsDir: string): Promise<Engine> {
+  const fileOf = (model: Model, ending: string) => readFile(join(modelsDir, model.name, `inference.${ending}`));
+  const describe = async (model: Model) => load(String(await fileOf(model, 'yml'))) as Description;
+  const settings = detectorSettings(await describe(DETECTOR));
+  // Class 0 is CTC's blank, and the last is a space.
+  const classes = ['', ...(await describe(RECOGNISER)).PostProcess.character_dict.map(String), ' '];
+  const priors = priorsOf(classes);
+  const alphabet = classes.filter((_, index) => priors[index]! > 0);
+  const open = async (model: Model, ...edits: ((graph: Graph) => void)[]) =>
+    InferenceSession.create(editedModel(await fileOf(model, 'onnx'), ...edits), ONE_THREAD);
+  const detector = await open(DETECTOR, quantiseBlocks);
+  const recogniser = await open(RECOGNISER, quantiseBlocks, allowLowLines, (graph) => weighClasses(graph, priors));
+  const look: Recognise = (strip, how) => recognise(recogniser, alphabet, strip, how);
   return {
     findLines: (page, share) => detectLines(detector, settings, page, share),
-    readStrip: (strip) => recognise(recogniser, alphabet, strip, Number(process.env.X_SQ ?? 0.8)),
-    glance: (strip) => recognise(recogniser, alphabet, strip, 0.7),
+    readStrip: (strip, vertical) => readTwice(look, strip, vertical),
+    glance: async (strip) => (await look(strip, { ...QUICK, squeeze: 0.65 })).marks,
     async close() {
       await Promise.all([detector.release(), recogniser.release()]);
     },

@@ -2,12 +2,26 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import Tesseract from 'tesseract.js';
 import type { Bitmap } from '../../intake/bitmap';
+import { bitmapOf, pipelineOf } from '../../intake/resample';
 import type { Engine, Mark } from '../engine';
+import { alignToInk } from './align';
+import { betterOfBoth } from './better-of-both';
 import { findLines } from './find-lines';
 
 type Language = 'jpn' | 'jpn_vert' | 'eng';
 
-const PAD = Number(process.env.X_PAD ?? 0);
+/** White around the strip, in its pixels, and how far it is widened. Each gives Tesseract a slightly different picture. */
+interface Framing {
+  side: number;
+  top: number;
+  stretch: number;
+}
+
+const FRAMINGS: Framing[] = (process.env.X_FR ?? '0,2,0.92;2,5,1;0,0,0.85').split(';').map((t) => {
+  const [side, top, stretch] = t.split(',').map(Number);
+  return { side, top, stretch } as Framing;
+});
+const SURE = Number(process.env.X_SURE ?? 0.75);
 
 async function startWorker(language: Language): Promise<Tesseract.Worker> {
   const data = dirname(createRequire(import.meta.url).resolve(`@tesseract.js-data/${language}/package.json`));
@@ -23,28 +37,25 @@ async function startWorker(language: Language): Promise<Tesseract.Worker> {
   return worker;
 }
 
-function portableGreyMap({ data, width, height }: Bitmap): Buffer {
-  return Buffer.concat([
-    Buffer.from(`P5\n${width} ${height + 2 * PAD}\n255\n`),
-    Buffer.alloc(width * PAD, 255),
-    data,
-    Buffer.alloc(width * PAD, 255),
-  ]);
-}
-
-async function marksIn(worker: Tesseract.Worker, strip: Bitmap): Promise<Mark[]> {
-  const { data } = await worker.recognize(portableGreyMap(strip), {}, { blocks: true, text: false });
+async function marksIn(worker: Tesseract.Worker, strip: Bitmap, { side, top, stretch }: Framing): Promise<Mark[]> {
+  const framed = pipelineOf(strip)
+    .resize(Math.round(strip.width * stretch), strip.height, { fit: 'fill' })
+    .extend({ left: side, right: side, top, bottom: top, background: 'white' });
+  const { data: pixels, width, height } = await bitmapOf(framed, 1);
+  const greyMap = Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+  const { data } = await worker.recognize(greyMap, {}, { blocks: true, text: false });
   const words = (data.blocks ?? []).flatMap(({ paragraphs }) =>
     paragraphs.flatMap(({ lines }) => lines.flatMap((line) => line.words)),
   );
   const marks: Mark[] = [];
-  for (const { symbols, confidence } of words) {
-    symbols.forEach(({ text, bbox, confidence: c }, index) => {
-      const before = marks.at(-1);
-      const x = Math.max((bbox.x0 + bbox.x1) / 2, (before?.x ?? 0) + 4);
-      if (index === 0 && before && /[!-~]/.test(before.text) && /[!-~]/.test(text))
-        marks.push({ text: ' ', x: (before.x + x) / 2, confidence: 1 });
-      marks.push(...[...text].map((one) => ({ text: one, x, confidence: Math.max(0, 1 - (100 - c) / 20) })));
+  for (const { symbols } of words) {
+    symbols.forEach(({ text, bbox, confidence }, index) => {
+      const x = ((bbox.x0 + bbox.x1) / 2 - side) / stretch;
+      // It parts Japanese into words too, where no space is printed.
+      if (index === 0 && /^[!-~]{2}/.test((marks.at(-1)?.text ?? '') + text))
+        marks.push({ text: ' ', x, confidence: 1 });
+      // Its scale for a symbol runs from about 80, a guess, to 100.
+      marks.push(...[...text].map((one) => ({ text: one, x, confidence: Math.max(0, (confidence - 80) / 20) })));
     });
   }
   return marks;
@@ -56,20 +67,28 @@ const meanConfidence = (marks: Mark[]) =>
 /** The engine that comes with the package. Each language is loaded when a line first needs it. */
 export async function openTesseract(): Promise<Engine> {
   const workers = new Map<Language, Tesseract.Worker>([['jpn', await startWorker('jpn')]]);
-  const read = async (language: Language, strip: Bitmap) => {
+  const look = async (language: Language, strip: Bitmap, framing: Framing) => {
     if (!workers.has(language)) workers.set(language, await startWorker(language));
-    return marksIn(workers.get(language)!, strip);
+    return alignToInk(strip, await marksIn(workers.get(language)!, strip, framing), language === 'jpn_vert');
+  };
+  const readStrip = async (strip: Bitmap, vertical: boolean) => {
+    let language: Language = vertical ? 'jpn_vert' : 'jpn';
+    let marks = await look(language, strip, FRAMINGS[0]!);
+    const latin = marks.filter(({ text }) => /[a-z ]/i.test(text)).length;
+    if (!vertical && latin >= 3 && latin >= marks.length * 0.4) {
+      const english = await look('eng', strip, FRAMINGS[0]!);
+      if (meanConfidence(english) > meanConfidence(marks) - 0.02) [language, marks] = ['eng', english];
+    }
+    for (const framing of FRAMINGS.slice(1)) {
+      if (marks.length > 0 && marks.every(({ confidence }) => confidence >= SURE)) break;
+      marks = betterOfBoth(marks, await look(language, strip, framing));
+    }
+    return marks;
   };
   return {
     findLines: async (page) => findLines(page),
-    glance: (strip) => read('jpn', strip),
-    async readStrip(strip, vertical) {
-      const marks = await read(vertical ? 'jpn_vert' : 'jpn', strip);
-      const latin = marks.filter(({ text }) => /[a-z ]/i.test(text)).length;
-      if (vertical || latin < 3 || latin < marks.length * 0.4) return marks;
-      const english = await read('eng', strip);
-      return meanConfidence(english) > meanConfidence(marks) - 0.02 ? english : marks;
-    },
+    glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]!),
+    readStrip,
     async close() {
       await Promise.all([...workers.values()].map((worker) => worker.terminate()));
     },

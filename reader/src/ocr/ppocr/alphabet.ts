@@ -1,0 +1,31 @@
+/** The model knows Chinese too, and left alone it writes 查 for 査 and 樣 for 様. */
+const RARE_KANJI = Number(process.env.X_RARE ?? 0.03);
+/** Letters that a Japanese or English notice seldom has, such as ō or α. */
+const FOREIGN_LETTER = 0.1;
+/** In Shift JIS, the rarer kanji of the second level begin here. */
+const SECOND_LEVEL = 0x989f;
+
+/** The code of every two-byte character of Shift JIS. */
+function shiftJisCodes(): Map<string, number> {
+  const decoder = new TextDecoder('shift_jis');
+  const codes = new Map<string, number>();
+  for (let lead = 0xfc; lead >= 0x81; lead--) {
+    for (let trail = 0x40; trail <= 0xfc; trail++)
+      codes.set(decoder.decode(Uint8Array.of(lead, trail)), lead * 256 + trail);
+  }
+  return codes;
+}
+
+/** How much each character's likelihood should count on a school's notice; 0 rules it out. */
+export function priorsOf(alphabet: string[]): number[] {
+  const codes = shiftJisCodes();
+  return alphabet.map((character) => {
+    // In textbook typefaces its voicing mark sits inside the curve, and the model leans towards て.
+    if (character === 'で') return 10;
+    if (/\p{Script=Han}/u.test(character)) {
+      const code = codes.get(character);
+      return code === undefined ? 0 : code < SECOND_LEVEL ? 1 : RARE_KANJI;
+    }
+    return /[^\P{L}a-zａ-ｚぁ-ヿ〆]/iu.test(character) ? FOREIGN_LETTER : 1;
+  });
+}
