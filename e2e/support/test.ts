@@ -76,7 +76,7 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.message));
       pages.push(page);
-      return phoneOf(page, server);
+      return phoneOf(page, { url: options.baseURL ?? server.url });
     });
     for (const [at, page] of pages.entries()) {
       if (testInfo.errors.length && !page.isClosed())
