@@ -118,7 +118,11 @@ export function trimmed(bands: Atom[][], gutter: Gutter): Gutter {
     indices.filter((index) => bands[index]?.some(({ box }) => box.x < (gutter.edges.get(index) ?? 0) === isLeft));
   const gapAbove = (index: number): number => {
     const [above, band] = [bands[index - 1], bands[index]];
-    return above && band ? boxAround(band).y - bottomOf(boxAround(above)) : Infinity;
+    const ended = above?.at(-1)?.piece;
+    // The end of a sentence is a likelier place than its middle.
+    return above && band
+      ? boxAround(band).y - bottomOf(boxAround(above)) + (ended?.text.endsWith('。') ? 0.4 * ended.em : 0)
+      : Infinity;
   };
   const atWidestGap = (cuts: number[]): number =>
     cuts.reduce((best, cut) => (gapAbove(cut) > 1.1 * gapAbove(best) + 1 ? cut : best));

@@ -1,6 +1,6 @@
 import type { Block, Paragraph } from './blocks';
 import { centreY } from './geometry';
-import { BULLET, DATE_IN_SENTENCE, DATE_LED, isProse, plain, SENTENCE_END } from './marks';
+import { BULLET, DATE_IN_SENTENCE, DATE_LED, isProse, OPEN_START, plain, SENTENCE_END } from './marks';
 import { joinWrapped } from './paragraphs';
 import { inFlow } from './pieces';
 
@@ -14,6 +14,7 @@ function runsOn(last: Paragraph, next: Paragraph): boolean {
     next.page === lastPage && centreY(inFlow(start.box, next.vertical)) < inFlow(end.box, last.vertical).y;
   if (!turnsPage && !turnsColumn) return false;
   const [before, after] = [plain(last.text.slice(-80)), plain(next.text.slice(0, 200))];
+  if (OPEN_START.test(after) && !SENTENCE_END.test(before)) return true;
   if (
     before.length < 10 ||
     SENTENCE_END.test(before) ||

@@ -7,6 +7,7 @@ import { apply, boxOut, type Matrix, matrixOut, multiply, type Point, type View 
 const OBJECT = { text: 1, path: 2, image: 3, form: 5 };
 const SEGMENT = { line: 0, curve: 1, move: 2 };
 const INVISIBLE_TEXT = 3;
+const FREE_TEXT_ANNOTATION = 3;
 /** In pixels. A filled shape this thin is a line; one lower than `PANEL` is a marker stroke behind words. */
 const THIN = 7;
 const PANEL = 70;
@@ -22,13 +23,21 @@ export interface Drawings {
   pictures: Box[];
   /** Intricate filled shapes, which may be letters that were converted to outlines. */
   outlines: { box: Box; segments: number }[];
+  /** Text that was typed onto the finished page. It is drawn, but is no part of the text layer. */
+  notes: Box[];
   /** Text objects that nobody sees: a scanner's own reading, laid invisibly over the picture or under it. */
   hiddenText: Set<number>;
 }
 
 export function drawingsOf(pdfium: Pdfium, page: number, view: View): Drawings {
   const { api, out } = pdfium;
-  const drawings: Drawings = { rules: [], pictures: [], outlines: [], hiddenText: new Set() };
+  const drawings: Drawings = {
+    rules: [],
+    pictures: [],
+    outlines: [],
+    notes: notesOf(pdfium, page, view),
+    hiddenText: new Set(),
+  };
   const shownText: number[] = [];
 
   const visit = (object: number, outer: Matrix): void => {
@@ -59,6 +68,18 @@ export function drawingsOf(pdfium: Pdfium, page: number, view: View): Drawings {
   const count = api.FPDFPage_CountObjects(page);
   for (let index = 0; index < count; index++) visit(api.FPDFPage_GetObject(page, index), view.matrix);
   return drawings;
+}
+
+function notesOf(pdfium: Pdfium, page: number, view: View): Box[] {
+  const { api, out } = pdfium;
+  return Array.from({ length: api.FPDFPage_GetAnnotCount(page) }, (_, index) => {
+    const annotation = api.FPDFPage_GetAnnot(page, index);
+    const isNote =
+      api.FPDFAnnot_GetSubtype(annotation) === FREE_TEXT_ANNOTATION && api.FPDFAnnot_GetRect(annotation, out);
+    const boxes = isNote ? [boxOut(pdfium, view.matrix)] : [];
+    api.FPDFPage_CloseAnnot(annotation);
+    return boxes;
+  }).flat();
 }
 
 const isThin = (box: Box): boolean => Math.min(box.width, box.height) <= THIN;

@@ -12,11 +12,11 @@ beforeAll(async () => {
 });
 
 /** A PDF whose font is not embedded. PDFium finds the objects without a cross-reference table. */
-function pdfOf(content, { pages = 1, rotate = 0, encoding = 'UniJIS-UCS2-H' } = {}) {
+function pdfOf(content, { pages = 1, rotate = 0, encoding = 'UniJIS-UCS2-H', annotation = '' } = {}) {
   const font = `<</Type/Font/Subtype/Type0/BaseFont/HeiseiMin-W3/Encoding/${encoding}/DescendantFonts[<</Type/Font
     /Subtype/CIDFontType0/BaseFont/HeiseiMin-W3/CIDSystemInfo<</Registry(Adobe)/Ordering(Japan1)/Supplement 2>>
     /FontDescriptor<</Type/FontDescriptor/FontName/HeiseiMin-W3/Flags 6>>>>]>>`;
-  const page = `<</Type/Page/Parent 2 0 R/MediaBox[0 0 600 800]/Rotate ${rotate}/Contents 3 0 R/Resources<</Font<</F ${font}>>>>>>`;
+  const page = `<</Type/Page/Parent 2 0 R/MediaBox[0 0 600 800]/Rotate ${rotate}/Annots[${annotation}]/Contents 3 0 R/Resources<</Font<</F ${font}>>>>>>`;
   const kids = Array.from({ length: pages }, (_, index) => `${index + 4} 0 R`);
   const objects = [
     '<</Type/Catalog/Pages 2 0 R>>',
@@ -85,6 +85,7 @@ describe('trust in the layer', () => {
     ['a scan', pdfOf(picture(0, 0, 600, 800))],
     ["a scanner's invisible text", pdfOf(picture(0, 0, 600, 800) + show('違足のお知らせ', 100, 700, 3))],
     ["a scanner's text under the picture", pdfOf(show('違足のお知らせ') + picture(0, 0, 600, 800))],
+    ["a scan that bears its app's name", pdfOf(picture(0, 0, 600, 800) + show('スキャン済み', 20, 20))],
     ['text without Unicode', awkward('readable/text-without-unicode.pdf')],
   ])('leaves %s to OCR', (_, file) => {
     expect(read(file).text).toBeNull();
@@ -94,6 +95,11 @@ describe('trust in the layer', () => {
     const { text, ocrParts } = read(pdfOf(show('お知らせ') + picture(100, 200, 400, 300) + picture(500, 700, 40, 40)));
     expect(text.lines).toHaveLength(1);
     expect(ocrParts.map((box) => Object.values(box).map((value) => Math.ceil(value / 50)))).toEqual([[5, 15, 21, 16]]);
+  });
+
+  it('asks for OCR of a note that was typed onto the page', () => {
+    const annotation = '<</Type/Annot/Subtype/FreeText/Rect[100 400 200 420]>>';
+    expect(read(pdfOf(show('お知らせ'), { annotation })).ocrParts).toMatchObject([{ x: 238, y: 938 }]);
   });
 
   it("adds what OCR found there without repeating the layer's own text", () => {

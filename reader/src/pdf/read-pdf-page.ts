@@ -33,7 +33,7 @@ export function readPdfPage(pdfium: Pdfium, file: Uint8Array, index: number): Pd
     const turns = turnsToUpright(asSaved.characters);
     const { view, drawings, characters } = turns === 0 ? asSaved : look(turns);
     const believed = believable(characters);
-    if (needsWholeOcr(characters, believed)) {
+    if (needsWholeOcr(characters, believed, drawings, view)) {
       return {
         pixels: render(pdfium, page, viewOf(pdfium, page, LIMITS.cleanPageSide, turns)),
         text: null,

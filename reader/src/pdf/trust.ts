@@ -33,11 +33,13 @@ function isGarbled(texts: string[]): boolean {
 }
 
 /** Whether the page is better read from its picture alone. */
-export function needsWholeOcr(all: Character[], believed: Character[]): boolean {
-  return believed.length === 0 || believed.length < 0.7 * all.length;
+export function needsWholeOcr(all: Character[], believed: Character[], { pictures }: Drawings, view: View): boolean {
+  // A scanning app prints its name or a page number on the scan.
+  const isStampedScan = believed.length < 60 && pictures.some((box) => areaOf(box) > 0.5 * view.width * view.height);
+  return believed.length === 0 || isStampedScan || believed.length < 0.7 * all.length;
 }
 
-/** Where a page with a good layer may hold more text: in pictures, in outlines, or in a font that was not believed. */
+/** Where a page with a good layer may hold more text: in pictures, outlines and typed-in notes, or in a font that was not believed. */
 export function partsForOcr(drawings: Drawings, unread: Character[], view: View): Box[] {
   const sheet = boxBetween(0, 0, view.width, view.height);
   const pictures = joinNear(drawings.pictures.map((box) => ({ box, weight: 0 }))).filter(
@@ -47,7 +49,7 @@ export function partsForOcr(drawings: Drawings, unread: Character[], view: View)
     ({ box, weight }) => weight >= 120 && (box.width > 2.5 * box.height || areaOf(box) > 0.05 * areaOf(sheet)),
   );
   const words = joinNear(unread.map(({ box }) => ({ box, weight: 1 }))).filter(({ weight }) => weight > 1);
-  const parts = joinNear([...pictures, ...lettering, ...words]);
+  const parts = joinNear([...pictures, ...lettering, ...words, ...drawings.notes.map((box) => ({ box, weight: 0 }))]);
   return (parts.length > MOST_PARTS ? [boxAround(parts)] : parts.map(({ box }) => box))
     .map((box) =>
       boxBetween(
