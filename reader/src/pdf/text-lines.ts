@@ -33,7 +33,14 @@ export function linesOf(characters: Character[]): TextLine[] {
   });
 }
 
-function glyphsOf({ text, box, afterSpace }: Character, last: Character | undefined, vertical: boolean): Glyph[] {
+function glyphsOf(
+  { text, box: drawn, afterSpace }: Character,
+  last: Character | undefined,
+  vertical: boolean,
+): Glyph[] {
+  // A vertical line is an em wide, even in a proportional font.
+  const side = Math.max(drawn.width, drawn.height);
+  const box = vertical ? { ...drawn, x: centreX(drawn) - side / 2, width: side } : drawn;
   const letters = [...text];
   const width = box.width / letters.length;
   const glyphs = letters.map((letter, index) => ({
