@@ -19,7 +19,7 @@ const CHECKS = [
 ];
 
 /** Each would shut the fuzzer out of the rest, so it gets a family of its own. */
-const FINAL = ['POST /api/auth/signout', 'POST /api/family/leave', 'DELETE /api/me'];
+const FINAL = ['POST /api/auth/signout', 'POST /api/family/leave', 'DELETE /api/me', 'DELETE /api/me/devices/{id}'];
 
 /** Random ids find nothing, so a second pass gives each route a real one. */
 function realIds({ ids, urls }: Holdings): string {
@@ -59,6 +59,9 @@ async function fuzz(selection: string[], configOf: (holdings: Holdings) => strin
     'exit',
   );
   if (status !== 0) process.exitCode = 1;
+  if (selection.includes('--exclude-name') && (await owner.call('GET /notices')).code) {
+    throw new Error('The fuzzer shut itself out, and so tested little. Add the route that did it to FINAL.');
+  }
 }
 
 try {

@@ -14,9 +14,6 @@ import { type MemberChange, owned } from '../sync/family-scope';
 
 type FeedRow = typeof calendarFeeds.$inferSelect;
 
-/** Years of a large family's items. Calendars fetch the whole feed every few hours. */
-const FEED_ITEMS = 5000;
-
 function addressed(
   { settings }: Services,
   { id, childId, secret }: Pick<FeedRow, 'id' | 'childId' | 'secret'>,
@@ -80,7 +77,7 @@ export async function feedCalendar({ db }: Services, secret: string): Promise<st
     .leftJoin(children, eq(children.id, calendarFeeds.childId))
     .where(eq(calendarFeeds.secret, secret));
   const { feed, family, childName } = found(row, 'calendar feed');
-  const entries = await datedEntries({ db, familyId: family.id, userId: null }, { latest: FEED_ITEMS });
+  const entries = await datedEntries({ db, familyId: family.id, userId: null });
   return calendarOf(
     entries.filter(({ child }) => !feed.childId || !child || child.id === feed.childId),
     { name: childName ?? family.name, timeZone: family.timeZone, language: feed.language },

@@ -51,7 +51,7 @@ async function remind(services: Services, { device, user, family }: Due, now: nu
   const since = Math.max(Date.parse(dueAt) - 1, now - LATE_MS);
   const today = wallClockAt(since, timeZone).date;
   const where = between(items.date, today, addDays(today, user.reminderLeadDays + 1));
-  const entries = await datedEntries({ db, familyId: family.id, userId: user.id }, { where });
+  const entries = await datedEntries({ db, familyId: family.id, userId: user.id }, where);
   // A cover ends with its item's day.
   const told = device.reminded.filter((cover) => cover.slice(-today.length) >= today);
   const context = { ...user, now: since, timeZone, language: device.language, told: new Set(told) };

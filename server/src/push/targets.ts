@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { PushTarget } from '../contract/account';
 import type { Tx } from '../database/database';
 import type { Caller } from '../devices/caller';
@@ -10,11 +10,14 @@ import { isPushHost } from './push-hosts';
 
 export const NO_PUSH = { pushKind: null, pushToken: null, pushKeys: null, remindAt: null } satisfies Partial<DeviceRow>;
 
-/** Has the next round of reminders look at these users' web devices, whose hour, zone or family has changed. It looks from just after now, since this very moment may have been sent. */
-export async function replanReminders({ clock }: Services, tx: Tx, userIds: string[]): Promise<void> {
+/** From just after now, since this very moment's reminder may have been sent. One that is still due stays due. */
+const lookAgain = ({ clock }: Services): SQL => sql`least(${devices.remindAt}, ${instantAt(clock.now() + 1)})`;
+
+/** Has the next round of reminders look at these users' web devices, whose hour, zone or family has changed. */
+export async function replanReminders(services: Services, tx: Tx, userIds: string[]): Promise<void> {
   await tx
     .update(devices)
-    .set({ remindAt: sql`least(${devices.remindAt}, ${instantAt(clock.now() + 1)})` })
+    .set({ remindAt: lookAgain(services) })
     .where(and(inArray(devices.userId, userIds), eq(devices.pushKind, 'web')));
 }
 
@@ -23,7 +26,10 @@ export async function setPushTarget({ services, userId, deviceId }: Caller, targ
   if (target.kind === 'web' && !isPushHost(pushToken, services.settings.push.hosts)) {
     throw new Failure('PUSH_HOST_REFUSED', 'This push service is not on the server’s list of hosts.');
   }
-  const channel = target.kind === 'web' ? { pushKeys: target.subscription.keys } : { pushKeys: null, remindAt: null };
+  const channel =
+    target.kind === 'web'
+      ? { pushKeys: target.subscription.keys, remindAt: lookAgain(services) }
+      : { pushKeys: null, remindAt: null };
   await services.db.transaction(async (tx) => {
     // After a reinstall or another user's sign-in the same phone is a new device, and must not be told twice.
     await tx
@@ -34,7 +40,6 @@ export async function setPushTarget({ services, userId, deviceId }: Caller, targ
       .update(devices)
       .set({ pushKind: target.kind, pushToken, language: target.language, ...channel })
       .where(and(eq(devices.id, deviceId), eq(devices.userId, userId)));
-    await replanReminders(services, tx, [userId]);
   });
 }
 
