@@ -35,10 +35,12 @@ test("a newcomer's sample is read, ticked and found, costs nothing, and is all t
     const storageState = { cookies: await context.cookies(), origins: [] };
     const wiped = await openPhone({ baseURL: server.url, locale: 'ja-JP', storageState });
     await wiped.page.goto('/');
+    await button(wiped.page, 'はじめる').click();
     await button(wiped.page, '検索').click();
     await wiped.page.getByRole('searchbox').or(wiped.page.getByRole('textbox')).fill('上履き');
     await expect(wiped.page.getByTestId('search-result')).toHaveCount(1);
     expect((await wiped.api('GET', '/notices')).items).toEqual(before.items);
+    await expect(page.locator('#root').getByText(/^オフライン/)).toBeHidden({ timeout: 20_000 });
   } finally {
     await server.stop();
     await rm(folder, { recursive: true });
