@@ -145,7 +145,14 @@ describe('tables', () => {
     expect(cellsOf(page)).toEqual(texts);
   });
 
-  it('puts back a rule that the photo lost', () => {
+  it('parts two rows whose rule the photo lost', () => {
+    const page = printPage([table(rows)], 'ppocr');
+    const lost = [...new Set(page.rules.map(({ y1 }) => y1))].sort((a, b) => a - b)[2];
+    page.rules = page.rules.filter(({ y1, y2 }) => y1 !== lost || y2 !== lost);
+    expect(cellsOf(page)).toEqual(texts);
+  });
+
+  it('parts two columns whose rule the photo lost', () => {
     const page = printPage([table(rows)], 'ppocr');
     const lost = [...new Set(page.rules.map(({ x1 }) => x1))].sort((a, b) => a - b)[1];
     page.rules = page.rules.filter(({ x1, x2 }) => x1 !== lost || x2 !== lost);
