@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { planBackgroundWork } from './background';
+import { openBackupFolder } from './backup/nightly';
 import type { Database } from './database/database';
 import { type JobRunner, openJobs } from './jobs/jobs';
 import { listen } from './listen';
@@ -9,6 +10,7 @@ import { resumeReadings } from './reading/resume';
 import type { Services } from './services';
 import { loadSecrets } from './settings/secrets';
 import { openStorage } from './storage/open-storage';
+import { claimStorage } from './storage/owner';
 
 /** What differs between a real server and a test's. Whoever opened these closes them. */
 export type Parts = Pick<Services, 'settings' | 'clock' | 'log' | 'pageReader' | 'noticeReader'> &
@@ -27,16 +29,18 @@ export async function startServer({ database, ...parts }: Parts): Promise<Runnin
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const metrics = openMetrics();
-  const jobs = openJobs(database, !settings.databaseUrl, log, metrics);
+  const working = settings.role !== 'api';
+  const jobs = openJobs(database, { embedded: !settings.databaseUrl, working }, log, metrics);
   const storage = parts.storage ?? (await openStorage(settings));
   const secrets = await loadSecrets(db);
   const base = { ...parts, db, pool, signals, metrics, jobs, storage, secrets, stopping: stopping.signal };
   const services = { ...base, push: parts.push ?? createPushSender(base) };
 
   try {
-    const working = settings.role !== 'api';
+    await claimStorage(services);
+    if (working && settings.backupDir) await openBackupFolder(services, settings.backupDir);
     planBackgroundWork(services);
-    await jobs.start({ working });
+    await jobs.start();
     if (working) await resumeReadings(services);
     const listener = await listen(services);
     const stop = async (graceMs: number): Promise<void> => {

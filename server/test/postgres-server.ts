@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, existsSync, readdirSync } from 'node:fs';
+import { chownSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -9,6 +9,7 @@ import { onPath } from './needs';
 
 export interface PostgresServer {
   url: string;
+  pid(): number;
   /** `immediate` is a crash: the next start recovers from the write-ahead log. */
   stop(mode: 'fast' | 'immediate'): Promise<unknown>;
   start(): Promise<unknown>;
@@ -43,6 +44,7 @@ export async function startPostgres(programs: string): Promise<PostgresServer> {
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    pid: () => Number.parseInt(readFileSync(join(folder, 'data/postmaster.pid'), 'utf8'), 10),
     start,
     stop,
     remove: () =>

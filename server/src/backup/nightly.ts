@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { wallClockAt } from '@otayori/core/clock';
 import { serverTimeZone } from '../jobs/jobs';
@@ -21,6 +21,20 @@ const NIGHT = /^otayori-\d{4}-\d\d-\d\d\.tar$/;
 export type ListedFile = StoredFile & { sha256: string };
 
 const sharedPath = (folder: string, hash: string): string => join(folder, 'contents', hash.slice(0, 2), hash);
+
+/** At the start, so that a wrong folder shows then and not on the day that it is needed. */
+export async function openBackupFolder({ metrics }: Pick<Services, 'metrics'>, folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `OTAYORI_BACKUP_DIR: cannot write to ${folder} (${(error as NodeJS.ErrnoException).code}).`,
+    );
+  }
+  const last = (await nightsIn(folder)).at(-1);
+  if (last) metrics.lastBackup.set((await stat(join(folder, last))).mtimeMs / 1000);
+}
 
 export async function backUpNightly(
   services: Holdings & Pick<Services, 'log' | 'metrics'>,

@@ -5,6 +5,7 @@ import type { PoolClient } from 'pg';
 import { migrations, schemaVersion } from '../database/migrate';
 import { OperatorError } from '../operator-error';
 import { FAMILIES } from '../storage/keys';
+import { releaseStorage } from '../storage/owner';
 import { type Entry, jsonOf, readArchive } from './archive';
 import { FILE_LIST, type ListedFile, readShared } from './nightly';
 import { FORMAT, type Holdings, MANIFEST, type Manifest } from './snapshot';
@@ -67,6 +68,7 @@ export async function restore({ pool, storage }: Holdings, path: string, replace
       files,
     };
     await client.query('commit');
+    await releaseStorage(storage);
     await client.query('analyze');
     return restored;
   } catch (error) {

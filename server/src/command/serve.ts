@@ -19,12 +19,13 @@ export async function serve(args: string[]): Promise<void> {
   process.on('unhandledRejection', (err) => log.error({ err }, 'a promise failed with nobody waiting'));
 
   const [reader, database] = await Promise.all([startReader(settings), openDatabase(settings, log)]);
+  // `npm start` passes on the Ctrl-C that the terminal has already sent, so a second signal means nothing.
+  const askedToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const server = await startServer({ settings, log, database, clock: systemClock, ...reader });
   const control = settings.databaseUrl ? null : await openControl(server.services);
   console.log(startUpLines(settings, server.port, lan));
 
-  // `npm start` passes on the Ctrl-C that the terminal has already sent, so a second signal means nothing.
-  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await askedToStop;
   log.info('stopping');
   await Promise.all([server.stop(GRACE_MS), control?.close()]);
   await Promise.all([reader.pageReader.close(), database.close()]);

@@ -17,9 +17,9 @@ afterEach(() => jobs.stop(0));
 afterAll(() => database.close());
 
 async function startWorking(queue, handler, slots = 1) {
-  jobs = openJobs(database, true, log, openMetrics());
+  jobs = openJobs(database, { embedded: true, working: true }, log, openMetrics());
   jobs.work(queue, handler, { slots });
-  await jobs.start({ working: true });
+  await jobs.start();
 }
 
 test('a job of a transaction that is rolled back never runs', async () => {

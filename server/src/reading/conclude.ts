@@ -1,9 +1,11 @@
 import type { NoticePage } from '@otayori/reader/notice-reader';
 import { inArray } from 'drizzle-orm';
+import { isDatabaseDown } from '../database/outage';
 import { applyReading, failReading } from '../notices/apply-reading';
 import { pageReadings } from '../schema/readings';
 import type { Services } from '../services';
 import { originalKey } from '../storage/keys';
+import { isDiskFull } from '../storage/storage';
 import { withAttempts } from './attempts';
 import { derivedStem, imageKey, loadTexts, thumbnailKey } from './derived-files';
 import { progressOf } from './progress';
@@ -57,8 +59,13 @@ export async function concludeReading(services: Services, noticeId: string, give
   }
   const texts = loaded.flatMap((page) => page ?? []);
   const outcome = await withAttempts(services, giveUp, (signal) => noticeReader.read(texts, { capturedOn, signal }));
-  if (outcome.failure) await failReading(services, thisRound, outcome.failure.code, { pages });
-  else await applyReading(services, thisRound, outcome.value, pages);
+  if (outcome.failure) return failReading(services, thisRound, outcome.failure.code, { pages });
+  await applyReading(services, thisRound, outcome.value, pages).catch((err) => {
+    // An outage passes, and the job runs again. Anything else would fail each time, and leave the notice waiting for ever.
+    if (isDatabaseDown(err) || isDiskFull(err)) throw err;
+    services.log.error({ err }, 'a reading could not be stored');
+    return failReading(services, thisRound, 'READING', { pages });
+  });
 }
 
 async function loadPages({ storage }: Services, stem: string): Promise<NoticePage[] | null> {

@@ -4,6 +4,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { newFamily } from '../../test/people';
 import { useServer } from '../../test/scripted-reader';
 import { standInNoticeReader, standInPage, standInPageReader } from '../../test/stand-in-reader';
+import { releaseStorage } from '../storage/owner';
 import { DiskFull } from '../storage/storage';
 
 const readPage = vi.fn();
@@ -74,6 +75,15 @@ test('the third failed attempt fails the notice, and a retry reads only what is 
 
   expect((await parent.read(failed.id)).status).toBe('ready');
   expect(pagesRead()).toEqual(['outing']);
+});
+
+test('a reading that the database refuses fails the notice, and leaves nobody waiting', async () => {
+  await server.services.pool.query(`alter table notices add constraint refused check (full_text <> 'refused')`);
+
+  expect(await (await newFamily(server)).addNotice(sheet('refused'))).toMatchObject({
+    status: 'failed',
+    errorCode: 'READING',
+  });
 });
 
 test('a blurred page fails at once and is marked, and retaking it leaves the good page as it was read', async () => {
@@ -165,7 +175,7 @@ test('a notice whose jobs are lost is taken up again', async () => {
   expect(pagesRead().sort()).toEqual(['one', 'three', 'two']);
 });
 
-test('the sweep removes what no row names once it is an hour old, and nothing else', async () => {
+test('the sweep removes what no row names once it is an hour old, unless the store belongs to another database', async () => {
   const { storage } = server.services;
   const parent = await newFamily(server);
   const { id, familyId } = await parent.addNotice(sheet('outing'));
@@ -186,6 +196,10 @@ test('the sweep removes what no row names once it is an hour old, and nothing el
   await server.runSchedules('sweep');
   expect(await stored()).toEqual(before);
   server.moveClock(2 * 3_600_000);
+  await storage.put('owner', sheet('another database'));
+  await server.runSchedules('sweep');
+  expect(await stored()).toEqual(before);
+  await releaseStorage(storage);
   await server.runSchedules('sweep');
 
   expect(await stored()).toEqual(wanted);

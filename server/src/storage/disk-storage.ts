@@ -1,8 +1,11 @@
-import { open, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { writeDurably } from './durable-file';
 import { checkedKey, DiskFull, isDiskFull, type Storage, type StoredFile } from './storage';
+
+/** Files leave this much of the disk to the database, so that a full server can still be read and tidied. */
+const RESERVE_BYTES = 128 * 2 ** 20;
 
 export function diskStorage(root: string): Storage {
   const pathOf = (key: string): string => join(root, checkedKey(key));
@@ -22,6 +25,9 @@ export function diskStorage(root: string): Storage {
 
   return {
     async put(key, bytes) {
+      const { bavail, bsize, blocks } = await statfs(root);
+      // Some network file systems give no size at all.
+      if (blocks > 0 && bavail * bsize - bytes.length < RESERVE_BYTES) throw new DiskFull('The disk is nearly full');
       await writeDurably(pathOf(key), bytes).catch((cause) => {
         throw isDiskFull(cause) ? new DiskFull('The disk is full', { cause }) : cause;
       });

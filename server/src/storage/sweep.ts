@@ -5,6 +5,7 @@ import { noticeFiles, pages } from '../schema/notices';
 import { pageReadings } from '../schema/readings';
 import type { Services } from '../services';
 import { FAMILIES, originalKey } from './keys';
+import { claimStorage } from './owner';
 import type { StoredFile } from './storage';
 
 /** A file is written before the row that names it, so a young one may be about to get its row. */
@@ -13,9 +14,9 @@ const BATCH = 2000;
 const NOTICE_ID = /^families\/[^/]+\/notices\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\//;
 
 /** Removes the files that no row names: what a crash left half done, and the pages of earlier readings. */
-export async function sweepOrphans({ db, storage, clock, log }: Services, signal?: AbortSignal): Promise<number> {
-  // With no notice at all, this is more likely the wrong database than a store full of orphans.
-  if ((await db.select({ id: noticeFiles.id }).from(noticeFiles).limit(1)).length === 0) return 0;
+export async function sweepOrphans(services: Services, signal?: AbortSignal): Promise<number> {
+  const { db, storage, clock, log } = services;
+  if (!(await claimStorage(services))) return 0;
   let removed = 0;
   const sweep = async (files: StoredFile[]): Promise<void> => {
     signal?.throwIfAborted();
