@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as WebStream } from 'node:stream/web';
 import { calendarOf } from '@otayori/core/agenda/calendar';
 import { ActionItem, Child, Family, Notice, Tag } from '@otayori/core/wire/rows';
 import { eq, inArray, isNull, type SQL } from 'drizzle-orm';
@@ -107,5 +107,5 @@ export async function familyZip(member: Membership): Promise<ReadableStream<Uint
     yield* familyJson(member, family, addOriginal);
     zip.end();
   });
-  return ReadableStream.from<Uint8Array>(output);
+  return WebStream.from(output) as ReadableStream<Uint8Array>;
 }

@@ -2,12 +2,13 @@ import { wallClockAt } from '@otayori/core/clock';
 import { signedUrl } from '../devices/tokens';
 import { limitRate } from '../http/rate-limits';
 import type { Routes } from '../http/routes';
+import { streamed } from '../http/streamed';
 import { familyZip } from './family-zip';
 
 const download: Routes['GET /export'] = async (member, { http }) => {
   await limitRate(member.services, 'export', member.userId);
   const today = wallClockAt(member.services.clock.now(), member.family.timeZone).date;
-  return http.body(await familyZip(member), 200, {
+  return streamed(http, await familyZip(member), {
     'content-type': 'application/zip',
     'content-disposition': `attachment; filename="otayori-${today}.zip"`,
   });

@@ -38,10 +38,7 @@ export function mountRoutes(app: Hono, services: Services, routes: Routes): void
         body: body instanceof z.ZodType ? parsed(body, await jsonBody(http)) : undefined,
         http,
       });
-      if (answer instanceof z.ZodType) return http.json(answer.parse(result) as object);
-      // Hono drops the body of an answer to HEAD without closing what it streams from.
-      if (http.req.method === 'HEAD') await (result as Response).body?.cancel();
-      return result as Response;
+      return answer instanceof z.ZodType ? http.json(answer.parse(result) as object) : (result as Response);
     });
   }
 }

@@ -3,6 +3,7 @@ import type { Membership } from '../devices/caller';
 import { found } from '../http/failure';
 import { limitRate } from '../http/rate-limits';
 import type { Routes } from '../http/routes';
+import { streamed } from '../http/streamed';
 import { changeAs, type MemberChange } from '../sync/family-scope';
 import { type Download, noticeDetail, originalFile, pageImage, textRunsOf } from './detail';
 import type { WholeNotice } from './notice-rows';
@@ -17,7 +18,7 @@ const percentEncoded = (name: string): string =>
 
 async function send({ services }: Membership, http: Context, { key, mime, name }: Download): Promise<Response> {
   const { body, bytes } = found((await services.storage.stream(key)) ?? undefined, 'file');
-  return http.body(body, 200, {
+  return streamed(http, body, {
     'content-type': mime === 'text/plain' ? 'text/plain; charset=utf-8' : mime,
     'content-length': String(bytes),
     ...(name && { 'content-disposition': `attachment; filename*=UTF-8''${percentEncoded(name)}` }),

@@ -1,4 +1,5 @@
 import type { Routes } from '../http/routes';
+import { streamed } from '../http/streamed';
 import { createLiveChannels } from './live';
 import { pull } from './pull';
 
@@ -7,7 +8,7 @@ export function syncRoutes(): Pick<Routes, 'GET /notices' | 'GET /live'> {
   return {
     'GET /notices': (member, { query }) => pull(member, query.since),
     'GET /live': async (member, { http }) =>
-      http.body(await openLiveChannel(member), 200, {
+      streamed(http, await openLiveChannel(member), {
         'content-type': 'text/event-stream',
         // Proxies that buffer or compress would hold the events back.
         'cache-control': 'no-store, no-transform',

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
@@ -150,6 +152,19 @@ describe('the live channel', () => {
     await mother.ok('POST /items', newItem());
     await vi.waitFor(() => expect(his.heard).toEqual(['event: changed\ndata: {}']), 10_000);
     expect(theirs.heard).toEqual([]);
+  });
+
+  test('is let go when the client leaves before it opens, or asks only for its headers', async () => {
+    const headers = { authorization: `Bearer ${(await newFamily(server)).token}` };
+    const open = async () => (await server.services.metrics.liveConnections.get()).values[0].value;
+    const before = await open();
+    for (let tries = 0; tries < 5; tries++) {
+      const request = get(`${server.url}/api/live`, { headers, agent: false }).on('error', () => {});
+      await once(request, 'finish');
+      request.destroy();
+    }
+    expect((await fetch(`${server.url}/api/live`, { method: 'HEAD', headers })).status).toBe(200);
+    await vi.waitFor(async () => expect(await open()).toBeLessThanOrEqual(before), 10_000);
   });
 
   test('ends with its token', async () => {
