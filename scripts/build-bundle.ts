@@ -1,12 +1,15 @@
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT } from './freshness';
 
-/** The `otayori` command, its reader process and its database thread, side by side. Libraries stay in node_modules. */
+/**
+ * The `otayori` command, its reader process and its database thread, side by side. Libraries stay in node_modules.
+ * An earlier build's chunks stay too, since a server that is still running loads them on demand.
+ */
 export async function buildBundle(outdir: string): Promise<void> {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
-  const { metafile } = await build({
+  await build({
     absWorkingDir: ROOT,
     entryPoints: {
       otayori: 'server/src/command/main.ts',
@@ -21,11 +24,6 @@ export async function buildBundle(outdir: string): Promise<void> {
     target: 'node20.19',
     charset: 'utf8',
     external: Object.keys(dependencies),
-    metafile: true,
     logLevel: 'warning',
   });
-  const current = Object.keys(metafile.outputs).map((path) => join(ROOT, path));
-  for (const name of await readdir(outdir)) {
-    if (name.endsWith('.js') && !current.includes(join(outdir, name))) await rm(join(outdir, name));
-  }
 }

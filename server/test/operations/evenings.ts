@@ -31,6 +31,7 @@ export class Evenings {
   readonly #done: Evening[] = [];
   #parents: Promise<void>[] = [];
   #going = true;
+  #refusal: unknown;
   /** How many calls got no answer, or one that asked for patience. */
   repeated = 0;
 
@@ -40,7 +41,9 @@ export class Evenings {
     readonly photoEvery = Number.POSITIVE_INFINITY,
   ) {}
 
+  /** Throws where a parent was refused, so that no test waits for more in vain. */
   get count(): number {
+    if (this.#refusal) throw this.#refusal;
     return this.#done.length;
   }
 
@@ -50,7 +53,7 @@ export class Evenings {
       while (this.#going) this.#done.push(await this.#spend(++begun % this.photoEvery === 0));
     };
     this.#parents = Array.from({ length: parents }, keepGoing);
-    for (const parent of this.#parents) parent.catch(() => {});
+    for (const parent of this.#parents) parent.catch((error) => (this.#refusal = error));
     return this;
   }
 

@@ -17,12 +17,12 @@ const patiently = { timeout: 120_000 };
 const moreThan = (evenings: Evenings, count = evenings.count) =>
   expect.poll(() => evenings.count, patiently).toBeGreaterThan(count + 2);
 
-test('PostgreSQL can be restarted or crash under a running server, and open screens hear of later changes', async (context) => {
+test('PostgreSQL can be restarted or crash under a running server, and open screens are told to reconnect', async (context) => {
   const postgres = await startPostgres(needs(context, postgresPrograms(), 'PostgreSQL'));
   onTestFinished(postgres.remove);
   const server = await (await newServer({ DATABASE_URL: postgres.url, OTAYORI_DATABASE_CONNECTIONS: '3' })).start();
   const watcher = await newFamily(server);
-  const { heard } = await watcher.listen();
+  const { ended } = await watcher.listen();
   const evenings = new Evenings(server).begin(6);
 
   for (const mode of ['fast', 'immediate', 'fast', 'immediate'] as const) {
@@ -35,7 +35,8 @@ test('PostgreSQL can be restarted or crash under a running server, and open scre
 
   await evenings.endAndCheck();
   expect(evenings.repeated).toBeGreaterThan(0);
-  heard.length = 0;
+  await ended;
+  const { heard } = await watcher.listen();
   await watcher.ok('PATCH /family', { name: 'Suzuki-ke' });
   await expect.poll(() => heard.join(), patiently).toContain('changed');
 });
