@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Jest loads modules as CommonJS, where `import()` throws.
+  env: { test: { plugins: ['dynamic-import-node'] } },
+};

@@ -71,6 +71,8 @@ export interface FileStore {
   uri(name: string): Promise<string | null>;
   list(): Promise<string[]>;
   remove(names: string[]): Promise<void>;
+  /** Removes the copies that the camera, the pickers and sharing have left elsewhere. */
+  removeStrays?(): void;
   /** Rejects only when no answer came. */
   upload(name: string, upload: Upload): Promise<Answer>;
 }

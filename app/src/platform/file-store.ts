@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { FileStore } from '../data/ports';
+import { OUTGOING_FOLDER } from './outgoing-file';
+
+/** In the cache folder. The first three are named by Expo's modules. */
+const STRAYS = ['Camera', 'ImagePicker', 'DocumentPicker', OUTGOING_FOLDER];
 
 /** Among the documents, since the system empties the cache folder at will, and a queued capture may be the only copy. */
 export function openFileStore(): FileStore {
@@ -16,6 +21,10 @@ export function openFileStore(): FileStore {
     list: async () => folder.list().map((file) => file.name),
     async remove(names) {
       for (const file of names.map(fileOf)) if (file.exists) file.delete();
+    },
+    removeStrays() {
+      void Image.clearDiskCache();
+      for (const stray of STRAYS.map((name) => new Directory(Paths.cache, name))) if (stray.exists) stray.delete();
     },
     upload: (name, { url, mime, signal, onProgress }) =>
       fileOf(name).upload(url, {

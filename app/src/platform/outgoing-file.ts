@@ -1,5 +1,6 @@
 export type OutgoingFile = { name: string; mime: string } & ({ url: string } | { text: string });
 
+export const OUTGOING_FOLDER = 'outgoing';
 const LONGEST_NAME = 60;
 
 /** A notice's title may hold anything, and a file's name may not. The extension is kept. */

@@ -2,22 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { Problem } from '../data/problem';
-import { type OutgoingFile, safeFileName } from './outgoing-file';
+import { OUTGOING_FOLDER, type OutgoingFile, safeFileName } from './outgoing-file';
 
 export async function shareText(text: string): Promise<'shared' | 'copied'> {
   await Share.share({ message: text });
   return 'shared';
 }
 
-/** The other app may still be reading a file when the sheet closes, so it stays until the next is shared. */
-export function clearOutgoingFiles(): Directory {
-  const folder = new Directory(Paths.cache, 'outgoing');
-  if (folder.exists) folder.delete();
-  return folder;
-}
-
 export async function shareFile(outgoing: OutgoingFile): Promise<void> {
-  const folder = clearOutgoingFiles();
+  // The other app may still be reading a file when the sheet closes, so it stays until the next is shared.
+  const folder = new Directory(Paths.cache, OUTGOING_FOLDER);
+  if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, safeFileName(outgoing.name));
   if ('text' in outgoing) file.write(outgoing.text);

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@otayori/core/dates';
-import type { SourceType } from '@otayori/core/wire/rows';
+import type { FailureCode, SourceType } from '@otayori/core/wire/rows';
 import type { ProblemCode } from '../problem';
 
 export interface CaptureFile {
@@ -10,7 +10,7 @@ export interface CaptureFile {
   mime: string;
   bytes: number;
   state: 'waiting' | 'sent' | 'refused';
-  errorCode: ProblemCode | null;
+  errorCode: ProblemCode | FailureCode | null;
   /** A retake that the server has not been told of. */
   replaces?: boolean;
 }
@@ -25,7 +25,7 @@ export interface StoredCapture {
   capturedOn: CalendarDate;
   createdAt: string;
   state: 'draft' | 'queued' | 'adRequired' | 'refused' | 'failed' | 'sent';
-  errorCode: ProblemCode | 'UPLOAD' | null;
+  errorCode: CaptureFile['errorCode'];
   files: CaptureFile[];
   /** The server has the notice. */
   registered: boolean;

@@ -3,7 +3,7 @@ import type { SourceType } from '@otayori/core/wire/rows';
 import { newId } from '../ids';
 import type { Edits } from '../outbox/edits';
 import type { PickedFile, Platform } from '../ports';
-import { Problem } from '../problem';
+import { leaveForLater, Problem } from '../problem';
 import type { Replica } from '../replica/replica';
 import type { Client } from '../server/client';
 import type { CaptureFile, StoredCapture } from './capture';
@@ -68,9 +68,14 @@ export function createCaptures({ platform, queue, replica, client, edits, refres
     async add({ sourceType, files, batchId = null, draft }) {
       requireAcceptable(files, files.length);
       const id = newId();
-      await queue.withFiles(files, (kept) =>
-        list.put({ ...blank(id, sourceType, kept), batchId, state: draft ? 'draft' : 'queued' }),
-      );
+      const state = draft ? 'draft' : 'queued';
+      try {
+        await queue.withFiles(files, (kept) => list.put({ ...blank(id, sourceType, kept), batchId, state }));
+      } catch (error) {
+        // The user is told that it was not added, so it must not go on from memory.
+        await list.remove([id]).catch(leaveForLater);
+        throw error;
+      }
       return id;
     },
     async addPage(id, file) {

@@ -20,6 +20,8 @@ interface CachedImage {
 
 /** About 300 full pages. Pinned notices are kept besides. */
 export const IMAGE_CACHE_BYTES = 200 * 2 ** 20;
+/** The newest of the notices behind Home's rows are there offline even if this member never opened them. */
+const FETCHED_AHEAD = 10;
 const PREFIX = 'page-';
 const USE_PRECISION_MS = 3_600_000;
 
@@ -64,14 +66,19 @@ export class PageImages {
     return runs;
   }
 
-  /** Fetches what the pinned notices lack, then drops the pictures of pages that are gone and the least used. */
+  /** Fetches what pinned and current notices lack, then drops the pictures of pages that are gone and the least used. */
   readonly tend = coalesced(async () => {
     const { position, loaded } = this.replica.store.getState();
     if (!position || position.filling || loaded === 'current') return;
     const { storage, files } = this.platform;
     const { views } = this.replica.rows;
     const stored = new Set(await files.list());
-    for (const [page, size] of views.notices().flatMap((notice) => (notice.pinned ? imagesOf(notice) : [])))
+    const onHome = views.agenda().notices;
+    const recent = views
+      .notices()
+      .filter(({ id }) => onHome.has(id))
+      .slice(0, FETCHED_AHEAD);
+    for (const [page, size] of [...views.notices().filter(({ pinned }) => pinned), ...recent].flatMap(imagesOf))
       if (!stored.has(imageName(page, size))) await this.uriOf(page, size).catch(leaveForLater);
 
     const cached = parsed<CachedImage>(await storage.list('images')).sort((a, b) => b.usedAt - a.usedAt);
@@ -93,6 +100,7 @@ export class PageImages {
   async wipe(): Promise<void> {
     const { storage, files } = this.platform;
     this.wipes++;
+    files.removeStrays?.();
     await files.remove((await files.list()).filter((name) => name.startsWith(PREFIX)));
     await storage.write({ clear: ['images'] });
   }

@@ -117,12 +117,12 @@ export class Replica {
     }
   }
 
-  /** Catches up with storage after another tab has stored a page. */
-  async follow({ from, page }: PulledPage): Promise<void> {
+  /** Catches up with storage after another tab, or a background pull, has stored something. */
+  async follow(pulled?: PulledPage): Promise<void> {
     const stored = JSON.stringify(await readPosition(this.platform.storage));
     if (stored === JSON.stringify(this.position)) return;
-    const leadsThere = from === this.position?.cursor && stored === JSON.stringify(positionAfter(this.position, page));
-    if (leadsThere) this.take(page);
+    const page = pulled?.from === this.position?.cursor ? pulled?.page : undefined;
+    if (page && stored === JSON.stringify(positionAfter(this.position, page))) this.take(page);
     else await this.load();
   }
 

@@ -2,7 +2,7 @@ import type { Allowance, Me, ServerInfo, User } from '@otayori/core/wire/account
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesced } from '../pacing';
 import type { Platform } from '../ports';
-import { Problem } from '../problem';
+import { leaveForLater, Problem } from '../problem';
 import { parsed } from '../replica/stored-replica';
 import { Client } from '../server/client';
 import type { Transport } from '../server/transport';
@@ -29,8 +29,7 @@ export class Identity {
   readonly store: StoreApi<SessionState>;
   readonly credentials: Credentials;
   readonly client: Client;
-  /** Set while the user leaves the family, so that it is not taken for a removal. */
-  leaving = false;
+  private leaving = false;
   private readonly platform: Platform;
   private readonly wipe: Wipe;
 
@@ -60,6 +59,19 @@ export class Identity {
     if (this.credentials.token) await this.become(me);
   });
 
+  /**
+   * For the user's own leaving, signing out or deletion. The server ends the live channel and the token before it
+   * answers, and meanwhile that must be neither taken for a removal nor mended by signing in again.
+   */
+  async whileLeaving(work: () => Promise<void>): Promise<void> {
+    // Renews the token now, if its hour is up.
+    await this.refresh().catch(leaveForLater);
+    this.leaving = true;
+    await work().finally(() => {
+      this.leaving = false;
+    });
+  }
+
   async end(options: { forget: boolean; ended?: 'revoked' }): Promise<void> {
     const { storage, tabs } = this.platform;
     await this.credentials.signOut(options.forget);
@@ -71,6 +83,7 @@ export class Identity {
   }
 
   private readonly renew = coalesced(async () => {
+    if (this.leaving) throw new Problem('UNAUTHENTICATED');
     if (await this.credentials.renew(this.store.getState().user?.id)) return;
     await this.end({ forget: true, ended: 'revoked' });
     throw new Problem('DEVICE_REVOKED');

@@ -48,7 +48,10 @@ test.each([
   const mother = await newMember();
   await fill(mother);
   await mother.app.session.signOut({ forget });
+  await mother.app.refresh();
   await expectWiped(mother);
+  expect(sessionOf(mother).ended).toBeNull();
+  expect(mother.device.requests.at(-1)).not.toBe('POST /auth/signin');
   await restart(mother);
   expect(sessionOf(mother).status).toBe('signedOut');
   await mother.app.session.signIn();

@@ -78,25 +78,19 @@ export function createSession({ platform, transport, identity, sendAll }: Parts)
     joinFamily: (fields) => enterFamily(client.call('POST /families/join', { json: fields })),
     async leaveFamily({ deleteFamily, ...parting } = {}) {
       if (!deleteFamily) await requireSent(parting);
-      identity.leaving = true;
-      try {
-        await client.call('POST /family/leave', { json: { deleteFamily } });
-        await refresh();
-      } finally {
-        identity.leaving = false;
-      }
+      await identity.whileLeaving(() => client.call('POST /family/leave', { json: { deleteFamily } }).then(refresh));
     },
     async signOut({ forget, ...parting }) {
       await requireSent(parting);
-      const told = client.call('POST /auth/signout', { json: { forget } });
-      // Only the server can revoke the credential and its cookie; a plain sign-out also works offline.
-      await (forget ? told : told.catch(leaveForLater));
-      await identity.end({ forget });
+      await identity.whileLeaving(async () => {
+        const told = client.call('POST /auth/signout', { json: { forget } });
+        // Only the server can revoke the credential and its cookie; a plain sign-out also works offline.
+        await (forget ? told : told.catch(leaveForLater));
+        await identity.end({ forget });
+      });
     },
-    async deleteAccount() {
-      await client.call('DELETE /me');
-      await identity.end({ forget: true });
-    },
+    deleteAccount: () =>
+      identity.whileLeaving(() => client.call('DELETE /me').then(() => identity.end({ forget: true }))),
     refreshMe: refresh,
   };
 }

@@ -55,7 +55,13 @@ export function react(parts: EngineParts, alert: (message: PushMessage) => void)
   function wake(): void {
     keepLive();
     sendAll();
-    checkReminders();
+    release();
+    replica.follow().then(checkReminders, leaveForLater);
+  }
+
+  function release(): void {
+    const { status, allowance } = identity.store.getState();
+    if (status === 'inFamily') queue.release(allowance).catch(leaveForLater);
   }
 
   async function hear({ changed, pulled }: TabMessage): Promise<void> {
@@ -83,7 +89,7 @@ export function react(parts: EngineParts, alert: (message: PushMessage) => void)
     }),
     queue.list.store.subscribe((now, before) => gained('queued', now, before) && void sync.upload()),
     identity.store.subscribe((now, before) => {
-      if (now.status === 'inFamily') queue.release(now.allowance).catch(leaveForLater);
+      release();
       replan();
       if (now.status === before.status && now.user?.id === before.user?.id) return;
       dropLive();
@@ -99,6 +105,7 @@ export function react(parts: EngineParts, alert: (message: PushMessage) => void)
     transport.store.subscribe(({ online }) => {
       if (!online) return;
       sendAll();
+      checkReminders();
       tend();
     }),
     platform.visible.watch(() => (platform.visible.holds() ? wake() : sleep())),
