@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useCaptures } from '../../data/react/capture-hooks';
 import { useConnection, useSession } from '../../data/react/session-hooks';
 import { AdSheet } from './AdSheet';
 
@@ -14,7 +15,9 @@ export function useAdGate(): AdGate {
   const { allowance } = useSession();
   const { online } = useConnection();
   const [asking, setAsking] = useState<{ answer(rewarded: boolean): void } | null>(null);
-  const usedUp = online && allowance !== null && allowance.freeLeft + allowance.adCredits <= 0;
+  // A credit goes to the sheet that has waited longest, so behind others this one joins their prompt instead.
+  const othersWait = useCaptures().some(({ state }) => state === 'adRequired');
+  const usedUp = online && !othersWait && allowance !== null && allowance.freeLeft + allowance.adCredits <= 0;
   const end = (rewarded: boolean): void => {
     setAsking(null);
     asking?.answer(rewarded);

@@ -75,8 +75,16 @@ function Shoot(): ReactNode {
             </Text>
           )
         }
-        after={
-          notices > 0 && <Button label={common('done')} busy={finish.busy} onPress={finish.run} style={styles.done} />
+        after={(midShot) =>
+          notices > 0 && (
+            <Button
+              label={common('done')}
+              busy={finish.busy}
+              disabled={midShot}
+              onPress={finish.run}
+              style={styles.done}
+            />
+          )
         }
       >
         <ProblemBanner problem={finish.problem} />

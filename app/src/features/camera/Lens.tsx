@@ -41,7 +41,7 @@ interface LensProps {
   children: ReactNode;
   /** To either side of the shutter. */
   before?: ReactNode;
-  after?: ReactNode;
+  after?: (shooting: boolean) => ReactNode;
 }
 
 /** The live preview, or why there is none, and the shutter. */
@@ -78,13 +78,13 @@ export function Lens({ onPhoto, children, before, after }: LensProps): ReactNode
           filled
           aria-label={t('shutter')}
           aria-busy={shoot.busy}
-          disabled={!ready || shoot.busy}
+          disabled={!ready}
           onPress={shoot.run}
           style={styles.ring}
         >
           <View style={styles.disc} />
         </Touchable>
-        <View style={styles.side}>{after}</View>
+        <View style={styles.side}>{after?.(shoot.busy)}</View>
       </View>
     </View>
   );
