@@ -40,6 +40,7 @@ function addTo(event: Finding, statement: Statement, hours: TimeMention[]): void
   event.times = [...event.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
   if (line.label && span.text && (field === 'place' || field === 'fee'))
     event.notes = [...event.notes, join([line.label.span, span], ': ')];
+  if (field === 'audience') event.audience ??= span.text;
   if (field === 'fee') event.amountYen ??= findAmounts(span.text)[0]?.yen;
 }
 
@@ -49,7 +50,7 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
     const { label, days, row, section, span } = statement;
     const [hours, isDetail] = [
       hoursOf(statement),
-      label?.field === 'place' || (label?.field === 'fee' && !days.length),
+      label?.field === 'place' || label?.field === 'audience' || (label?.field === 'fee' && !days.length),
     ];
     if (section.isSlip || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
     const event = days[0]
@@ -87,7 +88,7 @@ function rainedOff(rainDate: Finding, findings: readonly Finding[], occasions: O
   );
 }
 
-/** Ties rain dates and deadlines to their event. The reserve day of a deadline is a deadline too. */
+/** Ties rain dates, deadlines and the things of a row to their event. The reserve day of a deadline is a deadline too. */
 export function addParents(findings: readonly Finding[], occasions: Occasions): void {
   for (const finding of findings) {
     const { kind, role, name, subject, statement, day } = finding;
@@ -100,6 +101,8 @@ export function addParents(findings: readonly Finding[], occasions: Occasions): 
           name: statement.label?.span,
           parent: undefined,
         });
+    } else if (kind === 'bring' && day) {
+      finding.parent = occasions.on(day, statement.row?.statements[0]?.span.text);
     } else if (kind === 'submit') {
       const event = occasions.named(`${subject?.text ?? ''} ${name.text}`);
       if (event && (event.day?.date ?? '') >= (day?.date ?? '')) finding.parent = event;

@@ -4,7 +4,7 @@ import type { Reading, TextSource } from '@otayori/core/wire/reading';
 import { findAudience, firstGradeOffsetOf } from '../language/audience';
 import { cleanText } from '../language/clean';
 import { dateStyleOf, monthIn, schoolYearIn } from '../language/dates';
-import { ADDRESSEE, PERIODICAL } from '../language/headings';
+import { PERIODICAL } from '../language/headings';
 import { type Block, paragraphsOf } from '../layout/blocks';
 import { layOut } from '../layout/lay-out';
 import type { PageText } from '../page';
@@ -15,7 +15,8 @@ import { readProseDeadlines, readUndatedDeadlines } from './deadlines';
 import { addDetails, addParents } from './details';
 import type { Finding, Notice } from './finding';
 import { type Header, readHeader } from './header';
-import { itemsOf, storable } from './items';
+import { storable } from './item-titles';
+import { itemsOf } from './items';
 import { type Line, linesOf } from './lines';
 import { mendPage } from './mend-page';
 import { merge } from './merge';
@@ -97,17 +98,13 @@ export function extractNotice(pages: PageText[], capturedOn: CalendarDate): Read
   const notice = { sections, rows, statements, isPeriodical, subject: isPeriodical ? null : subjectOf(header.title) };
   const issuer = printed(header.issuer ?? NO_SPAN);
   const context = { firstGradeOffset: firstGradeOffsetOf(issuer), today: header.noticeDate ?? capturedOn };
-  const addressee = paragraphs
-    .slice(0, 12)
-    .map((paragraph) => cleanText(paragraph.text))
-    .find((line) => ADDRESSEE.test(line));
   return {
     title: storable(printed(header.title ?? NO_SPAN), LIMITS.noticeTitle) || storable(fullText, 20) || capturedOn,
     issuer: storable(issuer, LIMITS.issuer) || null,
     noticeDate: header.noticeDate,
     fullText,
     items: itemsOf(findItems(notice, calendar), context),
-    audience: findAudience(addressee ?? '', context) ?? findAudience(title, context),
+    audience: findAudience(header.addressee?.text ?? '', context) ?? findAudience(title, context),
     engine: WEAKEST_FIRST.find((source) => pages.some((page) => page.source === source)) ?? 'text',
     textRuns,
   };

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@otayori/core/dates';
 import type { DoubtReason, ItemKind, ItemRole } from '@otayori/core/wire/reading';
 import type { TimeMention } from '../language/times';
 import type { Day } from './days';
@@ -22,7 +23,11 @@ export interface Finding {
   role?: ItemRole;
   /** The name comes from a heading or the title, not from the words at the date. */
   borrowedName?: boolean;
+  /** What 対象 says beside it. */
+  audience?: string;
   doubt?: DoubtReason;
+  /** Where its date is a guess, the next likeliest. */
+  otherDates?: CalendarDate[];
 }
 
 /** What every rule may know of the notice as a whole. */

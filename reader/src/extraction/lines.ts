@@ -114,5 +114,5 @@ function partsOf(span: Span, line: Line): Line[] {
 /** A paragraph's lines: one, or several where it holds a heading and its text, or two fields. */
 export function linesOf(paragraph: Paragraph, span = spanOf(paragraph), given: Partial<Line> = {}): Line[] {
   const line = { span: NO_SPAN, paragraph, bullet: '', label: null, hanging: paragraph.hanging ?? false, ...given };
-  return partsOf(span, line).filter((part) => part.span.text || part.label || (part.day && part.bullet));
+  return partsOf(span, line).filter((part) => part.span.text || part.label);
 }

@@ -1,8 +1,10 @@
+import type { CalendarDate } from '@otayori/core/dates';
 import { GIVING, PAST } from '../language/cues';
 import { ALSO_CALLED, GOES_WITH, isClosure, isRoutine, REHEARSAL } from '../language/events';
 import { announcedField } from '../language/fields';
 import { clausesOf } from './clauses';
 import type { Day } from './days';
+import { bestOf } from './evidence';
 import type { Finding, Notice } from './finding';
 import { isNote } from './line-roles';
 import { namedBy, sharedWord, subjectOf } from './naming';
@@ -14,6 +16,7 @@ export interface Occasion {
   event?: Finding;
   /** Nothing near the statement ties it to this day, or another day is almost as likely. */
   guessed?: boolean;
+  otherDates?: CalendarDate[];
 }
 
 /** What ties a statement to an event, and how strongly. The strongest sum wins. */
@@ -45,12 +48,6 @@ function naming({ name, subject }: Finding, text: string): number {
   const isRehearsal = REHEARSAL.test(name.text) && !REHEARSAL.test(text);
   return shared && Math.min(shared, 6) + shared / name.text.length - (isRehearsal ? 1.5 : 0);
 }
-
-const bestOf = <T>(list: readonly T[], score: (each: T) => number): T | undefined =>
-  list
-    .map((each) => ({ each, score: score(each) }))
-    .filter(({ score: value }) => value > 0)
-    .sort((a, b) => b.score - a.score)[0]?.each;
 
 /** Finds the event that a statement is about, from its words, its neighbours, its heading and the notice's title. */
 export class Occasions {
@@ -170,6 +167,11 @@ export class Occasions {
     const rival = others.find(
       ({ day, event }) => day.date !== best.day.date && event?.name.text !== best.event?.name.text,
     );
-    return { day: best.day, event: best.event, guessed: best.tie - (rival?.tie ?? 0) < LEAST_TIE + 0.5 };
+    return {
+      day: best.day,
+      event: best.event,
+      otherDates: rival && rival.tie >= LEAST_TIE ? [rival.day.date] : [],
+      guessed: best.tie - (rival?.tie ?? 0) < LEAST_TIE + 0.5,
+    };
   }
 }

@@ -20,8 +20,6 @@ const LIST_IN_SENTENCE =
   /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装)(?:は|として)、?(.{2,}?)(?:です|になります|となります|を|$)/d;
 /** What stands over a list of things that are not to be brought. */
 const OTHER_LIST = /回収|販売|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|かしだし|用意します/;
-/** The start of a legend's text, after its mark: ★…お弁当の日. */
-const LEGEND = /^(?:[…=:は]|・・|印|マーク|の(?:日|ついた|付いた))/;
 const VERB = /ます|ません|ください|ましょう|です/;
 
 const placed = (things: Thing[], at = 0): AskedThing[] => things.map((thing) => ({ ...thing, at }));
@@ -68,15 +66,6 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
   return placed(earlier.length ? earlier : thingsSpokenOf(previous), span.text.length);
 }
 
-/** A legend such as "★はお弁当の日です" speaks of every day that bears its mark. */
-function markedDays({ line }: Statement, notice: Notice): Occasion[] {
-  const [mark] = line.bullet;
-  if (!mark || line.day || !LEGEND.test(line.span.text)) return [];
-  return notice.rows
-    .filter((row) => row.statements.some((each) => each.line.paragraph.text.includes(mark)))
-    .map(({ day }) => ({ day }));
-}
-
 /** The day in the statement or its label, else that of the event which it is about. */
 function occasionOf(
   statement: Statement,
@@ -103,30 +92,25 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
   return notice.statements.flatMap((statement) => {
     const lead = statement.isSentence || statement.row ? undefined : notice.statements[statement.label?.lead ?? -1];
     const isForPaper = clausesOf(statement).some((clause) => asksForPaperwork(statement, clause, notice));
-    const isPaper = ({ name }: AskedThing): boolean =>
+    const isHandedIn = ({ name }: AskedThing): boolean =>
       isForPaper
         ? isPaperwork(name.text) || statement.days.length === 1
         : isPaperwork(name.text) && HANDING_IN.test(statement.span.text);
-    const things = thingsOf(statement, notice).filter((thing) => !isPaper(thing));
-    const marked = things.length ? markedDays(statement, notice) : [];
-    return things.flatMap(({ name, notes, at }) => {
-      const days = marked.length
-        ? marked
-        : [occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar)];
-      const isSure = isThing(name.text) || statement.label?.field === 'bring';
-      return days.map((occasion): Finding => {
-        const doubt = occasion?.guessed ? 'guessedDate' : isSure ? undefined : 'maybeNotAnItem';
-        return {
-          kind: 'bring',
-          name,
-          notes,
-          statement,
-          day: occasion?.day ?? null,
-          times: [],
-          parent: occasion?.event,
-          doubt,
-        };
-      });
+    const things = thingsOf(statement, notice).filter((thing) => !isHandedIn(thing));
+    return things.map(({ name, notes, at }): Finding => {
+      const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);
+      const { day = null, event: parent, guessed, otherDates } = occasion ?? {};
+      return {
+        kind: 'bring',
+        name,
+        notes,
+        statement,
+        day,
+        times: [],
+        parent,
+        doubt: guessed ? 'guessedDate' : undefined,
+        otherDates,
+      };
     });
   });
 }
