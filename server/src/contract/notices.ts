@@ -141,7 +141,7 @@ export const noticeEndpoints = {
     errors: ['DELETED'],
   },
   'DELETE /items/:id': { ...onItem, summary: 'Delete an item' },
-  'POST /items/:id/restore': { ...onItem, summary: 'Bring back a deleted item' },
+  'POST /items/:id/restore': { ...onItem, summary: 'Bring back a deleted item', errors: ['LIMIT_REACHED'] },
   'GET /search': {
     summary: 'Search the family’s notices',
     access: 'member',

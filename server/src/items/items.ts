@@ -46,6 +46,18 @@ function withRecentTicks(ticks: ItemRow['ticks'], stamps: Stamps): Pick<ItemRow,
   };
 }
 
+async function requireRoom(scope: FamilyScope, noticeId: string | null): Promise<void> {
+  const [beside, most] = noticeId
+    ? [eq(items.noticeId, noticeId), LIMITS.itemsPerNotice]
+    : [isNull(items.noticeId), LIMITS.paperlessItems];
+  if ((await scope.db.$count(items, owned(scope, items, beside, isNull(items.deletedAt)))) >= most) {
+    throw new Failure(
+      'LIMIT_REACHED',
+      `There may be at most ${most} items ${noticeId ? 'on a notice' : 'with no paper'}.`,
+    );
+  }
+}
+
 export async function addItem(
   change: MemberChange,
   { id, noticeId, editedAt, sentAt, ...given }: NewItem & EditTimes,
@@ -54,15 +66,7 @@ export async function addItem(
   const repeated = await itemById(change, id);
   if (repeated) return repeated;
   if (noticeId) undeleted(await noticeState(change, noticeId), 'notice');
-  const [beside, most] = noticeId
-    ? [eq(items.noticeId, noticeId), LIMITS.itemsPerNotice]
-    : [isNull(items.noticeId), LIMITS.paperlessItems];
-  if ((await db.$count(items, owned(change, items, beside, isNull(items.deletedAt)))) >= most) {
-    throw new Failure(
-      'LIMIT_REACHED',
-      `There may be at most ${most} items ${noticeId ? 'on a notice' : 'with no paper'}.`,
-    );
-  }
+  await requireRoom(change, noticeId ?? null);
   const fields = await withLiveReferences(change, id, given);
   const { stamps } = mergePatch({}, fields, change.stamp({ editedAt, sentAt }));
   const item = createdItem({ ...given, ...fields, id, noticeId }, familyId, change);
@@ -104,5 +108,7 @@ export async function deleteItem(change: Change, id: string): Promise<ItemRow> {
 
 export async function restoreItem(change: Change, id: string): Promise<ItemRow> {
   const item = found(await itemById(change, id), 'item');
-  return item.deletedAt ? saveItem(change, item, { deletedAt: null }) : item;
+  if (!item.deletedAt) return item;
+  await requireRoom(change, item.noticeId);
+  return saveItem(change, item, { deletedAt: null });
 }

@@ -41,9 +41,13 @@ function recognise(read: ReadItem[], known: Known[]): Map<number, Known> {
   const earlier = known.map((old) => ({ old, traits: traitsOf(old.readAs, old.place) }));
   const pairs = read.flatMap((item, at) => {
     const traits = traitsOf(item, item.place);
-    return earlier
-      .map(({ old, traits: other }) => ({ at, old, score: sameness(traits, other) }))
-      .filter(({ score }) => score > 0);
+    return (
+      earlier
+        // What a member typed for one day says nothing of the same thing on another.
+        .filter(({ old }) => !old.row || old.row.readAs || old.row.date === item.date)
+        .map(({ old, traits: other }) => ({ at, old, score: sameness(traits, other) }))
+        .filter(({ score }) => score > 0)
+    );
   });
   const [recognised, taken] = [new Map<number, Known>(), new Set<Known>()];
   for (const { at, old } of pairs.sort((a, b) => b.score - a.score)) {

@@ -23,6 +23,9 @@ export interface Upload {
 /** However many uploads are under way, only this many are in memory. */
 const FILES_IN_MEMORY = 3;
 
+/** What one family may have on its way at once, which the quota does not bound: one file can be sent many times. */
+const SPOOLED_BYTES = 2 ** 30;
+
 /** A file with no name, which the system frees even if the server is killed. */
 async function openSpool(folder: string): Promise<FileHandle> {
   const path = join(folder, `upload-${randomUUID()}`);
@@ -51,6 +54,7 @@ function asFailure(error: unknown): unknown {
 /** Gives the function that takes an upload. A body of the wrong length leaves the URL good for another try. */
 export function createReceiver(): (member: Membership, fileId: string, upload: Upload) => Promise<WholeNotice> {
   const inMemory = pLimit(FILES_IN_MEMORY);
+  const underWay = new Set<FileRow>();
 
   async function admit(member: Membership, file: FileRow, spool: FileHandle, received: number): Promise<WholeNotice> {
     try {
@@ -71,8 +75,13 @@ export function createReceiver(): (member: Membership, fileId: string, upload: U
   return async (member, fileId, upload) => {
     const file = await findFile(member, fileId);
     const notice = await liveNotice(member, file.noticeId);
-    const spool = await openSpool(member.services.settings.dataDir);
+    const spooled = [...underWay].reduce((sum, other) => sum + (other.familyId === file.familyId ? other.bytes : 0), 0);
+    if (spooled > SPOOLED_BYTES)
+      throw new Failure('RATE_LIMITED', 'Too many uploads are under way. Try again shortly.', 10);
+    underWay.add(file);
+    let spool: FileHandle | undefined;
     try {
+      spool = await openSpool(member.services.settings.dataDir);
       const received = await spoolBody(upload, file, spool);
       if (received !== file.bytes && received <= byteLimitOf(file.mime)) {
         const code = received > file.bytes ? 'FILE_TOO_LARGE' : 'INVALID_INPUT';
@@ -80,7 +89,8 @@ export function createReceiver(): (member: Membership, fileId: string, upload: U
       }
       return hasArrived(file) && received === file.bytes ? notice : await admit(member, file, spool, received);
     } finally {
-      await spool.close();
+      underWay.delete(file);
+      await spool?.close();
     }
   };
 }
