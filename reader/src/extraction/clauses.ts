@@ -1,4 +1,14 @@
-import { CANCELLED, CHANGE, DATELINE_AFTER, FORMER_AFTER, FORMER_BEFORE, PAST, QUESTION, RAIN } from '../language/cues';
+import {
+  CANCELLED,
+  CHANGE,
+  DATELINE_AFTER,
+  FORMER_AFTER,
+  FORMER_BEFORE,
+  GIVING,
+  PAST,
+  QUESTION,
+  RAIN,
+} from '../language/cues';
 import { CLOSURE } from '../language/events';
 import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
@@ -22,7 +32,7 @@ export interface Clause extends Stretch {
 
 /** 10日(金)の朝までに, in a skeleton. */
 const UNTIL_AFTER =
-  /^[^、。]{0,3}?[〓〼 の]*(?:朝|中|午前中|登[校園]時|夕方|お迎え時?)?[〓〼 ]*(?:まで(?!の[間期])|中に|以前)/;
+  /^[^、。]{0,3}?[〓〼 の]*(?:朝|中|午前中|登[校園]時|夕方|お迎え時?)?[〓〼 ]*(?:まで(?!の[間期])|[中内]に|以前)/;
 const BY_BEFORE = /\b(?:by|before|until|no later than|due(?: on| by)?|deadline(?: is|:)?)\b[^〓.]{0,6}(?:〓+ on )?$/i;
 const REPORTED_BEFORE = /(?:去る|先[日週月]|昨年|去年|昨日|前回)[^、。]{0,3}$/;
 /** 4月8日に行った測定, 5月24日が雨の場合 */
@@ -31,12 +41,15 @@ const ONLY_MENTIONED_AFTER =
 /** 今月の集金は、 before the day. */
 const DUE_TOPIC = /(?:集金|納入|提出|支払|回収|申込)(?:日|予定日?)?は、?$/;
 const MONEY_OBJECT = /集金袋|月謝袋|[費代料金円謝](?:\([^()]*\))?[をは]/;
+/** 11月14日の発表会の座席希望調査を…: the day is only part of a name, as it is not in 10日の練習の際に. */
+const MODIFIES = /^の(?![^、をはが]{0,8}(?:際|時|とき|朝|間|日)に|朝)/;
 const FROM_THEN_ON = /^[^、]{0,8}(?:から|より)/;
+const ASKS_ANYTHING = /ください|お願い|持たせ|行い|実施/;
 const RESERVE_DAY_AFTER = /^[^、。]{0,4}(?:予備日|順延)/;
 
 /** Whether the words after a day ask for something to be handed in, paid or applied for on it. */
 function asksOnTheDay(before: string, request: string, { label }: Statement): boolean {
-  if (/^の[^朝間]/.test(request) && request.length >= 12) return false;
+  if (MODIFIES.test(request) || FROM_THEN_ON.test(request.slice(0, 2))) return false;
   const isMoney = label?.field === 'fee' || MONEY_OBJECT.test(before + request);
   const pays = isMoney && (BRINGING.test(request) || /集め|お願い/.test(request)) && !/当日/.test(before + request);
   const applies =
@@ -58,6 +71,12 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   if (FORMER_AFTER.test(after) || FORMER_BEFORE.test(before)) return 'former';
   if (DATELINE_AFTER.test(after) || REPORTED_BEFORE.test(before) || ONLY_MENTIONED_AFTER.test(after)) return 'idle';
   if ((!day.surelyAhead && PAST.test(span.text.slice(day.end))) || QUESTION.test(span.text)) return 'idle';
+  if (
+    GIVING.test(request) &&
+    request.search(GIVING) < `${request}ください`.search(ASKS_ANYTHING) &&
+    /^に(?!は)/.test(request)
+  )
+    return 'idle';
   if (day.endDate) {
     const isWindow =
       /^(?:まで)?(?:の間|の期間内?|中)?に/.test(after) && (BRINGING.test(request) || /お願い/.test(request));
@@ -103,6 +122,10 @@ export function clausesOf(statement: Statement): Clause[] {
     CHANGE.test(span.text.slice(second.day.end)) &&
     /^[のにを]/.test(span.text.slice(first.day.end));
   if (isMoved) first.role = 'former';
+  // 26日は、24日の発表会の代休です: the second day only helps to name the first.
+  const named = second && statement.phrases.find(({ start }) => start === second.day.end + 1);
+  if (first && second && named?.particle === 'の' && /^は、?$/.test(span.text.slice(first.day.end, second.day.start)))
+    [first.end, second.end] = [second.end, named.end];
   return clauses.map((clause, at) => {
     const former = clauses[at - 1];
     return former?.role === 'former'

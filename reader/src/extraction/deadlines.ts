@@ -30,7 +30,7 @@ const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|�
 /** A sheet that goes back filled in is handed in, even where the verb is 持たせて. */
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
-const DATED_BY_EVENT = /の(?:日|当日|前日|際)(?:の朝)?(?:まで)?に|当日(?:の朝)?(?:まで)?に/;
+const DATED_BY_EVENT = /の(?:日|当日|前日|際)(?:の朝)?(?:まで)?に|(?:当日|初日)(?:の朝)?(?:まで)?に/;
 
 /** Whether a clause asks for a paper or money, and not for a thing (持たせて) or for nothing (15日まで行います). */
 export function asksForPaperwork(statement: Statement, clause: Clause, notice: Notice): boolean {

@@ -1,6 +1,7 @@
 import { findAmounts } from '../language/amounts';
 import { CONTACT, PAST } from '../language/cues';
 import { isClosure, isRoutine } from '../language/events';
+import { BARE_NAME } from '../language/paperwork';
 import type { TimeMention, TimeRole } from '../language/times';
 import type { Finding, Notice } from './finding';
 import type { Occasions } from './occasions';
@@ -27,9 +28,7 @@ export function hoursOf({ span, label, times, isSentence: isProse }: Statement):
   }
   const startsThen = ({ start }: TimeMention): boolean =>
     !isProse || /^[^、。]{0,12}(?:から|より)/.test(span.text.slice(start));
-  return times.filter((time) =>
-    time.role === 'plain' ? startsThen(time) : time.role !== 'limit' && time.role !== 'departure',
-  );
+  return times.filter((time) => (time.role === 'plain' ? startsThen(time) : time.role !== 'limit'));
 }
 
 function addTo(event: Finding, statement: Statement, hours: TimeMention[]): void {
@@ -105,7 +104,13 @@ export function addParents(findings: readonly Finding[], occasions: Occasions): 
       finding.parent = occasions.on(day, statement.row?.statements[0]?.span.text);
     } else if (kind === 'submit') {
       const event = occasions.named(`${subject?.text ?? ''} ${name.text}`);
-      if (event && (event.day?.date ?? '') >= (day?.date ?? '')) finding.parent = event;
+      const isAhead = (each?: Finding): boolean => (each?.day?.date ?? '') >= (day?.date ?? '');
+      const about =
+        event ??
+        (BARE_NAME.test(name.text) && !subject
+          ? occasions.of({ ...statement, row: null }, statement.span.text)?.event
+          : undefined);
+      if (about && isAhead(about)) Object.assign(finding, { parent: about, subject: event ? subject : about.name });
     }
   }
 }

@@ -6,7 +6,7 @@ import { isEnglish, type Phrase } from '../language/phrases';
 import { endsInThing } from '../language/things';
 import { type Clause, within } from './clauses';
 import { nameAt, wordsAt } from './naming';
-import { type Span, slice, withWord } from './span';
+import { type Span, slice, without, withWord } from './span';
 import type { Statement } from './statement';
 
 export interface NamedEvent {
@@ -17,6 +17,8 @@ export interface NamedEvent {
   announced: boolean;
   /** It is what the sentence is about: 給食は8月31日から始まります. */
   isTopic: boolean;
+  /** It is given as the reason for something else: 職員研修のため. */
+  isReason: boolean;
   score: number;
 }
 
@@ -37,12 +39,12 @@ const ENGLISH_PREDICATE =
 /** 準備のため, 本番に向けて: the reason, not the event. */
 const AS_REASON = /^〼*(?:の|が?ある)?ため|^に(?:向け|伴|備え)|^の(?:練習|準備|様子|代)/;
 /** Words that fit those frames and name no event. */
-const NO_EVENT_NAME = pattern`^(?:${words('当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始')}|.*[館室場園校中後前用])$`;
+const NO_EVENT_NAME = pattern`^(?:${words('祝日 当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始')}|.*(?:[館室場園校中後前用]|期間))$`;
 /** These name an event only as the sentence's topic: 次回の練習は. */
 const EVERYDAY_ACTIVITY = /^(?:練習|授業|学習|保育|指導|教室|レッスン|遊び)$/;
 
 function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent | null {
-  const { span, skeleton } = statement;
+  const { span, skeleton, phrases } = statement;
   const noun = wordsAt(statement, phrase);
   const after = skeleton.slice(phrase.end, phrase.end + 60);
   const inEnglish = isEnglish(span.text);
@@ -50,7 +52,11 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
   const isTopic = inEnglish
     ? ENGLISH_PREDICATE.test(span.text.slice(phrase.end))
     : isSubject && DATED_PREDICATE.test(skeleton.slice(day.end));
-  const isKnown = isEventName(noun) && (!EVERYDAY_ACTIVITY.test(noun) || isTopic);
+  const isKnown =
+    isEventName(noun) &&
+    (!EVERYDAY_ACTIVITY.test(noun) ||
+      isTopic ||
+      (TAKES_PLACE.test(after) && phrases[phrases.indexOf(phrase) - 1]?.particle !== 'の'));
   const isPredicate = IS_THE_DAY.test(after) && (isKnown || phrase.start - (day?.end ?? 0) <= 2);
   const announced =
     isTopic || (inEnglish ? isKnown && HAPPENING.test(span.text) : TAKES_PLACE.test(after) || isPredicate);
@@ -68,6 +74,7 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     name: fullName(statement, phrase),
     phrase,
     announced,
+    isReason: AS_REASON.test(after),
     isTopic: isTopic && phrase.particle !== 'を',
     score: evidence - against,
   };
@@ -81,7 +88,12 @@ function fullName(statement: Statement, phrase: Phrase): Span {
   if (isBare && before && phrase.start - before.end <= 1 && /^[はをがも]$/.test(before.particle))
     return slice(span, before.start, phrase.end);
   const isPlace = GOES_THERE.test(skeleton.slice(phrase.end)) && !isEventName(wordsAt(statement, phrase));
-  return isPlace ? withWord(nameAt(statement, phrase), 'へ行く') : nameAt(statement, phrase);
+  if (isPlace) return withWord(nameAt(statement, phrase), 'へ行く');
+  // visit the fire station
+  const object = /^visit$/i.test(wordsAt(statement, phrase)) ? phrases[phrases.indexOf(phrase) + 1] : undefined;
+  return object
+    ? slice(span, phrase.start, object.end)
+    : without(nameAt(statement, phrase), /(?<=..)の?(?:当日|本番)$/);
 }
 
 /** The phrases of a sentence, or of one clause, that may name an event, best first. */

@@ -66,6 +66,7 @@ function leadingLabel(span: Span): { label: LineLabel; value: Span } | null {
       start > 1 && (start < head.length || head.length === span.text.length) ? labelIn(slice(span, 0, start)) : null;
     if (!label) continue;
     const isMarked = /[^ ]/.test(head.slice(start, end)) || start === span.text.length;
+    if (start === end && start < span.text.length && isSentence(span.text)) continue;
     // English labels are everyday words, and "Please bring a hat" is a sentence.
     if (!isMarked && (/[a-z]$/i.test(label.span.text) || /\d/.test(label.qualifier.text.slice(0, 1)))) continue;
     return { label, value: trim(slice(span, end), ' :;…‥・】]>〉》') };

@@ -1,3 +1,4 @@
+import { RAIN } from '../language/cues';
 import { monthIn } from '../language/dates';
 import { announcedField } from '../language/fields';
 import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../language/headings';
@@ -202,7 +203,13 @@ class Outliner implements Outline {
       const named = statement.days.findLast(
         (day) => day.month && day.date >= (calendar.noticeDate ?? calendar.capturedOn),
       );
-      calendar = { ...calendar, month: named?.month ?? calendar.month, lastNamed: calendar.lastNamed ?? named?.date };
+      calendar = {
+        ...calendar,
+        month: named?.month ?? calendar.month,
+        lastNamed: RAIN.test(sentence.text)
+          ? calendar.lastNamed
+          : (named?.endDate ?? named?.date ?? calendar.lastNamed),
+      };
       const field = announcedField(sentence.text);
       if (field) this.label = { field, span: NO_SPAN, qualifier: NO_SPAN, lead: statement.order };
     }

@@ -94,9 +94,17 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
   const telling = [label, fee].filter((each) => each && !BARE_NAME.test(each.text));
   const headed = heading && isPaperwork(heading.text) ? heading : null;
   const name =
-    [own, ...telling, wish && action, headed, paperBefore(statement, notice), label, fee, action].find(
-      (each) => each?.text,
-    ) ?? NO_SPAN;
+    [
+      BARE_NAME.test(own.text) ? telling[0] : null,
+      own,
+      ...telling,
+      wish && action,
+      headed,
+      paperBefore(statement, notice),
+      label,
+      fee,
+      action,
+    ].find((each) => each?.text) ?? NO_SPAN;
   const base = { kind: 'submit' as const, statement, borrowedName: !own.text, day: null, times: [], notes: [] };
   if (!BARE_NAME.test(name.text.replace(ASIDE, ''))) return { ...base, name };
 

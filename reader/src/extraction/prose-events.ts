@@ -1,5 +1,5 @@
 import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, PAST, RULED_OUT } from '../language/cues';
-import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName } from '../language/events';
+import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LATE_START } from '../language/events';
 import { anyOf, type Stretch } from '../language/pattern';
 import { ASIDE, isEnglish } from '../language/phrases';
 import { BRINGING } from '../language/requests';
@@ -16,6 +16,7 @@ type Naming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'doubt'>;
 
 /** A sentence that speaks of the day of an event without giving its date. */
 const ON_THAT_DAY = /期間中|当日|この日|の日は/;
+const UNUSUAL_DAY = anyOf([CLOSURE, EARLY_DISMISSAL, LATE_START]);
 const ASKS = /ください|お願い|ましょう|\bplease\b/i;
 
 const isDayOff = (name: Span): boolean => CLOSURE.test(name.text) || EARLY_DISMISSAL.test(name.text);
@@ -44,13 +45,31 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
     : null;
 }
 
+/** A closure or a changed hour is the news of its day, whatever its reason: 職員研修のため、13時30分下校. */
+function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undefined): Naming | null {
+  const text = statement.span.text.slice(clause.start, clause.end);
+  const [phrased] = stretchesOf(
+    text.replace(ASIDE, (aside) => ' '.repeat(aside.length)),
+    UNUSUAL_DAY,
+  );
+  const isPhrase = phrased && (isEnglish(text) || /\d|ありません/.test(text.slice(phrased.start, phrased.end)));
+  const name =
+    best && isDayOff(best.name)
+      ? best.name
+      : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
+  if (!name) return null;
+  const reason =
+    best && !isDayOff(best.name) && isEventName(best.name.text)
+      ? best
+      : eventsIn(statement, clause).find(({ isReason }) => isReason);
+  return { name, subject: reason && !name.text.includes(reason.name.text) ? reason.name : undefined };
+}
+
 function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undefined, notice: Notice): Naming | null {
   const text = statement.span.text.slice(clause.start, clause.end);
   const predicate = statement.span.text.slice(clause.day.end, clause.end).replace(ASIDE, '');
-  const phrased = isEnglish(text) ? stretchesOf(text, anyOf([CLOSURE, EARLY_DISMISSAL]))[0] : undefined;
-  if (phrased && !(best && isDayOff(best.name)))
-    return { name: slice(statement.span, clause.start + phrased.start, clause.start + phrased.end) };
-  if (best && isDayOff(best.name)) return { name: best.name };
+  const dayOff = dayOffIn(statement, clause, best);
+  if (dayOff) return dayOff;
   if (AS_USUAL.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
   if (!best?.announced && (RULED_OUT.test(predicate) || /ありません/.test(predicate))) return null;
   if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);

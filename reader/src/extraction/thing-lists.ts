@@ -20,6 +20,14 @@ const FRAME =
 const NOT_LISTED =
   /^(?:特に)?(?:なし|ありません)|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
 
+/** リュック(お弁当・水筒・敷物) lists what to pack, each to be ticked. */
+function withContents(thing: Thing): Thing[] {
+  const contents = /リュック|かばん|カバン|ナップ/.test(thing.name.text) ? thing.notes.flatMap(listedThings) : [];
+  return contents.length > 1 && contents.every(({ name }) => endsInThing(name.text))
+    ? [{ ...thing, notes: [] }, ...contents]
+    : [thing];
+}
+
 /** The things of a list: お弁当、水筒(お茶か水)・着替え1組. Brackets and quantities become notes. */
 export function listedThings(list: Span): Thing[] {
   const inEnglish = isEnglish(list.text);
@@ -48,7 +56,7 @@ export function listedThings(list: Span): Thing[] {
         /\p{L}{2}/u.test(name.text) &&
         !/[てたるすいずにん]$|[をがは]./.test(skeletonOf(name.text, []).replace(/^[ぁ-んー]{2,6}$/, '')));
     return isPlausible && !isRuledOut && !NOT_LISTED.test(name.text)
-      ? [{ name, notes: [...quantities, ...asides] }]
+      ? withContents({ name, notes: [...quantities, ...asides] })
       : [];
   });
 }

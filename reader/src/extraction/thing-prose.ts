@@ -1,5 +1,6 @@
 import { PAST, QUESTION, RULED_OUT, SUPPLIED } from '../language/cues';
 import { isEventName } from '../language/events';
+import { HANDING_IN } from '../language/paperwork';
 import { anyOf, everywhere, madeOf, type Stretch } from '../language/pattern';
 import { ASIDE, isEnglish, LIST_PARTICLE, type Phrase } from '../language/phrases';
 import { BRINGING, DESCRIBING, MAYBE_BRINGING, NOT_AFTER_ALL, OTHER_VERB, PREPARING } from '../language/requests';
@@ -83,10 +84,11 @@ function isObjectOf(statement: Statement, phrase: Phrase, request: Request): boo
     case 'について':
       return !TOPIC_ENDS.test(gap) && (!request.isWeak || !/を/.test(gap.replace(everywhere(PREPARING), '')));
     case 'が':
-      return isDirect || /^(?:あり|あれ|ござい)/.test(gap);
+      return isDirect || /^(?:あり|あれ|ござい|ない|足り)/.test(gap);
     case 'に':
       return THING_WITH_NI.test(between) || BAG_FILLED.test(span.text.slice(phrase.start, request.end));
     case 'で':
+      return isDirect && gap.length <= 1 && !HANDING_IN.test(span.text.slice(request.start, request.end));
     case 'の':
       return isDirect && gap.length <= 1;
     default:
@@ -116,7 +118,9 @@ function objectsOf(statement: Statement, request: Request, from: number): Phrase
     phrase.particle === 'を' && !known.includes(phrase) && known.some(({ particle }) => particle === 'は');
   if (chosen.length || request.isWeak) return chosen.filter((phrase) => !isDoneTo(phrase));
   // コンパスを使うので、持参してください
-  const used = statement.skeleton.slice(0, request.start).search(/(?:使[いう]|使用|必要)[^、]{0,5}(?:ので|ため)/);
+  const used = statement.skeleton
+    .slice(0, request.start)
+    .search(/(?:使[いう]|使用|必要|配|持ち帰|お渡し)[^、]{0,5}(?:ので|ため)/);
   if (used > from) return objectsOf(statement, { start: used, end: used, isWeak: true }, from);
   return phrases
     .filter(
@@ -138,15 +142,29 @@ function thingAt(statement: Statement, phrase: Phrase, at: number): AskedThing {
   return { name: described ? slice(span, phrase.start - described, phrase.end) : name, notes, at };
 }
 
+/** ズボンまたはスカート is one thing to tick. */
+function withAlternatives({ skeleton }: Statement, phrases: Phrase[]): Phrase[] {
+  const isEither = (first?: Phrase, second?: Phrase): boolean =>
+    Boolean(first && second && /^(?:か|または)$/.test(skeleton.slice(first.end, second.start)));
+  return phrases.flatMap((phrase, at) => {
+    const previous = phrases[at - 1];
+    if (isEither(phrase, phrases[at + 1])) return [];
+    return [previous && isEither(previous, phrase) ? { ...phrase, start: previous.start } : phrase];
+  });
+}
+
 function namedThings(statement: Statement, requests: Request[]): AskedThing[] {
   let from = 0;
   return requests.flatMap((request) => {
-    const supplied = stretchesOf(statement.span.text.slice(0, request.end + 4), SUPPLIED).at(-1);
+    const supplied = stretchesOf(
+      statement.span.text.slice(0, request.end + 4).replace(/配[布付]し/, '   '),
+      SUPPLIED,
+    ).at(-1);
     const objects = objectsOf(statement, request, Math.max(from, supplied?.end ?? 0));
     const asked = isAsked(statement, request);
     if (objects.length || !asked) from = request.end;
     const named = objects.filter((phrase) => objects.length === 1 || bareWords(statement, phrase) !== '荷物');
-    return asked ? named.map((phrase) => thingAt(statement, phrase, request.start)) : [];
+    return asked ? withAlternatives(statement, named).map((phrase) => thingAt(statement, phrase, request.start)) : [];
   });
 }
 

@@ -1,6 +1,6 @@
 import { CONTACT } from '../language/cues';
 import { announcedField } from '../language/fields';
-import { HANDING_IN } from '../language/paperwork';
+import { HANDING_IN, WORK } from '../language/paperwork';
 import { MAYBE_BRINGING } from '../language/requests';
 import { isThing } from '../language/things';
 import { clausesOf, isDeadline } from './clauses';
@@ -95,7 +95,9 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
     const isHandedIn = ({ name }: AskedThing): boolean =>
       isForPaper
         ? isPaperwork(name.text) || statement.days.length === 1
-        : isPaperwork(name.text) && HANDING_IN.test(statement.span.text);
+        : (isPaperwork(name.text) ||
+            (WORK.test(name.text) && /提出/.test(statement.span.text) && !statement.days.length)) &&
+          HANDING_IN.test(statement.span.text);
     const things = thingsOf(statement, notice).filter((thing) => !isHandedIn(thing));
     return things.map(({ name, notes, at }): Finding => {
       const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);

@@ -40,7 +40,7 @@ export const DATE_FORMS: RegExp[] = [
   // 令和8年5月22日, 五月二十二日, 5がつ22にち, 7月7・8・9日, 5月22(金)
   pattern`${NO_NUMBER_BEFORE}${YEAR_PART}(?<month>${N})${GATSU}(?<day>${N})(?:${NICHI}(?!間)|${WEEKDAY_AHEAD}|${MORE_DAYS_AHEAD})`,
   // Friday, October 16, 2026
-  pattern`${LEADING_WEEKDAY}?(?<month>${MONTH_NAME})\.? ?(?<day>\d{1,2})${ORDINAL}?(?![\d:a-z])(?:,? ?(?<year>20\d\d))?`,
+  pattern`${LEADING_WEEKDAY}?(?<month>${MONTH_NAME})\.? ?(?<day>\d{1,2})${ORDINAL}?(?![\da-z]|:\d)(?:,? ?(?<year>20\d\d))?`,
   // Wednesday 10th March 2027
   pattern`${DAY_FIRST} ?(?:of )?(?<month>${MONTH_NAME})(?! ?\d{1,2}${ORDINAL}?(?![\d:.]| ?[ap]m))(?:,? (?<year>20\d\d))?`,
   // The 10 of 10-12 March

@@ -21,6 +21,7 @@ const ENGLISH_OCCASIONS = `
 /** Days without school or lessons: 振替休業日, 学級閉鎖, レッスンはお休み. */
 export const CLOSURE = anyOf([
   pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|休み(?!時間|明け|中|前)`,
+  /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし)/,
   /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
 
@@ -29,9 +30,12 @@ const CLOSURE_ITSELF = pattern`${CLOSURE}(?:日|期間|開始|です|の日)?(?:
 /** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
 export const EARLY_DISMISSAL = anyOf([
   /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
-  /(?:一斉|集団)下校|(?:\d|[時分半頃]|ごろ)に? ?(?:完全)?(?:下校|降園)|(?:下校|降園)(?:時[刻間])? ?\d/,
+  /(?:一斉|集団)下校|\d{1,2}[:時](?:\d\d分?|半)?(?:頃|ごろ)?に? ?(?:完全)?(?:下校|降園)|[時分半] ?(?:下校|降園)|(?:下校|降園)(?:時[刻間])? ?\d/,
   /early (?:dismissal|release|finish|closure)|(?:school|class(?:es)?) (?:will )?(?:finish|end|close|be dismissed|dismiss)(?:e?s)? early|half[- ]day|minimum day/,
 ]);
+
+/** 10時20分登校とします */
+export const LATE_START = /\d{1,2}[:時](?:\d\d分?|半)?(?:登[校園])(?=と|に|です)|(?:late|delayed) (?:start|opening)/i;
 
 /** Words that name an event wherever they stand in a phrase. */
 export const EVENT_WORD = pattern`${words(OCCASIONS)}`;

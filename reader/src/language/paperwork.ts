@@ -5,7 +5,7 @@ export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?:�
 
 /** What may be handed in like a form, or carried like a thing: 健康観察カード, 作品. */
 export const WORK =
-  /(?:カード|シート|プリント|作品|短歌|俳句|標語|ポスター|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒)$/;
+  /(?:カード|シート|プリント|作品|短歌|俳句|標語|ポスター|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒|ワーク|ノート|ドリル)$/;
 
 /** The ending of a payment's name: 給食費, バス代, 入館料, 積立金. */
 export const PAYMENT = /(?:[費代料](?:用|金|等)?|(?<![年針料])金|月謝|謝礼|残高|ひよう|おかね)$/;
@@ -25,11 +25,11 @@ export const PAYING =
 
 /** Asking for a reply or an application. */
 export const APPLYING =
-  /申込|申請|応募|募集|エントリー|予約|注文|受付|登録|\b(?:appl(?:y|ications?)|regist(?:er|ration)|sign[- ]up|book|order|enrol)/i;
+  /申込|申請|応募|募集|エントリー|予約|注文|受付|登録|\b(?:appl(?:y|ications?)|regist(?:er|ration)|sign[- ]up|(?<=(?:to|please) )book|booking|order|enrol)/i;
 
 /** Asking for something to be handed in or answered. */
 export const HANDING_IN = anyOf([
-  /提出|お出し|出して|出しま|お渡しく|渡して|手渡し|お届け|届けて|お返し|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|投函|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
+  /提出|お出し|出して|出しま|お渡しく|渡して|手渡し|お届け|届けて|お返し|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
   /お知らせ(?:ください|願|いただ)|ご?連絡(?:を?(?:ください|お願い)|願|して|いただ)|お伝えください|ご記入/,
   /\b(?:return|submit|hand(?:ed)? in|turn(?:ed)? in|send (?:in|back)|complete|sign|reply|respond|rsvp|let us know|confirm|fill)/,
 ]);

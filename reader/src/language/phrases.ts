@@ -11,7 +11,7 @@ const KNOWN_WORDS = [
   THING_WORD,
   EVENT_WORD,
   CLOSURE,
-  /だより|おたより|お知らせ|お迎え|はがき|[ぁ-ん]{2,6}(?:組|ぐみ)|子ども|こども|預かり/,
+  /(?<=^|[、 とやはに])(?:のり|かさ|くつ|はし|くし|ふで|ひも|ほん)(?=[とをや、も])|だより|おたより|お知らせ|お迎え|はがき|[ぁ-ん]{2,6}(?:組|ぐみ)|子ども|こども|預かり/,
 ].map(everywhere);
 const QUOTED = /「[^「」]{1,40}」|『[^『』]{1,40}』/g;
 export const ASIDE = /\([^()]{0,80}\)/g;
@@ -50,7 +50,7 @@ const ENGLISH_GRAMMAR = pattern`^${words(`
   is are was were be been being will would shall should must can may has have had do does on in at by to for from with of until before after
   during through and or but so as if when which who than later also next last held take takes place begin begins start starts end ends
   return returned submit submitted send sent complete completed sign signed pay paid bring hand collected due moved postponed rescheduled
-  join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
+  run runs turned turn join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
 `)}$`;
 
 export function isEnglish(text: string): boolean {
@@ -67,7 +67,10 @@ function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
     const isTitleCase =
       last && /^[A-Z][^ ,]* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
     if (last && (gap === ' ' || isTitleCase)) last.end = end;
-    else phrases.push({ start, end, particle: ' ' });
+    else {
+      if (last && /^,? and (?:the |an? |your )?[$£¥]?$/.test(gap ?? '')) last.particle = 'と';
+      phrases.push({ start, end, particle: ' ' });
+    }
   }
   return phrases;
 }

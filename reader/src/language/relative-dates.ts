@@ -86,6 +86,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
 /** Days named from the day last spoken of. */
 const FOLLOWING: [RegExp, Reckon][] = [
   [everywhere(pattern`(?<week>翌週)の?(?<weekday>${WEEKDAY})${YOUBI}`), onWeekday], // 翌週の月曜日
+  [/期間(?=[内中]に)|それ(?=までに)|(?:この日|期日|期限|締切日?)(?=までに)/g, (day) => day],
   [/(?<=^|[、は])翌日(?=[はに])|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
 ];
 const FORMS = RELATIVE_FORMS.map(([form, reckon]) => [everywhere(form), reckon] as const);
