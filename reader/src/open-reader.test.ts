@@ -8,7 +8,7 @@ import { fixture, photograph, printed } from '../test/photograph';
 import { scratchFolder } from '../test/scratch';
 import { textLost } from '../test/text-lost';
 import { pipelineOf } from './intake/resample';
-import { openPageReader } from './open-reader';
+import { openPageReader, type Reader } from './open-reader';
 
 const LETTER = await printed(fixture('awkward/readable/clean.pdf'));
 const LETTER_TEXT = String(fixture('awkward/readable/clean.txt'));
@@ -28,7 +28,7 @@ const AWKWARD = {
 
 for (const engine of ['ppocr', 'tesseract'] as const) {
   describe.skipIf(engine === 'ppocr' && LACKS_MODEL)(`with ${engine}`, () => {
-    let reader;
+    let reader: Reader;
     beforeAll(async () => {
       reader = await openPageReader({ engine, modelsDir: MODELS_DIR, cores: 2 });
       return () => reader.close();

@@ -4,15 +4,16 @@ import { bitmapOf, pipelineOf } from './resample';
 
 /** The long side of the map of the light that fell on the page. */
 export const LIGHT_MAP_SIDE = 160;
-/** Anything dark that is narrower than twice this, on the map, is print and not shadow. */
-const WIDEST_PRINT = 8;
+/** Radii on the map. What is dark and narrower than the first is print; narrower than the second, a shaded panel. */
+const WIDEST_PRINT = 3;
+const WIDEST_PANEL = 9;
 const PAPER = 244;
 /** Shadows take at most this share of the light; what is darker is a picture, and stays dark. */
 const DEEPEST_SHADOW = 0.6;
 
 /** Brightens a colour page in place until its paper is evenly lit. `miniature` is the same page, small. */
 export async function evenOutLighting(page: Bitmap, miniature: Bitmap): Promise<void> {
-  const light = withoutDarkMarks(brightestChannel(miniature), WIDEST_PRINT);
+  const light = lightOn(brightestChannel(miniature));
   const [paper = 255] = percentiles(light.data, [0.9]);
   const floor = Math.max(paper * (1 - DEEPEST_SHADOW), 24);
   const gains = Uint16Array.from({ length: 256 }, (_, level) => Math.max(256, (256 * PAPER) / Math.max(level, floor)));
@@ -26,6 +27,27 @@ export async function evenOutLighting(page: Bitmap, miniature: Bitmap): Promise<
       for (const end = Math.min(at + 12, rowEnd); at < end; at++) pixels[at] = (pixels[at]! * gain) >> 8;
     }
   }
+}
+
+/**
+ * A shadow is wide or comes in from the side, and a shaded panel is neither. So the wide and the outermost shades are
+ * spread into whatever is as dark and touches them, which gives a shadow its corners and fingers back.
+ */
+function lightOn(page: Bitmap): Bitmap {
+  const paper = withoutDarkMarks(page, WIDEST_PRINT).data;
+  const light = withoutDarkMarks(page, WIDEST_PANEL);
+  const { data, width, height } = light;
+  const spread = (at: number) => {
+    const [x, y] = [at % width, Math.floor(at / width)];
+    const outermost = x === 0 || y === 0 || x === width - 1 || y === height - 1;
+    const around = outermost
+      ? 0
+      : Math.min(data[at]!, data[at - 1]!, data[at + 1]!, data[at - width]!, data[at + width]!);
+    data[at] = Math.max(paper[at]!, around);
+  };
+  for (let at = 0; at < data.length; at++) spread(at);
+  for (let at = data.length - 1; at >= 0; at--) spread(at);
+  return light;
 }
 
 /** Coloured paper and coloured panels are bright in one channel at least, and a shadow is in none. */

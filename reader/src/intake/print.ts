@@ -1,21 +1,41 @@
-import type { Bitmap } from './bitmap';
+import { type Bitmap, blankBitmap } from './bitmap';
 import type { Point } from './homography';
 
 const CELL = 8;
 /** How strong the weaker of a cell's two edge directions must be, as a share of its brightness. */
-const CORNERNESS = 0.075;
+const CORNERNESS = { sure: 0.075, possible: 0.022 };
+/** In cells: the blank margin that is kept around print. */
+const MARGIN = 2;
 
-/**
- * The centres of the cells that look printed on. Characters have edges in every direction, while wood grain, shadows
- * and the side of a sheet have them in one. A cell alone, such as a crumb or the sheet's corner, does not count.
- */
-export function findPrint(grey: Bitmap): Point[] {
-  const columns = Math.floor((grey.width - 1) / CELL);
-  const rows = Math.floor((grey.height - 1) / CELL);
-  const busy = new Uint8Array(columns * rows);
-  for (let cell = 0; cell < busy.length; cell++) {
-    busy[cell] = Number(cornerness(grey, (cell % columns) * CELL, Math.floor(cell / columns) * CELL) > CORNERNESS);
+/** Characters have edges in every direction, while wood grain, shadows, creases and a sheet's sides have them in one. */
+function busyCells(grey: Bitmap, least: number): Bitmap {
+  const cells = blankBitmap(Math.floor((grey.width - 1) / CELL), Math.floor((grey.height - 1) / CELL));
+  for (let cell = 0; cell < cells.data.length; cell++) {
+    cells.data[cell] = Number(
+      cornerness(grey, (cell % cells.width) * CELL, Math.floor(cell / cells.width) * CELL) > least,
+    );
   }
+  return cells;
+}
+
+/** The rows and the columns of pixels that pass through or near anything that may be print. */
+export function printedRowsAndColumns(grey: Bitmap): [rows: number[], columns: number[]] {
+  const cells = busyCells(grey, CORNERNESS.possible);
+  const [rows, columns] = [new Uint8Array(grey.height), new Uint8Array(grey.width)];
+  const mark = (pixels: Uint8Array, cell: number) =>
+    pixels.fill(1, Math.max(0, cell - MARGIN) * CELL, (cell + MARGIN + 1) * CELL);
+  cells.data.forEach((isBusy, cell) => {
+    if (!isBusy) return;
+    mark(rows, Math.floor(cell / cells.width));
+    mark(columns, cell % cells.width);
+  });
+  const marked = (pixels: Uint8Array) => [...pixels.keys()].filter((at) => pixels[at]);
+  return [marked(rows), marked(columns)];
+}
+
+/** The centres of the cells that are printed on. A cell alone, such as a crumb or the sheet's corner, does not count. */
+export function findPrint(grey: Bitmap): Point[] {
+  const { data: busy, width: columns, height: rows } = busyCells(grey, CORNERNESS.sure);
   const points: Point[] = [];
   busy.forEach((isBusy, cell) => {
     if (!isBusy) return;

@@ -10,8 +10,8 @@ export interface Edge {
 const DEGREE = Math.PI / 180;
 /** How far a side may lean from the direction of the print, through perspective. */
 const LEAN = 12 * DEGREE;
-/** A step in log brightness past which an edge is no more convincing. */
-const CLEAR_STEP = 0.1;
+/** Steps in log brightness past which an edge is no more convincing. The second is for white paper on a white table. */
+const CLEAR_STEPS = [0.1, 0.025];
 const LEAST_SUPPORT = 0.4;
 const SAMPLES = 32;
 
@@ -39,11 +39,15 @@ export interface LogPlanes {
 
 /** The side of the sheet that faces `facing`, looked for only beyond all the print, so that it can cut none. */
 export function findEdge(planes: LogPlanes, print: Point[], facing: number): Edge | null {
+  return CLEAR_STEPS.reduce<Edge | null>((edge, clear) => edge ?? bestEdge(planes, print, facing, clear), null);
+}
+
+function bestEdge(planes: LogPlanes, print: Point[], facing: number, clearStep: number): Edge | null {
   let best = { angle: facing, distance: 0, support: 0 };
   const consider = (angle: number, from: number, to: number, step: number) => {
     const span: [number, number] = [-reachOf(print, angle - Math.PI / 2), reachOf(print, angle + Math.PI / 2)];
     for (let distance = Math.max(from, reachOf(print, angle)); distance <= to; distance += step) {
-      const support = supportOf(planes, { angle, distance }, span);
+      const support = supportOf(planes, { angle, distance }, span, clearStep);
       if (support < 0) break;
       if (support > best.support) best = { angle, distance, support };
     }
@@ -65,6 +69,7 @@ function supportOf(
   { data, width, height }: LogPlanes,
   { angle, distance }: Edge,
   [from, to]: [number, number],
+  clearStep: number,
 ): number {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const sums = [0, 0, 0];
@@ -84,7 +89,7 @@ function supportOf(
       const step = paper - data[outside + channel]!;
       const roughness = Math.abs(paper - data[deeper + channel]!);
       const size = Math.max(Math.abs(step) - roughness, 0);
-      sums[channel]! += Math.sign(step) * Math.min(size / CLEAR_STEP, 1);
+      sums[channel]! += Math.sign(step) * Math.min(size / clearStep, 1);
       strength += Math.min(size, 1);
     }
   }

@@ -1,15 +1,16 @@
 import { type Bitmap, blankBitmap } from '../intake/bitmap';
 import type { Rule } from '../page';
+import { cutsText, isEven, isPrinted, runsAway } from './creases';
 import type { LineShape } from './line-shape';
 import { chained, findStrokes } from './strokes';
-import { acrossAt, lengthOf, type Trace, usualThickness } from './trace';
+import { acrossAt, crossingOf, lengthOf, type Trace, usualThickness } from './trace';
 
 /** In pixels: the gap where another rule crosses, and that between the dashes of a broken one. */
 const CROSSING = 7;
 const DASH_GAP = 20;
 const TEXT_CELL = 4;
-/** A sheet folded in two, three or four has at most this many creases each way. */
-const MOST_CREASES = 3;
+/** More pieces than this that run off the page one way are no creases, but a table that the picture's edge cut. */
+const MOST_CREASES = 7;
 
 /** A coarse map of the page: 1 under horizontal text, 2 under vertical text. */
 function textMap(page: Bitmap, lines: Trace[]): Bitmap {
@@ -29,14 +30,20 @@ function cellOf(map: Bitmap, vertical: boolean, along: number, across: number): 
   return (((vertical ? along : across) / TEXT_CELL) | 0) * map.width + (((vertical ? across : along) / TEXT_CELL) | 0);
 }
 
-/** A character's stroke lies within its line. A rule may cross lines of text, but comes out between them. */
-function isOfText(stroke: Trace, map: Bitmap): boolean {
+/** The shares of a stroke that lie on bare paper, and within a line of text that runs its own way. */
+function groundOf(stroke: Trace, map: Bitmap): { bare: number; inLine: number } {
   const counts = [0, 0, 0];
   let total = 0;
   for (let along = stroke.start + 1; along < stroke.end; along += TEXT_CELL, total++) {
     counts[map.data[cellOf(map, stroke.vertical, along, acrossAt(stroke, along))] ?? 0]!++;
   }
-  return counts[stroke.vertical ? 2 : 1]! > total * 0.5 || counts[0]! < total * 0.12;
+  return { bare: counts[0]! / total, inLine: counts[stroke.vertical ? 2 : 1]! / total };
+}
+
+/** A character's stroke lies within its line. A rule may cross lines of text, but comes out between them. */
+function isOfText(stroke: Trace, map: Bitmap): boolean {
+  const { bare, inLine } = groundOf(stroke, map);
+  return inLine > 0.5 || bare < 0.12;
 }
 
 function meets(stroke: Trace, along: number, others: Trace[]): boolean {
@@ -50,26 +57,40 @@ function meets(stroke: Trace, along: number, others: Trace[]): boolean {
   );
 }
 
-/** Printers leave a margin and a crease does not. Many lines that run off the page are a table that the frame cut. */
-function withoutCreases(rules: Trace[], pageLength: number): Trace[] {
-  const inside = rules.filter(({ start, end }) => start > pageLength * 0.012 && end < pageLength * 0.988);
-  return rules.length - inside.length <= 2 * MOST_CREASES ? inside : rules;
+/** What is left of a crease that fell on a rule of a table: the part between the table's walls. */
+function withinWalls(crease: Trace, rules: Trace[]): Trace[] {
+  const walls = rules.flatMap((rule) => (rule.vertical === crease.vertical ? [] : (crossingOf(crease, rule) ?? [])));
+  const [start, end] = [Math.min(...walls), Math.max(...walls)];
+  const path = crease.path.filter(([along]) => along > start && along < end);
+  return walls.length > 2 && path.length > 0 ? [{ ...crease, start, end, path }] : [];
 }
 
 /** The ruling lines, solid or broken, and the edges of filled bands on a grey page with these lines of text. */
 export function findRules(page: Bitmap, lines: Trace[]): Trace[] {
   const size = usualThickness(lines) || 40;
   const map = textMap(page, lines);
-  const strokes = [false, true].flatMap((vertical) => {
-    const solid = chained(findStrokes(page, vertical), CROSSING).filter((stroke) => !isOfText(stroke, map));
-    const joined = chained(solid, DASH_GAP).filter(
-      (stroke) => lengthOf(stroke) > size * 0.6 && stroke.inked > lengthOf(stroke) * 0.3,
-    );
-    return withoutCreases(joined, vertical ? page.height : page.width);
-  });
+  const strokes = [false, true]
+    .flatMap((vertical) =>
+      chained(
+        chained(findStrokes(page, vertical), CROSSING).filter((stroke) => !isOfText(stroke, map)),
+        DASH_GAP,
+      ),
+    )
+    .filter((stroke) => lengthOf(stroke) > size * 0.6 && stroke.inked > lengthOf(stroke) * 0.3)
+    .filter((stroke) => isPrinted(stroke, page) && !cutsText(stroke, lines, page));
+
   const long = strokes.filter((stroke) => lengthOf(stroke) > size * 2.5);
-  const spanning = (stroke: Trace) => meets(stroke, stroke.start, long) && meets(stroke, stroke.end, long);
-  return [...long, ...strokes.filter((stroke) => lengthOf(stroke) <= size * 2.5 && spanning(stroke))];
+  const runaways = long.filter((stroke) => runsAway(stroke, lines, page, size));
+  const creases = runaways.filter(
+    (one) => runaways.filter(({ vertical }) => vertical === one.vertical).length <= MOST_CREASES,
+  );
+  const rules: Trace[] = long.filter((stroke) => !creases.includes(stroke));
+  const onRules = creases
+    .flatMap((crease) => withinWalls(crease, rules))
+    .filter((part) => groundOf(part, map).inLine < 0.05 && isEven(part, page));
+  const isWall = (stroke: Trace) =>
+    meets(stroke, stroke.start, long) && meets(stroke, stroke.end, long) && isEven(stroke, page);
+  return [...rules, ...onRules, ...strokes.filter((stroke) => !long.includes(stroke) && isWall(stroke))];
 }
 
 /** One rule for each line, where a thick or double one was found as two. */

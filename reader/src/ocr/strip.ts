@@ -4,9 +4,9 @@ import { type LineShape, partOf } from './line-shape';
 
 export const STRIP_HEIGHT = 48;
 /** How much of a strip's height its characters fill. */
-export const INK_HEIGHT = Number(process.env.X_INK ?? 38);
+export const INK_HEIGHT = 38;
 /** Blank stretches are shortened to this many pixels, which still reads as a space. */
-const LONGEST_GAP = Number(process.env.X_GAP ?? 22);
+const LONGEST_GAP = 22;
 const MARGIN = 6;
 /** The fewest grey levels between paper and ink. */
 const LEAST_CONTRAST = 24;
@@ -50,6 +50,8 @@ function inkRows({ data, width, height }: Bitmap, tones: Uint8ClampedArray): [nu
     for (let y = from; y >= 0 && y < height; y += step) {
       if (ink[y]! <= usual * 0.04) return y;
       if (ink[y]! < ink[faintest]!) faintest = y;
+      // Ink that grows again beyond a thin row is an underline or furigana.
+      if (width > 3 * height && ink[faintest]! < usual * 0.3 && ink[y]! > usual * 0.6) break;
     }
     return faintest;
   };

@@ -6,7 +6,7 @@ import type { Engine } from './engine';
 import { straightened } from './line-shape';
 import { distinctRules, findRules } from './rules';
 import { cutStrip, type Strip } from './strip';
-import { acrossAt, crosswise, lengthOf, type Trace, turnedTrace, usualThickness } from './trace';
+import { acrossAt, crossingOf, crosswise, lengthOf, type Trace, turnedTrace, usualThickness } from './trace';
 import { turnsToUpright } from './upright';
 
 /** All that is known of a page before its lines are read, in the pixels of the upright, straightened page. */
@@ -38,10 +38,8 @@ function partedAtRules(line: Trace, rules: Trace[]): Trace[] {
   const walls = rules
     .filter((rule) => rule.vertical !== line.vertical)
     .flatMap((rule) => {
-      const middle = acrossAt(line, acrossAt(rule, line.path[0]![1]));
-      const at = acrossAt(rule, middle);
-      const through = rule.start < middle - line.thickness * 0.3 && rule.end > middle + line.thickness * 0.3;
-      return through && at > line.start - RULE_CLEARANCE && at < line.end + RULE_CLEARANCE ? [at] : [];
+      const at = crossingOf(line, rule);
+      return at !== undefined && at > line.start - RULE_CLEARANCE && at < line.end + RULE_CLEARANCE ? [at] : [];
     })
     .sort((a, b) => a - b);
   if (walls.length === 0) return [line];

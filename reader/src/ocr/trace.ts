@@ -81,3 +81,10 @@ export function usualThickness(lines: Trace[]): number {
   }
   return 0;
 }
+
+/** Where along a line of text a rule passes right through it, if it does. */
+export function crossingOf(line: Trace, rule: Trace): number | undefined {
+  const middle = acrossAt(line, acrossAt(rule, line.path[0]![1]));
+  const through = rule.start < middle - line.thickness * 0.3 && rule.end > middle + line.thickness * 0.3;
+  return through ? acrossAt(rule, middle) : undefined;
+}

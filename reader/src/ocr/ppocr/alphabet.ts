@@ -1,7 +1,14 @@
 /** The model knows Chinese too, and left alone it writes 查 for 査 and 樣 for 様. */
-const RARE_KANJI = Number(process.env.X_RARE ?? 0.03);
+const RARE_KANJI = 0.03;
 /** Letters that a Japanese or English notice seldom has, such as ō or α. */
 const FOREIGN_LETTER = 0.1;
+/** Where the model leans the wrong way: て for the で of textbook typefaces, ± for 土, 了 for ア, 曰 for 日. */
+const LEANINGS = new Map([
+  ['で', 10],
+  ['±', 0.01],
+  ['了', 0.2],
+  ['曰', 0],
+]);
 /** In Shift JIS, the rarer kanji of the second level begin here. */
 const SECOND_LEVEL = 0x989f;
 
@@ -20,8 +27,7 @@ function shiftJisCodes(): Map<string, number> {
 export function priorsOf(alphabet: string[]): number[] {
   const codes = shiftJisCodes();
   return alphabet.map((character) => {
-    // In textbook typefaces its voicing mark sits inside the curve, and the model leans towards て.
-    if (character === 'で') return 10;
+    if (LEANINGS.has(character)) return LEANINGS.get(character)!;
     if (/\p{Script=Han}/u.test(character)) {
       const code = codes.get(character);
       return code === undefined ? 0 : code < SECOND_LEVEL ? 1 : RARE_KANJI;

@@ -1,6 +1,7 @@
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 import { type Bitmap, blankBitmap } from '../../intake/bitmap';
 import { type Blob, findBlobs } from '../../intake/blobs';
+import { printedRowsAndColumns } from '../../intake/print';
 import { resized } from '../../intake/resample';
 import { pathThrough, type Spot, type Trace } from '../trace';
 
@@ -14,7 +15,7 @@ export interface DetectorSettings {
 }
 
 /** The pixels that the detector sees of a page; an A4 sheet becomes about 960 by 680. */
-const AREA = Number(process.env.X_DET ?? 960) ** 2 / 1.414;
+const AREA = 960 ** 2 / 1.414;
 /** The network halves its input five times. */
 const GRID = 32;
 
@@ -25,24 +26,43 @@ export async function detectLines(
   share: number,
 ): Promise<Trace[]> {
   const scale = Math.min(1.5, Math.sqrt((AREA * share) / (page.width * page.height)));
-  const onGrid = (size: number) => Math.max(1, Math.round((size * scale) / GRID)) * GRID;
-  const { data, width, height } = await resized(page, onGrid(page.width), onGrid(page.height));
-  const input = new Float32Array(data.length * 3);
-  for (let channel = 0; channel < 3; channel++) {
-    const levels = Float32Array.from(
-      { length: 256 },
-      (_, level) => (level / 255 - settings.mean[channel]!) / settings.std[channel]!,
-    );
-    for (let at = 0; at < data.length; at++) input[channel * data.length + at] = levels[data[at]!]!;
-  }
-  const output = await session.run({ x: new Tensor(input, [1, 3, height, width]) });
-  const likelihood = output[session.outputNames[0]!]!.data as Float32Array;
+  const scaled = (size: number) => Math.max(1, Math.round(size * scale));
+  const small = await resized(page, scaled(page.width), scaled(page.height));
+  const { width, height } = small;
+  const likelihood = await textLikelihood(session, settings, small);
 
   const mask = blankBitmap(width, height);
   for (let at = 0; at < likelihood.length; at++) if (likelihood[at]! > settings.threshold) mask.data[at] = 1;
   return findBlobs(mask)
     .filter((blob) => blob.area >= 6 && meanOver(blob, likelihood, width) >= settings.boxThreshold)
     .map((blob) => traceOf(blob, settings.unclipRatio, page.width / width, page.height / height));
+}
+
+/** For each pixel, how likely it is to lie in the core of a line. The network is spared the blank rows and columns. */
+async function textLikelihood(
+  session: InferenceSession,
+  { mean, std }: DetectorSettings,
+  grey: Bitmap,
+): Promise<Float32Array> {
+  const likelihood = new Float32Array(grey.data.length);
+  const [rows, columns] = printedRowsAndColumns(grey);
+  if (rows.length === 0) return likelihood;
+  const [height, width] = [Math.ceil(rows.length / GRID) * GRID, Math.ceil(columns.length / GRID) * GRID];
+  const sources = new Int32Array(width * height);
+  for (let y = 0, at = 0; y < height; y++) {
+    const row = rows[Math.min(y, rows.length - 1)]! * grey.width;
+    for (let x = 0; x < width; x++) sources[at++] = row + columns[Math.min(x, columns.length - 1)]!;
+  }
+  const input = new Float32Array(sources.length * 3);
+  for (let channel = 0; channel < 3; channel++) {
+    const levels = Float32Array.from({ length: 256 }, (_, level) => (level / 255 - mean[channel]!) / std[channel]!);
+    for (let at = 0; at < sources.length; at++)
+      input[channel * sources.length + at] = levels[grey.data[sources[at]!]!]!;
+  }
+  const output = await session.run({ x: new Tensor(input, [1, 3, height, width]) });
+  const found = output[session.outputNames[0]!]!.data as Float32Array;
+  for (let at = sources.length - 1; at >= 0; at--) likelihood[sources[at]!] = found[at]!;
+  return likelihood;
 }
 
 function meanOver({ runs, area }: Blob, values: Float32Array, width: number): number {

@@ -43,15 +43,17 @@ export async function openPpocr(modelsDir: string): Promise<Engine> {
   const alphabet = classes.filter((_, index) => priors[index]! > 0);
   const open = async (model: Model, ...edits: ((graph: Graph) => void)[]) =>
     InferenceSession.create(editedModel(await fileOf(model, 'onnx'), ...edits), ONE_THREAD);
+  const weigh = (graph: Graph) => weighClasses(graph, priors);
   const detector = await open(DETECTOR, quantiseBlocks);
-  const recogniser = await open(RECOGNISER, quantiseBlocks, allowLowLines, (graph) => weighClasses(graph, priors));
-  const look: Recognise = (strip, how) => recognise(recogniser, alphabet, strip, how);
+  const quick = await open(RECOGNISER, weigh, allowLowLines, quantiseBlocks);
+  const exact = await open(RECOGNISER, weigh);
+  const look: Recognise = (strip, how) => recognise(how.exact ? exact : quick, alphabet, strip, how);
   return {
     findLines: (page, share) => detectLines(detector, settings, page, share),
     readStrip: (strip, vertical) => readTwice(look, strip, vertical),
     glance: async (strip) => (await look(strip, { ...QUICK, squeeze: 0.65 })).marks,
     async close() {
-      await Promise.all([detector.release(), recogniser.release()]);
+      await Promise.all([detector.release(), quick.release(), exact.release()]);
     },
   };
 }

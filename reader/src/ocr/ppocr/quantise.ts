@@ -3,7 +3,7 @@ import { floatsOf, type Graph, type Node, RUNTIME_OPS, type Weights, weightsOf }
 /** Seven bits: processors without VNNI add pairs of products in 16 bits, which eight would overflow. */
 const LARGEST = 63;
 /** Narrower layers spend more on changing their values' layout than integers save. */
-const FEWEST_CHANNELS = Number(process.env.X_QC ?? 96);
+const FEWEST_CHANNELS = 96;
 const INTS = 7;
 
 /** A 1×1 convolution with its bias, be that its own third input or an addition after it. */

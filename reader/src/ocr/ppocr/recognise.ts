@@ -7,7 +7,8 @@ const STRIDE = 8;
 
 /** How a strip is scaled for the network, whose work is in proportion to the pixels. */
 export interface Look {
-  height: 32 | 48;
+  /** Lines of 48 pixels and the makers' own arithmetic, instead of 32 and integers: twice the work. */
+  exact: boolean;
   squeeze: number;
 }
 
@@ -19,7 +20,7 @@ export interface Sighting {
 
 export type Recognise = (strip: Bitmap, look: Look) => Promise<Sighting>;
 
-const DOUBT = Number(process.env.X_DOUBT ?? 0.8);
+const DOUBT = 0.9;
 
 export async function recognise(
   session: InferenceSession,
@@ -28,7 +29,7 @@ export async function recognise(
   look: Look,
 ): Promise<Sighting> {
   const columns = Math.max(2, Math.round((strip.width * look.squeeze) / STRIDE));
-  const output = await session.run({ x: inputOf(strip, columns * STRIDE, look.height) });
+  const output = await session.run({ x: inputOf(strip, columns * STRIDE, look.exact ? 48 : 32) });
   const likelihoods = output[session.outputNames[0]!]!.data as Float32Array;
   const pitch = strip.width / columns;
 

@@ -4,12 +4,12 @@ import { INK_HEIGHT } from '../strip';
 import type { Look, Recognise } from './recognise';
 
 /** Full-width characters survive a hard squeeze. Latin letters are narrow to begin with, as are a cell's digits and a column's brackets. */
-export const QUICK: Look = { height: 32, squeeze: Number(process.env.X_SQ ?? 0.5) };
-const NARROW: Look = { height: 32, squeeze: Number(process.env.X_NARROW ?? 0.72) };
-const CAREFUL: Look = { height: Number(process.env.X_CH ?? 32) as 32, squeeze: Number(process.env.X_CS ?? 0.8) };
+export const QUICK: Look = { exact: false, squeeze: 0.5 };
+const NARROW: Look = { exact: false, squeeze: 0.75 };
+const CAREFUL: Look = { exact: true, squeeze: 0.8 };
 /** In pixels of the strip. */
 const SHORT = INK_HEIGHT * 3.5;
-const CONTEXT = INK_HEIGHT * Number(process.env.X_CTX ?? 1.6);
+const CONTEXT = INK_HEIGHT * 1.6;
 
 /** Small letters leave the top quarter of a line nearly empty, while kana and kanji fill it. */
 function looksLatin({ data, width, height }: Bitmap): boolean {
@@ -19,7 +19,7 @@ function looksLatin({ data, width, height }: Bitmap): boolean {
       ink += Math.max(0, 200 - data[at]!);
     return ink / (to - from);
   };
-  return inkIn(0.1, 0.27) < inkIn(0.35, 0.7) * Number(process.env.X_LAT ?? 0.36);
+  return inkIn(0.1, 0.27) < inkIn(0.35, 0.7) * 0.36;
 }
 
 /** The stretches to read again. Each ends between full-width characters, where a small error of place does no harm. */

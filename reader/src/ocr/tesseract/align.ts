@@ -42,11 +42,12 @@ export function alignToInk(strip: Bitmap, marks: Mark[], vertical: boolean): Mar
   const offer = (ways: (Way | undefined)[], at: number, cost: number, before: Way, mark?: Mark) => {
     if (before.cost + cost < (ways[at]?.cost ?? Infinity)) ways[at] = { cost: before.cost + cost, mark, before };
   };
-  const skipInk = (ways: (Way | undefined)[]) =>
-    slivers.forEach(
-      ({ from, to }, at) =>
-        void (ways[at] && offer(ways, at + 1, (COST.strayInk * (to - from)) / INK_HEIGHT, ways[at])),
-    );
+  const skipInk = (ways: (Way | undefined)[]) => {
+    for (const [at, { from, to }] of slivers.entries()) {
+      const way = ways[at];
+      if (way) offer(ways, at + 1, (COST.strayInk * (to - from)) / INK_HEIGHT, way);
+    }
+  };
 
   // The cheapest way to have used up the marks so far and the first so many slivers.
   let ways: (Way | undefined)[] = [{ cost: 0 }];
@@ -60,13 +61,15 @@ export function alignToInk(strip: Bitmap, marks: Mark[], vertical: boolean): Mar
     const dropping = repeated
       ? COST.dropRepeat
       : COST.dropDoubtful + (COST.dropSure - COST.dropDoubtful) * mark.confidence ** 2;
-    ways.forEach((way, first) => {
-      if (!way) return;
-      if (mark.text === ' ')
-        return offer(next, first, 0, way, { ...mark, x: (slivers[first]?.from ?? strip.width) - 2 });
+    for (const [first, way] of ways.entries()) {
+      if (!way) continue;
+      if (mark.text === ' ') {
+        offer(next, first, 0, way, { ...mark, x: (slivers[first]?.from ?? strip.width) - 2 });
+        continue;
+      }
       offer(next, first, dropping, way);
       const start = slivers[first];
-      if (!start || Math.abs(start.from - mark.x) > INK_HEIGHT * 5) return;
+      if (!start || Math.abs(start.from - mark.x) > INK_HEIGHT * 5) continue;
       for (let last = first; last < slivers.length && slivers[last]!.to - start.from < INK_HEIGHT * 1.6; last++) {
         const width = (slivers[last]!.to - start.from) / INK_HEIGHT;
         const x = (slivers[last]!.to + start.from) / 2;
@@ -75,7 +78,7 @@ export function alignToInk(strip: Bitmap, marks: Mark[], vertical: boolean): Mar
           misfit + (start.joined ? COST.cutThroughInk : 0) + (COST.drift * Math.abs(x - mark.x)) / INK_HEIGHT;
         offer(next, last + 1, cost, way, { ...mark, x });
       }
-    });
+    }
     ways = next;
   });
   skipInk(ways);

@@ -17,11 +17,13 @@ interface Framing {
   stretch: number;
 }
 
-const FRAMINGS: Framing[] = (process.env.X_FR ?? '0,2,0.92;2,5,1;0,0,0.85').split(';').map((t) => {
-  const [side, top, stretch] = t.split(',').map(Number);
-  return { side, top, stretch } as Framing;
-});
-const SURE = Number(process.env.X_SURE ?? 0.75);
+/** A line is read in each of these in turn, until every character has been read with this confidence. */
+const FRAMINGS: [Framing, ...Framing[]] = [
+  { side: 0, top: 2, stretch: 0.92 },
+  { side: 2, top: 5, stretch: 1 },
+  { side: 0, top: 0, stretch: 0.85 },
+];
+const SURE = 0.75;
 
 async function startWorker(language: Language): Promise<Tesseract.Worker> {
   const data = dirname(createRequire(import.meta.url).resolve(`@tesseract.js-data/${language}/package.json`));
@@ -31,7 +33,7 @@ async function startWorker(language: Language): Promise<Tesseract.Worker> {
     cacheMethod: 'none',
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: (process.env.X_PSM ?? Tesseract.PSM.RAW_LINE) as any,
+    tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE,
     tessedit_do_invert: '0',
   });
   return worker;
@@ -73,10 +75,10 @@ export async function openTesseract(): Promise<Engine> {
   };
   const readStrip = async (strip: Bitmap, vertical: boolean) => {
     let language: Language = vertical ? 'jpn_vert' : 'jpn';
-    let marks = await look(language, strip, FRAMINGS[0]!);
+    let marks = await look(language, strip, FRAMINGS[0]);
     const latin = marks.filter(({ text }) => /[a-z ]/i.test(text)).length;
     if (!vertical && latin >= 3 && latin >= marks.length * 0.4) {
-      const english = await look('eng', strip, FRAMINGS[0]!);
+      const english = await look('eng', strip, FRAMINGS[0]);
       if (meanConfidence(english) > meanConfidence(marks) - 0.02) [language, marks] = ['eng', english];
     }
     for (const framing of FRAMINGS.slice(1)) {
@@ -87,7 +89,7 @@ export async function openTesseract(): Promise<Engine> {
   };
   return {
     findLines: async (page) => findLines(page),
-    glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]!),
+    glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]),
     readStrip,
     async close() {
       await Promise.all([...workers.values()].map((worker) => worker.terminate()));

@@ -1,0 +1,62 @@
+import { isNarrow } from './engine';
+
+/** A character whose ink runs `from` and `to` so many heights of a kanji along its line. */
+export interface Letter {
+  text: string;
+  confidence: number;
+  from: number;
+  to: number;
+  /** Whether the engine saw a space before it. Engines both miss spaces and make them up. */
+  saidSpace: boolean;
+}
+
+/** In heights of a kanji: the least blank that is a space, beyond what the characters beside it bring along. */
+const SPACE = { said: 0.1, unsaid: 0.3, latin: 0.26, any: 1.3 };
+/** Half-width letters stand closer than this, and full-width ones (３０分) further apart. */
+const HALF_WIDTH_PITCH = 0.72;
+/** These fill one half of their square. */
+const BLANK_AFTER = /[、。，．）」』】〉》〕,.)\]・·：]/;
+const BLANK_BEFORE = /[（「『【〈《〔([・·：]/;
+
+const pitchOf = (left: Letter, right: Letter) => (right.from + right.to - left.from - left.to) / 2;
+
+/** The side of a full-width character's square in this line, letter spacing included. */
+function squareOf(letters: Letter[]): number {
+  const isWide = ({ text }: Letter) => /\p{L}/u.test(text) && !isNarrow(text);
+  const pitches = letters
+    .slice(1)
+    .flatMap((right, index) => (isWide(right) && isWide(letters[index]!) ? [pitchOf(letters[index]!, right)] : []));
+  return pitches.length < 4
+    ? 1.08
+    : Math.min(Math.max(pitches.sort((a, b) => a - b)[pitches.length >> 1]!, 0.95), 1.35);
+}
+
+/** For each letter, whether a space stands before it. */
+export function spacesBetween(letters: Letter[]): boolean[] {
+  const square = squareOf(letters);
+  const isClose = (left?: Letter, right?: Letter) =>
+    !!left && !!right && isNarrow(left.text) && isNarrow(right.text) && pitchOf(left, right) < HALF_WIDTH_PITCH;
+  const isHalfWidth = (index: number) =>
+    isClose(letters[index - 1], letters[index]) || isClose(letters[index], letters[index + 1]);
+  const bearing = (index: number, half: RegExp) => {
+    const { text, from, to } = letters[index]!;
+    if (half.test(text)) return square - (to - from);
+    return Math.max(0, ((isHalfWidth(index) ? 0.55 : square) - (to - from)) / 2);
+  };
+  return letters.map((right, index) => {
+    const left = letters[index - 1];
+    if (!left) return false;
+    const gap = right.from - left.to;
+    if (gap > SPACE.any) return true;
+    if (isNarrow(left.text) && isNarrow(right.text) && (isHalfWidth(index - 1) || isHalfWidth(index))) {
+      const wordy = /[a-z]/i.test(left.text + right.text);
+      // A 1 is given as much room as any other digit.
+      const room = [left, right].filter(({ text }) => /[1:.]/.test(text)).length * 0.13;
+      return right.saidSpace ? wordy || gap - room > SPACE.said * 1.5 : gap - room > SPACE.latin;
+    }
+    return (
+      gap - bearing(index - 1, BLANK_AFTER) - bearing(index, BLANK_BEFORE) >
+      (right.saidSpace ? SPACE.said : SPACE.unsaid)
+    );
+  });
+}
