@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
+import { askedToStop } from '../server/src/command/asked-to-stop';
 import { freePort } from '../server/test/free-port';
 import { ROOT } from './freshness';
 
@@ -58,10 +59,6 @@ const children = [
   }),
 ];
 
-await Promise.race([
-  once(process, 'SIGINT'),
-  once(process, 'SIGTERM'),
-  ...children.map((child) => once(child, 'exit')),
-]);
+await Promise.race([askedToStop(process.ppid), ...children.map((child) => once(child, 'exit'))]);
 proxy.close().closeAllConnections();
 await Promise.all(children.filter((child) => child.kill()).map((child) => once(child, 'exit')));

@@ -43,7 +43,7 @@ export class ServerProcess {
 
   constructor(
     readonly settings: Environment,
-    readonly command = BUILT,
+    readonly command = [...BUILT, 'serve'],
   ) {
     this.url = `http://127.0.0.1:${settings.PORT}`;
   }
@@ -53,8 +53,8 @@ export class ServerProcess {
   }
 
   launch(): this {
-    const [program = '', ...before] = this.command;
-    const child = spawn(program, [...before, 'serve'], { env: environmentWith(this.settings) });
+    const [program = '', ...args] = this.command;
+    const child = spawn(program, args, { env: environmentWith(this.settings) });
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (this.output += text));
     this.#child = child;
     this.#exit = once(child, 'exit');

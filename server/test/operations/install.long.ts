@@ -29,12 +29,20 @@ async function expectWorking(program: string): Promise<void> {
     const read = JSON.parse(await otayori(['read', file], settings, [program]));
     expect(read.items.length).toBeGreaterThan(1);
 
-    const server = await (await newServer(settings, [program])).start();
+    const server = await (await newServer(settings, [program, 'serve'])).start();
     expect(await (await fetch(`${server.url}/join`)).text()).toMatch(/<script src="\/_expo\//);
     expect(await (await newFamily(server)).addNotice(photo)).toMatchObject({ status: 'ready', title: read.title });
     expect(await server.end('SIGTERM')).toBe(0);
   }
 }
+
+test('a signal to npm alone stops the server that "npm start" began', async () => {
+  const server = await (await newServer({ HOME: process.env.HOME }, ['npm', '--prefix', ROOT, 'start'])).start();
+
+  await server.end('SIGTERM');
+
+  await expect.poll(() => server.output, { timeout: 30_000 }).toContain('"msg":"stopping"');
+});
 
 test('installed from a tarball, the command reads and serves', async () => {
   const folder = await scratchFolder();
