@@ -78,7 +78,7 @@ const useStyles = themedStyles((colours) => ({
   },
   wholeLine: { flexBasis: '100%' },
   flush: { paddingHorizontal: 0 },
-  pencil: { borderRadius: 0, borderBottomWidth: 1, borderStyle: 'dotted', borderColor: colours.rule },
+  pencil: { borderRadius: 0, borderBottomWidth: 1, borderColor: colours.rule },
   accent: { backgroundColor: colours.accentWash },
   amber: { backgroundColor: colours.amberWash },
   red: { backgroundColor: colours.redWash },

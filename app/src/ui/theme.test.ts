@@ -1,3 +1,4 @@
+import { describe, expect, test } from 'vitest';
 import { DARK, LIGHT } from './theme';
 
 function luminance(colour) {

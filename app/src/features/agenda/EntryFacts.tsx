@@ -11,8 +11,9 @@ import { Text } from '../../ui/Text';
 import { t } from './strings';
 import { useMemberName } from './use-tick';
 
+/** Null where the title has it already, as 「13:30下校」 does. */
 export function timeOf({ item }: Entry): string | null {
-  if (!item.time) return null;
+  if (!item.time || item.title.startsWith(shortTime(item.time))) return null;
   return item.kind === 'submit' ? t('dueBy', { time: shortTime(item.time) }) : shortTime(item.time);
 }
 

@@ -45,7 +45,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
           <Touchable
             onPress={() => onOpen(entry)}
             onLongPress={() => editEntry(entry)}
-            style={[styles.words, inMargin && styles.indented]}
+            style={[styles.words, inMargin && styles.indented, things.length > 0 && styles.continued]}
           >
             {margin && date && (
               <Text variant="label" style={inMargin ? styles.unseen : pointedAt && styles.marked}>
@@ -73,7 +73,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
           </View>
         </View>
         {things.length > 0 && (
-          <View style={[styles.things, inMargin && styles.indented]}>
+          <View style={inMargin && styles.indented}>
             <EventThings things={things} due={due} />
           </View>
         )}
@@ -107,8 +107,9 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row' },
   words: { flex: 1, gap: 3, paddingVertical: 10 },
   indented: { paddingLeft: SPACE.m },
+  continued: { paddingBottom: 0 },
   tick: { paddingTop: SPACE.xs },
-  things: { borderTopWidth: 1, borderStyle: 'dotted', borderColor: colours.rule },
+
   struck: { textDecorationLine: 'line-through' },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   covered: { opacity: 0 },

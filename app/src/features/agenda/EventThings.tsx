@@ -34,7 +34,7 @@ export function EventThings({ things, due }: { things: Entry[]; due: boolean }):
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TARGET, flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 14 },
+  line: { minHeight: TARGET, flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 12 },
   words: { flex: 1 },
   chevron: { width: TARGET, alignItems: 'center' },
 });

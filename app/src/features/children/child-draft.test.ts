@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { draftOf, patchOf } from './child-draft';
 
 const hana = {

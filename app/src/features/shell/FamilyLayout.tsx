@@ -8,8 +8,12 @@ import { t } from './strings';
 import { useStackOptions } from './use-stack-options';
 
 function openAlert({ noticeId, date }: { noticeId?: string; date?: string }): void {
-  if (noticeId) router.push(`/notice/${noticeId}`);
-  else router.navigate({ pathname: '/', params: { date } });
+  if (noticeId) {
+    router.push(`/notice/${noticeId}`);
+    return;
+  }
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate({ pathname: '/', params: { date } });
 }
 
 const OVER_THE_SCREEN = {
