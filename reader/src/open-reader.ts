@@ -84,11 +84,8 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
   if (options.lazy) return reader;
 
   try {
-    const choice = await workshop.chooseEngine();
-    await Promise.all([
-      light.run('warmUpAdmission', []),
-      ...Array.from({ length: cores }, () => ocr.run('warmUp', [choice])),
-    ]);
+    await workshop.chooseEngine();
+    await Promise.all([light.run('warmUpLight', []), ocr.keepWarm('warmUp', () => [{ engine, modelsDir }])]);
     return reader;
   } catch (error) {
     await reader.close();

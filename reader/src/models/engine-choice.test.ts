@@ -26,7 +26,7 @@ test('without the model the built-in engine reads and says so, until a later att
 });
 
 test('a slow download does not hold the start up, and is used when it ends', async () => {
-  let finish;
+  let finish = () => {};
   const { chosen, engines } = search(() => new Promise((resolve) => (finish = resolve)), { patienceMs: 1 });
   await chosen;
   expect(engines()).toEqual(['tesseract']);

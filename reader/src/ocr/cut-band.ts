@@ -36,7 +36,7 @@ export function cutBand({ grey: page, bend }: BentPage, shape: LineShape, scale:
     const base = (along >> 16) * alongStride;
     let place = ((spot[1] - 0.5) * ONE - (acrossStep * (rows - 1)) / 2) | 0;
     for (let to = column; to < out.length; to += columns, place = (place + acrossStep) | 0) {
-      const across = place < 0 ? 0 : place > acrossLimit ? acrossLimit : place;
+      const across = Math.min(Math.max(place, 0), acrossLimit);
       const at = base + (across >> 16) * acrossStride;
       const near = data[at]! * (256 - ahead) + data[at + alongStride]! * ahead;
       const far = data[at + acrossStride]! * (256 - ahead) + data[at + acrossStride + alongStride]! * ahead;

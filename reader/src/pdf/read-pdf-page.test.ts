@@ -4,7 +4,8 @@ import { printPage } from '../../test/print-page';
 import { layOut } from '../layout/lay-out';
 import { countPdfPages } from './document';
 import { loadPdfium, type Pdfium } from './pdfium';
-import { readPdfPage, withRecognised } from './read-pdf-page';
+import { readPdfPage } from './read-pdf-page';
+import { withRecognised } from './with-recognised';
 
 let pdfium: Pdfium;
 beforeAll(async () => {

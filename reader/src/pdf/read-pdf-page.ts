@@ -1,7 +1,6 @@
 import { LIMITS } from '@otayori/core/limits';
 import type { Box } from '@otayori/core/wire/reading';
-import { holdsCentre, overlapX, overlapY } from '../layout/geometry';
-import type { PageText, TextLine } from '../page';
+import type { PageText } from '../page';
 import { type Character, charactersOf } from './characters';
 import { withPage } from './document';
 import { drawingsOf } from './drawings';
@@ -55,22 +54,4 @@ function turnsToUpright(characters: Character[]): number {
     (turns) => characters.filter(({ quarterTurns }) => quarterTurns === turns).length > 0.7 * characters.length,
   );
   return turned ? 4 - turned : 0;
-}
-
-/** Adds what OCR found in a page's `ocrParts` (in the page's pixels), less what the layer says itself and clip art. */
-export function withRecognised(layer: PageText, recognised: PageText): PageText {
-  const isNew = (line: TextLine): boolean => {
-    const known = layer.lines.filter(({ box }) => overlapX(box, line.box) > 0 && overlapY(box, line.box) > 0);
-    const repeated = line.glyphs.filter((glyph) => known.some(({ box }) => holdsCentre(box, glyph.box)));
-    return repeated.length < line.glyphs.length / 2 && line.glyphs.some(({ confidence }) => confidence > 0.8);
-  };
-  const added = recognised.lines.filter(isNew);
-  const count = (lines: TextLine[]): number => lines.reduce((sum, { glyphs }) => sum + glyphs.length, 0);
-  const substantial = count(added) > 0.2 * count(layer.lines);
-  return {
-    ...layer,
-    source: substantial ? recognised.source : layer.source,
-    lines: [...layer.lines, ...added],
-    rules: substantial ? [...layer.rules, ...recognised.rules] : layer.rules,
-  };
 }

@@ -24,12 +24,14 @@ export class Child {
   /** Settles once the process is gone. */
   readonly ended: Promise<void>;
   alive = true;
+  hasAnswered = false;
   private readonly process: ChildProcess;
   private pending?: { resolve(value: unknown): void; reject(error: unknown): void };
 
   constructor(memoryMb: number) {
     this.process = start(memoryMb);
     this.process.on('message', (answer: Answer) => {
+      this.hasAnswered = true;
       if ('value' in answer) this.pending?.resolve(answer.value);
       else
         this.pending?.reject(

@@ -13,11 +13,14 @@ export interface RunOptions {
   signal?: AbortSignal;
   /** Lower goes first. A page's later steps keep its rank, so it is finished before newer pages are begun. */
   rank?: number;
+  /** Too short a task to be worth starting one more process for. */
+  brief?: boolean;
 }
 
 interface Job {
   request: Request;
   rank: number;
+  brief: boolean;
   child?: Child;
   resolve(value: unknown): void;
   reject(reason: unknown): void;
@@ -29,6 +32,7 @@ export class Pool {
   private readonly busy = new Set<Child>();
   private waiting: Job[] = [];
   private closed = false;
+  private warmUp?: () => Request;
 
   constructor(private readonly options: PoolOptions) {}
 
@@ -40,13 +44,13 @@ export class Pool {
   async run<Name extends keyof Tasks>(
     task: Name,
     args: Parameters<Tasks[Name]>,
-    { signal, rank = 0 }: RunOptions = {},
+    { signal, rank = 0, brief = false }: RunOptions = {},
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     signal?.throwIfAborted();
     if (this.closed) throw closedError();
     let abort = () => {};
     const done = new Promise((resolve, reject) => {
-      const job: Job = { request: { task, args }, rank, resolve, reject };
+      const job: Job = { request: { task, args }, rank, brief, resolve, reject };
       abort = () => {
         this.waiting = this.waiting.filter((other) => other !== job);
         job.child?.kill(signal?.reason);
@@ -59,6 +63,12 @@ export class Pool {
     return (await done.finally(() => signal?.removeEventListener('abort', abort))) as Awaited<ReturnType<Tasks[Name]>>;
   }
 
+  /** Starts every process with this task, and from now on does the same for each that takes a dead one's place. */
+  async keepWarm<Name extends keyof Tasks>(task: Name, args: () => Parameters<Tasks[Name]>): Promise<void> {
+    await Promise.all(Array.from({ length: this.size }, () => this.run(task, args())));
+    this.warmUp = () => ({ task, args: args() });
+  }
+
   async close(): Promise<void> {
     this.closed = true;
     for (const job of this.waiting.splice(0)) job.reject(closedError());
@@ -67,10 +77,11 @@ export class Pool {
   }
 
   private dispatch(): void {
-    for (let job = this.waiting[0]; job; job = this.waiting[0]) {
-      const child = [...this.children].find((one) => one.alive && !this.busy.has(one)) ?? this.startChild();
-      if (!child) return;
-      this.waiting.shift();
+    for (const job of [...this.waiting]) {
+      const idle = [...this.children].find((one) => one.alive && !this.busy.has(one));
+      const child = idle ?? (job.brief && this.children.size > 0 ? undefined : this.startChild());
+      if (!child) continue;
+      this.waiting.splice(this.waiting.indexOf(job), 1);
       void this.work(child, job);
     }
   }
@@ -81,9 +92,17 @@ export class Pool {
     this.children.add(child);
     void child.ended.then(() => {
       this.children.delete(child);
+      // One that never answered may never do so, and replacing it unasked would go on for ever.
+      if (child.hasAnswered && !this.closed) this.replace();
       this.dispatch();
     });
     return child;
+  }
+
+  private replace(): void {
+    const child = this.warmUp && this.startChild();
+    if (child && this.warmUp)
+      void this.work(child, { request: this.warmUp(), rank: 0, brief: false, resolve() {}, reject() {} });
   }
 
   private async work(child: Child, job: Job): Promise<void> {

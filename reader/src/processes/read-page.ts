@@ -4,7 +4,7 @@ import type { EngineChoice } from '../models/engine-choice';
 import type { Strip } from '../ocr/strip';
 import type { Survey } from '../ocr/survey';
 import type { CleanPage, PageText } from '../page';
-import { withRecognised } from '../pdf/read-pdf-page';
+import { withRecognised } from '../pdf/with-recognised';
 import { Refusal } from '../refusal';
 import type { Pool, RunOptions } from './pool';
 
@@ -43,7 +43,7 @@ async function readSurvey(
   options: RunOptions,
 ): Promise<PageText> {
   const read = await Promise.all(
-    batchesOf(strips, pool.size).map((batch) => pool.run('readStrips', [batch, choice], options)),
+    batchesOf(strips, pool.size).map((batch) => pool.run('readStrips', [batch, choice], { ...options, brief: true })),
   );
   return { width, height, source: choice.engine, lines: read.flat(), rules };
 }

@@ -32,8 +32,13 @@ export function createTasks() {
       const { admit } = await import('../intake/admit');
       return admit(file, async () => (await import('../pdf/document')).countPdfPages(await pdf(), file));
     },
-    async warmUpAdmission() {
-      await Promise.all([pdf(), import('../intake/admit'), import('../intake/decode')]);
+    async warmUpLight() {
+      await Promise.all([
+        pdf(),
+        import('../intake/admit'),
+        import('../intake/decode'),
+        import('../extraction/extract-notice'),
+      ]);
     },
     async extractNotice(pages: PageText[], capturedOn: CalendarDate) {
       return (await import('../extraction/extract-notice')).extractNotice(pages, capturedOn);
@@ -48,7 +53,7 @@ export function createTasks() {
       return (await import('../intake/draw')).drawText(await pdf(), file);
     },
     async warmUp(choice: EngineChoice) {
-      await Promise.all([engineFor(choice), import('../intake/decode'), import('../ocr/prepare')]);
+      await Promise.all([engineFor(choice), pdf(), import('../intake/decode'), import('../ocr/prepare')]);
     },
     async preparePicture(source: Uint8Array | Bitmap, choice: EngineChoice) {
       const picture =

@@ -15,7 +15,7 @@ export interface DetectorSettings {
 }
 
 /** The pixels that the detector sees of a page; an A4 sheet becomes about 960 by 680. */
-const AREA = 960 ** 2 / 1.414;
+const AREA = 960 * 680;
 /** The network halves its input five times. */
 const GRID = 32;
 
