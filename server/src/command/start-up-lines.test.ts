@@ -1,3 +1,4 @@
+import { hostname } from 'node:os';
 import { expect, test } from 'vitest';
 import { readSettings } from '../settings/settings';
 import { lanAddress, startUpLines } from './start-up-lines';
@@ -22,6 +23,6 @@ test('a phone is given the address on the Wi-Fi as a QR code, not that of a cont
   expect(lines).toMatch(/[█▀▄]{7}/);
 });
 
-test('a machine on no network says so', () => {
-  expect(() => lanAddress(lan, { lo: ipv4('127.0.0.1', true) })).toThrow('--lan found no network');
+test('a machine that is on no network yet gives its name', () => {
+  expect(lanAddress(lan, { lo: ipv4('127.0.0.1', true) })).toBe(`http://${hostname()}:8787`);
 });

@@ -1,4 +1,4 @@
-import { networkInterfaces } from 'node:os';
+import { hostname, networkInterfaces } from 'node:os';
 import { LIMITS } from '@otayori/core/limits';
 import { renderUnicodeCompact } from 'uqr';
 import { OperatorError } from '../operator-error';
@@ -18,8 +18,7 @@ export function lanAddress({ host, port }: Settings, interfaces = networkInterfa
     .sort(([a], [b]) => Number(VIRTUAL.test(a)) - Number(VIRTUAL.test(b)))
     .flatMap(([, addresses]) => addresses ?? [])
     .filter(({ family, internal, address }) => family === 'IPv4' && !internal && !address.startsWith('169.254.'));
-  if (best) return addressOf(best.address, port);
-  throw new OperatorError('--lan found no network on this machine. Connect to one, or set OTAYORI_PUBLIC_URL.');
+  return addressOf(best?.address ?? hostname(), port);
 }
 
 export function startUpLines(settings: Settings, port: number, lan: boolean): string {
