@@ -11,10 +11,14 @@ export async function pick(page, picker, files) {
   await chooser.setFiles(files);
 }
 
-/** Add, then Camera, with a shot of each photo, then Done. */
-export async function photograph(page, camera, photos) {
+export async function openCamera(page) {
   await button(page, 'Add').click();
   await button(page, 'Take photo').click();
+}
+
+/** Add, then Camera, with a shot of each photo, then Done. */
+export async function photograph(page, camera, photos) {
+  await openCamera(page);
   for (const [taken, photo] of photos.entries()) {
     await camera.pointAt(photo);
     await page.locator('video').evaluate(async (video) => {

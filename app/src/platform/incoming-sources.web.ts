@@ -1,5 +1,5 @@
 import type { PickedFile } from '../data/ports';
-import { takeMail, watchMail } from './mailbox';
+import { takeMail } from './mailbox';
 
 const picked = (file: File): PickedFile => ({ source: file, mime: file.type, bytes: file.size, name: file.name });
 
@@ -32,7 +32,7 @@ export function watchIncoming(receive: (files: PickedFile[], text: string) => Pr
   document.addEventListener('drop', (event) => dragsOwnContent || take(event, event.dataTransfer), options);
   document.addEventListener('paste', (event) => take(event, event.clipboardData), options);
 
-  const unwatch = watchMail(async () => {
+  async function takeShares(): Promise<void> {
     for (const mail of await takeMail('share')) {
       // React Native's types give `formData` its own, smaller FormData.
       const form = (await mail.formData()) as unknown as FormData;
@@ -40,9 +40,8 @@ export function watchIncoming(receive: (files: PickedFile[], text: string) => Pr
       const text = ['title', 'text'].map((field) => form.get(field) ?? '').join('\n');
       await receive(files.map(picked), files.length > 0 ? '' : text);
     }
-  });
-  return () => {
-    ended.abort();
-    unwatch();
-  };
+  }
+  // A share always loads a new page. One that was open already must not take it, for it is about to be replaced.
+  if (isSecureContext) void takeShares();
+  return () => ended.abort();
 }
