@@ -1,6 +1,6 @@
 import { daysBetween } from '@otayori/core/dates';
 import { findAudience } from '../language/audience';
-import { EARLY_DISMISSAL, isEventName, LESSON } from '../language/events';
+import { DISH, EARLY_DISMISSAL, isEventName, isRoutine, LESSON } from '../language/events';
 import { isThing } from '../language/things';
 import { findTimes } from '../language/times';
 import { median } from '../layout/geometry';
@@ -69,6 +69,9 @@ function roleByContent(texts: string[]): Role | undefined {
     texts.length >= 3 && texts.filter((text) => sign.test(text)).length > texts.length / 2;
   if (mostly(/^\S{0,2}\d:\d\d\S{0,2}$/)) return texts.length >= 8 ? 'dismissal' : 'hour';
   if (mostly(/^.?[○◯〇O×X].?$/)) return 'meal';
+  if (mostly(/^(?:全(?:学年|員|校|園児)?|[\d・~、]+(?:年生?|歳児)|年[少中長]|[低中高]学年|希望者|.{1,4}組)$/))
+    return 'audience';
+  if (mostly(DISH)) return 'meal';
   return mostly(LESSON) ? 'lesson' : undefined;
 }
 
@@ -78,7 +81,10 @@ export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cel
     heading: join(entry.headings.map(spanOf)),
     span: join(entry.paragraphs.map(spanOf)),
   }));
-  const listsDishes = isMenu || cells.some(({ heading }) => DISHES.test(heading.text));
+  const listsDishes =
+    isMenu ||
+    cells.filter(({ span }) => DISH.test(span.text)).length > 0.3 * cells.length + 2 ||
+    cells.some(({ heading }) => DISHES.test(heading.text));
   const columnRoles = new Map(
     [...new Set(cells.map(({ heading }) => heading.text))].map((name) => {
       const column = cells.filter(({ heading }) => heading.text === name);
@@ -90,6 +96,16 @@ export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cel
       ] as const;
     }),
   );
+  // Of several columns without a role, those that name few events are remarks on the one that names many.
+  const open = [...columnRoles].flatMap(([name, role]) => (name !== '' && (!role || role === 'event') ? [name] : []));
+  const eventShare = (name: string): number => {
+    const column = cells.filter(({ heading }) => heading.text === name);
+    return column.filter(({ span }) => isEventName(span.text) || isRoutine(span.text)).length / column.length;
+  };
+  if (open.some((name) => eventShare(name) >= 0.6)) {
+    for (const name of open)
+      if (eventShare(name) <= 0.25 && !columnRoles.get(name) && !findAudience(name)) columnRoles.set(name, 'remark');
+  }
   const ownRole = ({ text }: Span): Role => (listsDishes ? 'meal' : LESSON.test(text) ? 'lesson' : 'event');
   return cells.map((cell) => {
     const role =

@@ -86,7 +86,13 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   }
   if (UNTIL_AFTER.test(skeleton.slice(day.end, end)) || BY_BEFORE.test(skeleton.slice(start, day.start)))
     return 'limit';
-  if (DEADLINE_WORD.test(before + after) || DEBIT.test(before + request) || label?.field === 'deadline') return 'due';
+  if (
+    DEADLINE_WORD.test(before + after) ||
+    DEBIT.test(before + request) ||
+    (APPLYING.test(before) && /^[^、]{0,8}(?:で|をもって|を持って)終了/.test(request)) ||
+    label?.field === 'deadline'
+  )
+    return 'due';
   if (
     RAIN.test(span.text.slice(0, day.start).slice(-30)) ||
     RESERVE_DAY_AFTER.test(after) ||

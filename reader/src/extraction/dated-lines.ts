@@ -1,5 +1,6 @@
 import { DATELINE_AFTER } from '../language/cues';
 import { isEventName } from '../language/events';
+import { EMPTY_HEADING } from '../language/headings';
 import { blotted } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
 import { findTimes } from '../language/times';
@@ -49,11 +50,15 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const days = findDays(text, calendar).filter(({ end }) => !DATELINE_AFTER.test(text.slice(end)));
   const [first] = days;
   if (!first || isSentence(text)) return [];
-  const dayLeads = /^[^\p{L}\d]{0,2}$/u.test(text.slice(0, first.start));
+  const lead = text.slice(0, first.start).replace(/[^\p{L}\d]/gu, '');
+  const dayLeads = lead === '' || (days.length > 1 && EMPTY_HEADING.test(lead));
 
   const cuts = days.slice(1).map((next, at) => (dayLeads ? next.start : endOfPart(text, days[at] as DayMention, next)));
   return days.map((day, at) => {
-    const [before, after] = [slice(span, cuts[at - 1] ?? 0, day.start), slice(span, day.end, cuts[at])];
+    const [before, after] = [
+      slice(span, cuts[at - 1] ?? (dayLeads ? first.start : 0), day.start),
+      slice(span, day.end, cuts[at]),
+    ];
     return {
       day,
       dateSpan: slice(span, day.start, day.end),

@@ -167,7 +167,14 @@ export function lastDayOf(day: Day): Day {
   return { ...day, date: day.endDate ?? day.date, endDate: null };
 }
 
-/** The day on which a sentence about an event wants something: the event's first, or with 前日 the one before. */
+/** The day on which a sentence about an event wants something: the event's first, unless it says 前日, 2日目 or 最終日. */
 export function dayMeant(day: Day, sentence: string): Day {
-  return /前日(?:まで)?に/.test(sentence) ? { date: addDays(day.date, -1), endDate: null } : { ...day, endDate: null };
+  const nth = Number(/([2-5])日目[にはの]/.exec(sentence)?.[1] ?? 1);
+  const later =
+    day.endDate &&
+    (/最終日[にはの]/.test(sentence)
+      ? day.endDate
+      : nth > 1 && !/昼食|夕食|分/.test(sentence) && addDays(day.date, nth - 1));
+  const date = /前日(?:まで)?に/.test(sentence) ? addDays(day.date, -1) : later;
+  return date ? { date, endDate: null } : { ...day, endDate: null };
 }

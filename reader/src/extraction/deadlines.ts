@@ -1,10 +1,11 @@
 import { findAmounts } from '../language/amounts';
-import { PAST } from '../language/cues';
+import { CONTACT, PAST } from '../language/cues';
 import { CLOSURE } from '../language/events';
-import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING, PAYMENT, WORK } from '../language/paperwork';
+import { APPLYING, DEADLINE_WORD, DEBIT, FORM, HANDING_IN, PAYING, PAYMENT, WORK } from '../language/paperwork';
 import { isEnglish } from '../language/phrases';
 import { BRINGING, ENGLISH_BROUGHT } from '../language/requests';
 import { isThing } from '../language/things';
+import type { TimeMention } from '../language/times';
 import { type Clause, clausesOf, isDeadline, within } from './clauses';
 import { dayMeant, lastDayOf } from './days';
 import { eventsIn } from './event-names';
@@ -24,26 +25,32 @@ import {
 import { join, NO_SPAN, type Span, withWord } from './span';
 import type { Statement } from './statement';
 import { englishThings } from './thing-english';
+import { askedThings } from './thing-prose';
 
 /** 10日までにお願いします, 10日までに顧問へ。 */
 const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|から。?$)/;
-/** A sheet that goes back filled in is handed in, even where the verb is 持たせて. */
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
 const DATED_BY_EVENT = /の(?:日|当日|前日|際)(?:の朝)?(?:まで)?に|(?:当日|初日)(?:の朝)?(?:まで)?に/;
+
+/** 調査票に記入し、13日に持たせてください: a paper is handed in, even where the verb is 持たせて. */
+function comesBackFilledIn(statement: Statement, clause: Clause, notice: Notice): boolean {
+  const { text } = statement.span;
+  if (!/^(?:の朝)?に(?!は)/.test(text.slice(clause.day.end)) || !BRINGING.test(text.slice(clause.day.end, clause.end)))
+    return false;
+  const paper = (paperIn(statement, LIKELY_PAPER, clause) ?? paperBefore(statement, notice))?.text ?? '';
+  const isForm =
+    FORM.test(paper) &&
+    !isThing(paper) &&
+    !askedThings(statement).some(({ name }) => !FORM.test(name.text) && !/封筒/.test(name.text));
+  return isForm || (/カード|シート|封筒/.test(paper) && FILLED_IN.test(text));
+}
 
 /** Whether a clause asks for a paper or money, and not for a thing (持たせて) or for nothing (15日まで行います). */
 export function asksForPaperwork(statement: Statement, clause: Clause, notice: Notice): boolean {
   const rest = statement.span.text.slice(clause.start);
   const work = paperIn(statement, LIKELY_PAPER, clause);
-  if (!isDeadline(clause))
-    return (
-      clause.role === 'plain' &&
-      /カード|シート/.test(work?.text ?? '') &&
-      BRINGING.test(rest) &&
-      FILLED_IN.test(rest) &&
-      /^に/.test(statement.span.text.slice(clause.day.end))
-    );
+  if (!isDeadline(clause)) return clause.role === 'plain' && comesBackFilledIn(statement, clause, notice);
   if (statement.label?.field === 'deadline' || statement.label?.field === 'fee') return true;
   const objects = within(clause, statement.phrases)
     .filter(({ particle }) => /^(?:[をは ]|への)$/.test(particle))
@@ -53,6 +60,7 @@ export function asksForPaperwork(statement: Statement, clause: Clause, notice: N
     paperIn(statement, SURELY_PAPER, clause) ??
     (objects.some(isThing) ? null : (earlier ?? paperBefore(statement, notice)));
   const isPaper = paper !== null && isPaperwork(paper.text);
+  if (!paper && !work && /回収/.test(rest)) return false;
   if (ENGLISH_BROUGHT.test(rest) && englishThings(statement.span).length) return false;
   if (BRINGING.test(rest) && !HANDING_IN.test(rest)) return isPaper && !/用紙$/.test(paper.text);
   if (PAYING.test(rest) || APPLYING.test(rest) || DEBIT.test(rest)) return true;
@@ -93,12 +101,23 @@ function amountOf(statement: Statement, clause: Clause, name: Span): number | un
   return (own ?? (isPayment && nearby.length === 1 ? nearby[0] : undefined))?.yen;
 }
 
+/** The hour may stand in the next sentence: 提出日は22日です。8時30分までに出してください。 */
+function hoursAt(statement: Statement, clause: Clause): TimeMention[] {
+  const next = statement.section.statements.find(({ order }) => order === statement.order + 1);
+  const goesOn =
+    next?.line === statement.line &&
+    !next.days.length &&
+    HANDING_IN.test(next.span.text) &&
+    !CONTACT.test(next.span.text);
+  return [...(goesOn ? next.times.filter(({ role }) => role === 'limit') : []), ...within(clause, statement.times)];
+}
+
 function deadlineAt(statement: Statement, clause: Clause, notice: Notice): Finding {
   const named = deadlineNamed(ownName(statement, clause, notice), NO_SPAN, statement, notice);
   return {
     ...named,
     day: lastDayOf(clause.day),
-    times: within(clause, statement.times),
+    times: hoursAt(statement, clause),
     amountYen: amountOf(statement, clause, named.name),
   };
 }

@@ -31,7 +31,12 @@ function isUnclear(finding: Finding): boolean {
 /** A name that reads like a scrap of a sentence, or that no rule could tell from one. */
 function isScrap(finding: Finding): boolean {
   const { name, kind, statement } = finding;
-  const isListed = statement.row !== null || statement.label?.field === 'bring';
+  const entries = statement.section.statements.filter(({ row }) => row);
+  const isAmongEvents =
+    statement.row !== null &&
+    !finding.borrowedName &&
+    2 * entries.filter(({ span }) => isEventName(span.text)).length >= new Set(entries.map(({ row }) => row)).size;
+  const isListed = kind === 'event' ? isAmongEvents : statement.row !== null || statement.label?.field === 'bring';
   return /ます|です|ください|[、。「」『』]|^.$/.test(name.text)
     ? kind !== 'bring' || !isKnown(finding)
     : !isListed && !isKnown(finding);

@@ -35,7 +35,7 @@ const IS_THE_DAY = /^〼*(?:です|で[、す]|と(?:なり|し|いたし)|に�
 const DATED_PREDICATE =
   /^[〓〼 の]*(?:(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
 const ENGLISH_PREDICATE =
-  /^ (?:will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|resumes?)\b/i;
+  /^ (?:will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
 /** 準備のため, 本番に向けて: the reason, not the event. */
 const AS_REASON = /^〼*(?:の|が?ある)?ため|^に(?:向け|伴|備え)|^の(?:練習|準備|様子|代)/;
 /** Words that fit those frames and name no event. */
@@ -68,7 +68,11 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     !EVERYDAY_ACTIVITY.test(noun);
   if ((isPaperOrThing && !isKnown) || /[書票届費代料袋]$/.test(noun) || (!isKnown && !isPossible)) return null;
   const distance = day ? Math.min(Math.abs(phrase.start - day.end), Math.abs(day.start - phrase.end)) : phrase.start;
-  const evidence = (isKnown ? 4 : 0) + (announced ? 3 : 0) + (CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun) ? 1 : 0);
+  const evidence =
+    (isKnown ? 4 : 0) +
+    (announced ? 3 : 0) +
+    (inEnglish && isTopic ? 2 : 0) +
+    (CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun) ? 1 : 0);
   const against = (AS_REASON.test(after) ? 2 : 0) + (phrase.particle === 'の' ? 2.5 : 0) + Math.min(distance, 60) / 61;
   return {
     name: fullName(statement, phrase),

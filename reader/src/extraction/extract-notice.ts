@@ -24,6 +24,7 @@ import { subjectOf } from './naming';
 import { Occasions } from './occasions';
 import { outlineOf } from './outline';
 import { readPaperLists } from './paper-lists';
+import { readProgramme } from './programme';
 import { readProseEvents, readUndatedEvents } from './prose-events';
 import { readRows } from './rows';
 import { NO_SPAN, printed } from './span';
@@ -65,9 +66,18 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
     stillToCome([...readRows(notice), ...readProseEvents(notice), ...readProseDeadlines(notice)], calendar),
   );
   const occasions = new Occasions(dated, notice);
-  addDetails(dated, notice, occasions);
+  const programme = readProgramme(notice, occasions);
+  addDetails(
+    dated,
+    {
+      ...notice,
+      statements: notice.statements.filter((each) => !programme.some(({ statement }) => statement === each)),
+    },
+    occasions,
+  );
   addParents(dated, occasions);
   const undated = [
+    ...programme,
     ...readUndatedEvents(notice, occasions),
     ...readUndatedDeadlines(notice, occasions),
     ...readPaperLists(notice, dated, occasions),

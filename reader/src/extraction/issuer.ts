@@ -1,5 +1,6 @@
 import { findDates } from '../language/dates';
 import { ADDRESSEE, OFFICE_HOLDER, ORGANISATION, ORNAMENT } from '../language/headings';
+import { isEnglish } from '../language/phrases';
 import { bestOf, weightOf } from './evidence';
 import { isSentence, labelIn } from './lines';
 import { type Candidate, ISSUE_NUMBER } from './masthead';
@@ -41,6 +42,7 @@ function namesIn({ paragraph, span, depth, previous }: Candidate, title?: Candid
         -4,
       ],
       [paragraph === title?.paragraph && !isSchool, -2.5],
+      [isEnglish(name.text) && !/^[A-Z].* [A-Z]/.test(name.text), -5],
       [findDates(text).some(({ year }) => !year) && !ISSUED_BY.test(text), -3],
     ]);
     return { name, score };

@@ -53,7 +53,11 @@ function isDayAlone({ span: { text }, label, day }: Line): boolean {
     !label &&
     !day &&
     dates[0]?.start === 0 &&
-    !/\p{L}{3}/u.test(blotted(text, [...dates, ...findTimes(text)]).replace(/集合|開始|[くぐ]らい|ごろ|から|まで/g, ''))
+    !/\p{L}{3}/u.test(
+      blotted(text, [...dates, ...findTimes(text)])
+        .replace(ASIDE, '')
+        .replace(/集合|開始|[くぐ]らい|ごろ|から|まで/g, ''),
+    )
   );
 }
 
@@ -74,7 +78,13 @@ export function isHeading(
   { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName }: Neighbours,
 ): boolean {
   const text = wordsOf(line);
-  if (line.label?.field === 'remark' && !line.span.text) return true;
+  if (
+    line.label &&
+    !line.span.text &&
+    (line.label.field === 'remark' || /行事|予定/.test(line.label.span.text)) &&
+    line.label.field !== 'when'
+  )
+    return true;
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
   if (findDates(line.span.text).length && !/予定|行事/.test(text)) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
@@ -110,7 +120,13 @@ export function isHeading(
   if (HEADING_BULLET.test(line.bullet)) return next.bullet !== line.bullet && !(inRow && sameBullet);
   if (isSentence(text) || (inRow && previous && follows(line, previous) && !(leadsText && follows(next, line))))
     return false;
-  return (leadsText && !isNote(next)) || (hasFigures(next.span.text) && isEventName(text) && !inRow);
+  return (
+    (leadsText && !isNote(next)) ||
+    (hasFigures(next.span.text) &&
+      !inRow &&
+      (isEventName(text) ||
+        (text.length <= 16 && findDates(next.span.text).length > 0 && isSentence(previous?.span.text ?? '。'))))
+  );
 }
 
 /** 親子遠足(5月22日) over a paragraph is that paragraph's heading, as well as an entry. */

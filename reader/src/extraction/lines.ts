@@ -42,7 +42,7 @@ const RUN_IN_HEADING =
 /** Where a label may end: at a colon, a leader, a space, or the digits of its value. */
 const LABEL_END = /[:;…‥→⇒】\]>〉》]|・・| |(?<=\D)(?=\d|令和)|(?<=[a-z]) ?[-—] |$/;
 /** Where a second label may start within a line. */
-const INNER_START = /[【<〈《[]|(?<=[ 。/(※★●■◆])(?=[^ \d])/;
+const INNER_START = /[【<〈《[]|(?=一、)|(?<=[ 。/(※★●■◆])(?=[^ \d])/;
 
 export function isSentence(text: string): boolean {
   const bare = text.replace(ASIDE, '').replace(ORNAMENT, '').trim();
@@ -79,7 +79,10 @@ function secondLabelAt(value: Span, afterLabel: boolean): number | undefined {
   return stretchesOf(value.text, INNER_START)
     .map(({ start }) => start)
     .find((start) => {
-      const found = start > 0 ? leadingLabel(slice(value, start, start + 44)) : null;
+      const found =
+        start > 0
+          ? leadingLabel(slice(value, start + (value.text.startsWith('一、', start) ? 2 : 0), start + 44))
+          : null;
       if (!found || found.label.qualifier.text.includes(' ') || found.label.span.text.includes(' ')) return false;
       const isMarked = /^[【<〈《[]|^[^ ]{2,12} ?:/.test(value.text.slice(start, start + 16).replace(/\d:\d/g, ''));
       const isBracketed = value.text[start - 1] === '(';

@@ -102,7 +102,8 @@ export function eventTopicOf(statement: Statement, notice: Notice): Span | null 
     .reverse();
   const candidates = [own, ...above, notice.subject].filter((subject) => subject !== null);
   const named = candidates.find(({ text }) => isEventName(text));
-  if (own && notice.isPeriodical) return own;
+  const opensSection = statement.section.statements[0] === statement;
+  if (own && (notice.isPeriodical || (opensSection && !named))) return own;
   return (
     named ??
     announced.find(({ text }) => isEventName(text)) ??

@@ -120,7 +120,9 @@ export class Occasions {
     return [...(lead ? [lead] : []), ...near].flatMap((each) => {
       const isOwnLine = each.line === line || each === lead;
       if (!isOwnLine && (line.bullet || label || each.order > order)) return [];
-      const dated = clausesOf(each).find(({ role }) => role === 'plain' || each === lead)?.day;
+      const dated = clausesOf(each).find(
+        ({ role }) => role === 'plain' || each === lead || (role === 'due' && /回収/.test(each.span.text)),
+      )?.day;
       const day = dated ?? (PAST.test(each.span.text) || each.order > order ? null : this.named(each.span.text)?.day);
       const before =
         each === lead

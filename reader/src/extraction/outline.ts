@@ -1,5 +1,6 @@
 import { RAIN } from '../language/cues';
 import { monthIn } from '../language/dates';
+import { EVENT_WORD } from '../language/events';
 import { announcedField } from '../language/fields';
 import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../language/headings';
 import { FORM } from '../language/paperwork';
@@ -81,14 +82,20 @@ class Outliner implements Outline {
         rowAwaitsName: this.rowAwaitsName,
       })
     ) {
-      this.open(line.span, this.section.isSlip);
+      this.open(line.label?.span ?? line.span, this.section.isSlip);
       this.headingLine = line;
       if (/持ち物|(?:用意|準備|持って)[ぁ-ん]{2,7}(?:もの|物)/.test(line.span.text))
         this.label = { field: 'bring', span: line.span, qualifier: line.span };
       return;
     }
     if (this.startsAfresh(line, previous, awaitsValue)) this.open(null, this.section.isSlip);
-    if (IDLE_HEADING.test(this.section.heading?.text ?? '') && !isSentence(line.span.text)) return;
+    if (
+      IDLE_HEADING.test(this.section.heading?.text ?? '') &&
+      !isSentence(line.span.text) &&
+      !line.day &&
+      !EVENT_WORD.test(line.span.text)
+    )
+      return;
 
     const { rest, asides } = isSentence(line.span.text)
       ? { rest: line.span, asides: [] }
@@ -103,7 +110,8 @@ class Outliner implements Outline {
 
   /** Prose in another box, or a label set like the headings (8 持ち物), is no longer under the last heading. */
   private startsAfresh(line: Line, previous: Line | undefined, awaitsValue: boolean): boolean {
-    if (!previous || line.hanging || awaitsValue || !this.section.statements.length) return false;
+    const isBlank = !this.section.statements.length && !IDLE_HEADING.test(this.section.heading?.text ?? '');
+    if (!previous || line.hanging || awaitsValue || isBlank) return false;
     const like = this.headingLine;
     if (line.label)
       return like !== null && !line.span.text && line.bullet !== '' && bulletKind(like) === bulletKind(line);

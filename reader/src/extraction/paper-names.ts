@@ -6,7 +6,7 @@ import { NO_THING } from '../language/things';
 import { clausesOf, isDeadline, within } from './clauses';
 import type { Finding, Notice } from './finding';
 import { nameAt, subjectOf, wordsAt } from './naming';
-import { join, NO_SPAN, type Span, slice, stretchesOf, trim, without } from './span';
+import { join, NO_SPAN, type Span, slice, stretchesOf, trim, without, withWord } from './span';
 import type { Statement } from './statement';
 
 /** Words at a deadline that are no part of what is due. */
@@ -108,9 +108,14 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
   const base = { kind: 'submit' as const, statement, borrowedName: !own.text, day: null, times: [], notes: [] };
   if (!BARE_NAME.test(name.text.replace(ASIDE, ''))) return { ...base, name };
 
-  const isTellingHeading = heading && !BARE_NAME.test(heading.text) && !(section.isSlip && notice.subject);
+  const isTellingHeading =
+    heading &&
+    (notice.isPeriodical || !notice.subject || (heading.text.length > 3 && !/\d/.test(heading.text))) &&
+    !BARE_NAME.test(heading.text) &&
+    !(section.isSlip && notice.subject);
   const subject = wish ?? (isTellingHeading ? heading : (notice.subject ?? heading));
+  const plain = /^(?:受付|募集)$/.test(name.text) ? withWord(name, '(申込)') : name;
   return subject?.text.includes(name.text || '\0')
     ? { ...base, name: subject }
-    : { ...base, name, subject: subject ?? undefined };
+    : { ...base, name: plain, subject: subject ?? undefined };
 }

@@ -22,8 +22,14 @@ const ASKS = /ください|お願い|ましょう|\bplease\b/i;
 const isDayOff = (name: Span): boolean => CLOSURE.test(name.text) || EARLY_DISMISSAL.test(name.text);
 
 /** 給食 alone is no event; 給食開始 is. */
-function withVerb(name: Span, predicate: string): Span {
-  const verb = /始ま|開始|スタート/.test(predicate) ? '開始' : /再開|終了/.exec(predicate)?.[0];
+function withVerb(name: Span, predicate: string, sentence: string): Span {
+  const verb = isEnglish(name.text)
+    ? /^ (?:will )?(?:resume|end|reopen|start|begin|finish)(?:e?s)?/.exec(
+        sentence.slice(sentence.indexOf(name.text) + name.text.length),
+      )?.[0]
+    : /始ま|開始|スタート/.test(predicate)
+      ? '開始'
+      : /再開|終了/.exec(predicate)?.[0];
   return verb && !isEventName(name.text) ? withWord(name, verb) : name;
 }
 
@@ -52,7 +58,8 @@ function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undef
     text.replace(ASIDE, (aside) => ' '.repeat(aside.length)),
     UNUSUAL_DAY,
   );
-  const isPhrase = phrased && (isEnglish(text) || /\d|ありません/.test(text.slice(phrased.start, phrased.end)));
+  const isPhrase =
+    phrased && (isEnglish(text) || /\d|ありません|停止|休止|遅らせ/.test(text.slice(phrased.start, phrased.end)));
   const name =
     best && isDayOff(best.name)
       ? best.name
@@ -81,7 +88,7 @@ function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undef
     heading && isFirstDay && !best.isTopic && isEventName(heading.text) && !sharedWord(heading.text, best.name.text);
   const isSure = isEventName(best.name.text) && (best.announced || within(clause, statement.times).length > 0);
   return {
-    name: withVerb(best.name, predicate),
+    name: withVerb(best.name, predicate, text),
     subject: isPart ? heading : undefined,
     doubt: isSure ? undefined : 'maybeNotAnItem',
   };

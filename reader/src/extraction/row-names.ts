@@ -13,8 +13,11 @@ type Naming = Pick<Finding, 'name'> & Partial<Finding>;
 /** From this many days on, a section is a list, and the words at each day are that day's name. */
 const SHORTEST_LIST = 3;
 
-function isInList({ inCalendar, section }: Row): boolean {
-  return inCalendar || section.statements.filter((each) => each.row?.statements[0] === each).length >= SHORTEST_LIST;
+/** In a letter about one event, days beside districts or classes are that event's days, however many. */
+function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
+  const entries = section.statements.filter((each) => each.row?.statements[0] === each);
+  const areEvents = !isEventName(notice.subject?.text ?? '') || entries.some(({ span }) => isEventName(span.text));
+  return inCalendar || (entries.length >= SHORTEST_LIST && areEvents);
 }
 
 /** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
@@ -33,7 +36,7 @@ function mentionedAt({ statements }: Row): Span | undefined {
  * they name an event, and the name is the heading's or the title's.
  */
 export function eventNameAt(row: Row, own: Span, statement: Statement, notice: Notice): Naming | null {
-  const inList = isInList(row);
+  const inList = isInList(row, notice);
   const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
   const topic = row.inCalendar ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
   if (own.text) {

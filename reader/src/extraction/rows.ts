@@ -1,7 +1,7 @@
 import { findAmounts } from '../language/amounts';
 import { AS_USUAL, CANCELLED, CONTACT, FORMER_BEFORE, RAIN } from '../language/cues';
 import { IF_IT_RAINS, OPENING } from '../language/entries';
-import { CLOSURE, isEventName } from '../language/events';
+import { CLOSURE, isEventName, isRoutine } from '../language/events';
 import type { Field } from '../language/fields';
 import { APPLYING, DEADLINE_WORD, FORM, PAYMENT, WORK } from '../language/paperwork';
 import { ASIDE } from '../language/phrases';
@@ -9,18 +9,21 @@ import { lastDayOf } from './days';
 import { hoursOf } from './details';
 import { type Piece, piecesOf } from './entry';
 import type { Finding, Notice } from './finding';
-import { deadlineNamed, isPaperwork } from './paper-names';
+import { deadlineNamed, isPaperwork, paperIn, SURELY_PAPER } from './paper-names';
 import { eventNameAt } from './row-names';
 import { NO_SPAN } from './span';
 import type { Row, Statement } from './statement';
 import { listedThings } from './thing-lists';
 
+/** A heading over a list of things that are due: 提出物について, 集金の予定. */
+const DUE_HEADING = /提出|締切|期限|集金|納入|支払|引落|deadline|\bdue\b/i;
 const DEADLINE_FIELDS: (Field | undefined)[] = ['deadline', 'fee', 'handIn'];
 
 /** The statements that say what stands at a row's day, as against its sentences and labelled details. */
 function entriesOf(row: Row): Statement[] {
   return row.statements.filter(
-    ({ isSentence: isProse, label }) => !isProse && (label === row.label || !label || label.field === 'name'),
+    ({ isSentence: isProse, label, days }) =>
+      !isProse && !days.length && (label === row.label || !label || label.field === 'name'),
   );
 }
 
@@ -41,6 +44,14 @@ function isDue(row: Row, name: string, notice: Notice): boolean {
     (DEADLINE_FIELDS.includes(label?.field) && (label === statements[0]?.line.label || !isEventName(name)))
   )
     return true;
+  if (
+    name &&
+    !isEventName(name) &&
+    !isRoutine(name) &&
+    !row.inCalendar &&
+    DUE_HEADING.test(row.section.heading?.text ?? '')
+  )
+    return true;
   if (day.endDate) return APPLYING.test(name || wordsAround(row, notice));
   const endsPeriod = CLOSURE.test(name) || (label?.field === 'when' && !row.section.isSlip);
   return (row.isLimit && !endsPeriod) || (!name && statements.some(({ span }) => DEADLINE_WORD.test(span.text)));
@@ -53,8 +64,9 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
   const isRemark =
     label.letters[0]?.paragraph === statement.line.paragraph &&
     ![FORM, PAYMENT, WORK, APPLYING].some((sign) => sign.test(words));
+  const inWords = /[をは]/.test(statement.skeleton) ? paperIn(statement, SURELY_PAPER) : null;
   const [amount] = [...row.statements, statement.line].flatMap(({ span }) => findAmounts(span.text));
-  const named = deadlineNamed(isRemark ? NO_SPAN : piece.name, label, statement, notice);
+  const named = deadlineNamed(isRemark ? NO_SPAN : (inWords ?? piece.name), label, statement, notice);
   return { ...named, day: lastDayOf(row.day), times: piece.times, notes: piece.notes, amountYen: amount?.yen };
 }
 
@@ -99,7 +111,11 @@ function findingsAt(row: Row, notice: Notice): Finding[] {
   const [head, ...rest] = piecesOf(entries.map(({ span }) => span)) as [Piece, ...Piece[]];
   // Under 提出期限 even a thing's name is what is due.
   const thingIsDue =
-    !head.name.text && rest[0] && (field === 'deadline' || (row.isLimit && WORK.test(rest[0].name.text)));
+    !head.name.text &&
+    rest[0] &&
+    (field === 'deadline' ||
+      (!row.inCalendar && DUE_HEADING.test(row.section.heading?.text ?? '')) ||
+      (row.isLimit && WORK.test(rest[0].name.text)));
   const isOnlyOthers =
     !head.name.text &&
     rest.length > 0 &&

@@ -165,6 +165,9 @@ function recordLines(records: Grid, labels: (LineLabel | null)[], grades: string
       !values.some(({ span }) => isDated({ span } as Value) && isSentence(span.text) && values.length === 1)
     )
       return datedRecord(values);
+    // A step of a programme is one line: 学級懇談会 2時40分~
+    const step = values.filter(({ label }) => label?.field === 'name' || label?.field === 'hour');
+    if (step.length === 2 && step.some(({ span }) => findTimes(span.text).length)) return joined(step, {});
     return values.flatMap((value) => cellLines(value, false));
   });
 }
@@ -187,7 +190,9 @@ function fieldLines(grid: Grid): Line[] {
 /** A table that is no calendar, as the lines that a letter would have used. */
 export function tableLines(table: Table): Line[] {
   const grid = gridOf(table);
-  const [across, down] = [labelsOf(grid[0] ?? []), labelsOf(grid.map(([first]) => first))];
+  const [top = []] = grid;
+  const startsWithRecord = top.some((cell) => findDates(textOf(cell).text).length) && labelIn(textOf(top[0])) === null;
+  const [across, down] = [startsWithRecord ? [] : labelsOf(top), labelsOf(grid.map(([first]) => first))];
   const grades = (grid[0] ?? []).map((cell) =>
     findAudience(textOf(cell).text) && textOf(cell).text.length < 12 ? textOf(cell).text : '',
   );
@@ -201,8 +206,10 @@ export function tableLines(table: Table): Line[] {
     return areFields ? recordLines(byGrade, [null, ...down.slice(1)]) : recordLines(grid.slice(1), across, grades);
   }
   // 身に着けるもの | □帽子 □手袋
-  const lists = grid.flatMap(([, cell]) =>
-    cell && table.columns === 2 ? [{ cell, span: textOf(cell), label: BRING }] : [],
+  const lists = grid.flatMap(([, cell], row) =>
+    cell && table.columns === 2
+      ? [{ cell, span: textOf(cell), label: down[row]?.field === 'bring' ? down[row] : BRING }]
+      : [],
   );
   const areThings = ({ span }: Value): boolean =>
     count(span.text.split(/[ 、・□]/).map(isThing)) >= 2 && !isSentence(span.text);

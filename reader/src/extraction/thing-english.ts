@@ -9,7 +9,7 @@ import { listedThings, type Thing } from './thing-lists';
 /** Where a list of things gives way to the rest of the sentence: a hat and a towel | on Friday. */
 const LIST_END =
   /[.;:!]|,? \b(?:to|for|on|by|so|as|because|if|when|that|which|each|every|from|at|in|but|is|are|will)\b(?![^(]*\))|$/i;
-const PLAIN_REQUEST = /^(?:bring|wear|pack)/i;
+const PLAIN_REQUEST = /^(?:bring|wear|pack|send in)/i;
 
 function thingsAfter(span: Span, { start, end }: Stretch): Thing[] {
   const verb = span.text.slice(start, end);
@@ -17,7 +17,9 @@ function thingsAfter(span: Span, { start, end }: Stretch): Thing[] {
   if (RULED_OUT.test(lead.slice(-24)) && !/forget/.test(verb)) return [];
   const rest = trim(slice(span, end), ' :');
   const things = listedThings(slice(rest, 0, rest.text.search(LIST_END)));
-  return PLAIN_REQUEST.test(verb) || things.some(({ name }) => isThing(name.text)) ? things : [];
+  return PLAIN_REQUEST.test(verb) || things.some(({ name }) => isThing(name.text))
+    ? things.filter(({ name }) => !ENGLISH_PAPERWORK.test(name.text))
+    : [];
 }
 
 function thingsBefore(span: Span, { start, end }: Stretch): Thing[] {

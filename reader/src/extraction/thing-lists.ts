@@ -16,13 +16,15 @@ const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
 const QUANTITY =
   /(?:各|[1一]人 ?)?[×x]? ?[\d一二三]+(?:~\d+)? ?(?:枚|本|個|組|足|着|冊|箱|袋|合|つ|セット|まい|ほん|ぼん|こ|日分)(?:ずつ|程度|ほど|くらい|以上)?|[\d,]+円(?:以内|程度|まで|分)?|[×x] ?\d+$/;
 const FRAME =
-  /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|^[〔【[][^〕】\]]{1,6}[〕】\]]|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です)$/i;
+  /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|^[〔【[][^〕】\]]{1,6}[〕】\]]|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です|を入れる| and)$/i;
 const NOT_LISTED =
-  /^(?:特に)?(?:なし|ありません)|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
+  /^(?:特に)?(?:なし|ありません)|^(?:and|or|it|them|one)$|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
 
 /** リュック(お弁当・水筒・敷物) lists what to pack, each to be ticked. */
 function withContents(thing: Thing): Thing[] {
-  const contents = /リュック|かばん|カバン|ナップ/.test(thing.name.text) ? thing.notes.flatMap(listedThings) : [];
+  const contents = /リュック|かばん|カバン|ナップ|大き[いな]バッグ|ボストン/.test(thing.name.text)
+    ? thing.notes.flatMap(listedThings)
+    : [];
   return contents.length > 1 && contents.every(({ name }) => endsInThing(name.text))
     ? [{ ...thing, notes: [] }, ...contents]
     : [thing];

@@ -116,7 +116,8 @@ function objectsOf(statement: Statement, request: Request, from: number): Phrase
   const known = chosen.filter((phrase) => isKnown(bareWords(statement, phrase)));
   const isDoneTo = (phrase: Phrase): boolean =>
     phrase.particle === 'を' && !known.includes(phrase) && known.some(({ particle }) => particle === 'は');
-  if (chosen.length || request.isWeak) return chosen.filter((phrase) => !isDoneTo(phrase));
+  const isShown = /^ご?提示/.test(statement.span.text.slice(request.start));
+  if (chosen.length || (request.isWeak && !isShown)) return chosen.filter((phrase) => !isDoneTo(phrase));
   // コンパスを使うので、持参してください
   const used = statement.skeleton
     .slice(0, request.start)

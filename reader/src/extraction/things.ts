@@ -7,7 +7,7 @@ import { clausesOf, isDeadline } from './clauses';
 import { type Calendar, dayMeant, findDays, lastDayOf } from './days';
 import { asksForPaperwork } from './deadlines';
 import type { Finding, Notice } from './finding';
-import { isNote } from './line-roles';
+import { isNote, isThingLine } from './line-roles';
 import type { Occasion, Occasions } from './occasions';
 import { isPaperwork } from './paper-names';
 import { NO_SPAN, slice } from './span';
@@ -60,6 +60,7 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
     );
   const run = mayBeList && !MAYBE_BRINGING.test(span.text) ? thingsInRun(span) : [];
   if (run.length) return placed(run);
+  if (mayBeList && /^[□☐☑]/.test(line.bullet) && isThingLine(line)) return labelledThings(statement);
   if (next?.line === line && next.days.length && asksWithoutNaming(next)) return [];
   if (previous?.line !== line || !asksWithoutNaming(statement)) return askedThings(statement);
   const earlier = askedThings(previous);

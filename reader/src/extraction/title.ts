@@ -48,7 +48,14 @@ function scoreOf(candidate: Candidate, candidates: Candidate[]): number {
   return weightOf([
     [true, 1 + byLooks + 0.7 * Math.min(3, echoesOf(candidate, candidates))],
     [isWorded, 1],
-    [TITLE_WORD.test(text) && !EMPTY_HEADING.test(text), 1],
+    [
+      TITLE_WORD.test(text),
+      EMPTY_HEADING.test(text.replace(ORGANISATION, '')) && paragraph.size < 1.1
+        ? -1
+        : EMPTY_HEADING.test(text)
+          ? 0
+          : 1,
+    ],
     [NEWSLETTER.test(text), 1],
     [(ORGANISATION.exec(text)?.[0].length ?? 0) >= text.length - 1, -2],
     [isSentence(text) && !isWorded, -1.5],

@@ -48,7 +48,7 @@ export const DATE_FORMS: RegExp[] = [
   // Friday 12/02/2027
   pattern`${LEADING_WEEKDAY}?(?<![\d/.-])(?<month>\d{1,2})(?<slash>[/.])(?<day>\d{1,2})\k<slash>(?<year>20\d\d|(?<=/)[23]\d)(?![\d/.]\d|\d)`,
   // 5/22, 2026年5/22, Wed 10/21
-  pattern`${LEADING_WEEKDAY}?(?<![\d/]|\d[:.])${YEAR_PART}(?<month>\d{1,2}) ?(?<slash>/) ?(?<day>\d{1,2})${NO_FRACTION}(?!:\d)日?`,
+  pattern`${LEADING_WEEKDAY}?(?<![\d/]|\d[:.])${YEAR_PART}(?<month>\d{1,2}) ?(?<slash>/) ?(?<day>\d{1,2})(?:${NO_FRACTION}(?!:\d)日?|(?=[012]\d:\d\d))`,
   // 2026 5.22
   pattern`(?<!\d)(?<year>20\d\d) (?<month>\d{1,2})[./] ?(?<day>\d{1,2})(?![\d.:])`,
   // 5.22(金)

@@ -11,7 +11,7 @@ export const OCCASIONS = `
   つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
   給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種
   稽古 特訓 訪問 打合 衣装合わせ ごっこ 月見 節分 水泳 スケート スキー 登山 散歩 さんぽ 点検 開園 開校 観察会 講話 学級会 公演 本番 選考 入試
-  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 配布会 引継ぎ 飾り付け 試走`;
+  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 クッキング 一日入園 体験入園 計測 プールじまい 相撲 すもう 配布会 引継ぎ 飾り付け 試走`;
 const ENGLISH_OCCASIONS = `
   trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
   bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
@@ -21,7 +21,7 @@ const ENGLISH_OCCASIONS = `
 /** Days without school or lessons: 振替休業日, 学級閉鎖, レッスンはお休み. */
 export const CLOSURE = anyOf([
   pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|休み(?!時間|明け|中|前)`,
-  /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし)/,
+  /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし|[はを]?(?:停止|休止))/,
   /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
 
@@ -35,7 +35,8 @@ export const EARLY_DISMISSAL = anyOf([
 ]);
 
 /** 10時20分登校とします */
-export const LATE_START = /\d{1,2}[:時](?:\d\d分?|半)?(?:登[校園])(?=と|に|です)|(?:late|delayed) (?:start|opening)/i;
+export const LATE_START =
+  /\d{1,2}[:時](?:\d\d分?|半)?(?:登[校園])(?=と|に|です)|(?:始業|登[校園])(?:時[刻間])?を[^、。]{0,6}(?:遅らせ|繰り下げ)|(?:late|delayed) (?:start|opening)/i;
 
 /** Words that name an event wherever they stand in a phrase. */
 export const EVENT_WORD = pattern`${words(OCCASIONS)}`;
@@ -65,6 +66,15 @@ export function isRoutine(name: string): boolean {
   return HOLIDAY.test(name) || ROUTINE.test(name);
 }
 
+/** What a lunch menu lists. */
+export const DISH = pattern`${words(`
+  ごはん ご飯 パン 牛乳 みそ汁 味噌汁 スープ サラダ カレー シチュー うどん そば ラーメン スパゲ 丼 煮 焼き 揚げ あげ 炒め 和え あえ おひたし ゼリー ヨーグルト
+  果物 くだもの 豆腐 フライ コロッケ ハンバーグ 汁
+`)}`;
+
+/** Events that parents attend, which are items of their own even as one line of a day's programme. */
+export const FOR_PARENTS = /参観|懇談|総会|説明会|保護者会|講演会|面談|引き渡し訓練/;
+
 /** A timetable's lessons, which are no events. */
 export const LESSON = pattern`^(?:${words(`
   国語 算数 数学 理科 社会 生活 音楽 図工 美術 体育 保体 家庭 技術 技家 道徳 総合 学活 英語 外国語 書写 図書 こくご さんすう せいかつ おんがく ずこう
@@ -87,6 +97,7 @@ export const ALSO_CALLED: [said: RegExp, event: RegExp][] = [
   ],
   [/学期の?(?:最後|最終日|おわり|終わり)|last day/i, /終業式|修了式|term ends|last day/i],
   [/本番/, /発表会|音楽会|学芸会|運動会|コンクール|大会$/],
+  [/出発/, /旅行|合宿|キャンプ|宿泊|林間|臨海|自然|移動教室|遠足/],
   [/試合/, /大会|戦/],
 ];
 

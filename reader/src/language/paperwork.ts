@@ -21,7 +21,7 @@ export const DEBIT =
 
 /** Asking for money. */
 export const PAYING =
-  /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|(?<=[費代料円金][^。]{0,30})集め(?:ます|させ)|\bpa(?:y|id|yable)\b/i;
+  /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|(?<=[費代料円金][^。]{0,30})(?:いただき|いただいたし|お預かりし|申し受け)ます|(?<=[費代料円金][^。]{0,30})集め(?:ます|させ)|\bpa(?:y|id|yable)\b/i;
 
 /** Asking for a reply or an application. */
 export const APPLYING =
@@ -29,7 +29,7 @@ export const APPLYING =
 
 /** Asking for something to be handed in or answered. */
 export const HANDING_IN = anyOf([
-  /提出|お出し|出して|出しま|お渡しく|渡して|手渡し|お届け|届けて|お返し|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
+  /提出|お出し|出して|出しま|お渡し(?:く|願|いただ)|渡して|手渡し|お届け|届けて|お返し(?!(?:いた)?しま)|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
   /お知らせ(?:ください|願|いただ)|ご?連絡(?:を?(?:ください|お願い)|願|して|いただ)|お伝えください|ご記入/,
   /\b(?:return|submit|hand(?:ed)? in|turn(?:ed)? in|send (?:in|back)|complete|sign|reply|respond|rsvp|let us know|confirm|fill)/,
 ]);

@@ -38,8 +38,10 @@ const OKURIGANA =
 const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、|へ)';
 /** The hiragana start of どろんこ遊び or ひざ掛け: it follows a particle, and ends as no verb, particle or adverb does. */
 const KANA_START = `(?<=^|[、 ・〓〼はにをのでとやがも]|から|より)(?![はにをのでとやがもへ]|${words('から まで より ぜひ ただし しっかり ゆっくり たくさん あらかじめ ため いちばん なお また すこし きちんと いつ あれ これ それ ござい いた され させ しま おり あり なり すれ でき')})[ぁ-ん]{2,5}(?<![るたていなのはにをがでともやへらすずくうばだぐむぶつぬおご])`;
+/** The hiragana end of プールじまい, which は and a date give away. */
+const KANA_END = '(?![にでとのへをがもやかまよ])[ぁ-ん]{1,5}(?=は、?〓)';
 const PHRASE = new RegExp(
-  `(?:${KANA_START}|[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}|${KANA_OBJECT}`,
+  `(?:${KANA_START}|[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}(?:${KANA_END})?|${KANA_OBJECT}`,
   'gu',
 );
 const PARTICLE =

@@ -56,7 +56,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`(?:(?<next>来月)|今月)の? ?(?<day>${SMALL_NUMBER})日(?:\(${WEEKDAY}\))?`, dayOfMonth], // 来月3日
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替)|締切|必着|[をが](?:締切|期限)|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe end of (?:the|this) month`, endOfMonth],
@@ -75,7 +75,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`週明け`, (today) => nextWeekday(today, 1)],
   // 水曜日までに; never 毎週水曜日, 第2・4土曜 or 月・水曜日
   [
-    pattern`(?<!毎週?の? ?|隔週|[\d・、~一二三四]|第\d )(?<weekday>[月火水木金土日]|げつ|すい|もく|きん)${YOUBI}(?=まで|の朝|[にはの]|から)`,
+    pattern`(?<!毎週?の? ?|隔週|[\d・、~一二三四]|第\d )(?<weekday>[月火水木金土日]|げつ|すい|もく|きん)${YOUBI}(?=まで|の朝|[にはのがを]|から|締切|です)`,
     onWeekday,
   ],
   [
@@ -86,7 +86,10 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
 /** Days named from the day last spoken of. */
 const FOLLOWING: [RegExp, Reckon][] = [
   [everywhere(pattern`(?<week>翌週)の?(?<weekday>${WEEKDAY})${YOUBI}`), onWeekday], // 翌週の月曜日
-  [/期間(?=[内中]に)|それ(?=までに)|(?:この日|期日|期限|締切日?)(?=までに)/g, (day) => day],
+  [
+    /期間(?=[内中]に)|それ(?=までに)|(?:この日|その日|期日|期限|締切日?)(?=までに)|この日(?=に[^。]{0,10}(?:集金|いただ|支払|提出))/g,
+    (day) => day,
+  ],
   [/(?<=^|[、は])翌日(?=[はに])|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
 ];
 const FORMS = RELATIVE_FORMS.map(([form, reckon]) => [everywhere(form), reckon] as const);

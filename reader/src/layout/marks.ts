@@ -7,7 +7,7 @@ export const plain = (text: string): string => text.normalize('NFKC').replaceAll
 
 /** ・水筒, ※雨天時, ①はじめに, 1. 日時, (2) 場所, 【持ち物】. Tried on the printed text. */
 export const BULLET =
-  /^(?:[・･·•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
+  /^(?:[・･·•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[一二三四五六七八九]、|[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
 
 const NUMBER = '[\\d〇一二三四五六七八九十]{1,3}';
 const ENGLISH_DAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*[.,]? ?\\d';
