@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@otayori/core/dates';
 import { findDates } from '../language/dates';
+import { BROUGHT } from '../language/entries';
 import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LESSON, PACKED_LUNCH } from '../language/events';
 import { DEADLINE_WORD } from '../language/paperwork';
-
 import { findTimes } from '../language/times';
 import type { ScheduleEntry } from '../schedule/entry';
 import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, listsThings, MARK, type Role } from './calendar-cells';
@@ -18,8 +18,8 @@ type RemarkUse = 'entry' | 'hour' | 'things' | 'note';
 function useOf({ text }: Span): RemarkUse {
   if (HOURS_ONLY.test(text.replace(/下校|降園|集合|開始|解散/g, ''))) return 'hour';
   if (listsThings(text)) return 'things';
-  const asks = [DEADLINE_WORD, PACKED_LUNCH, /持参|持ち物|持って|持たせ|着用|提出|集金|引落|振替|予備|順延|延期/].some(
-    (sign) => sign.test(text),
+  const asks = [DEADLINE_WORD, PACKED_LUNCH, BROUGHT, /持ち物|提出|集金|引落|振替|予備|順延|延期/].some((sign) =>
+    sign.test(text),
   );
   return asks || isSentence(text) || isEventName(text) || findTimes(text).length > 0 ? 'entry' : 'note';
 }

@@ -1,4 +1,5 @@
 import { DATELINE_AFTER } from '../language/cues';
+import { monthIn } from '../language/dates';
 import { isEventName } from '../language/events';
 import { EMPTY_HEADING } from '../language/headings';
 import { blotted } from '../language/pattern';
@@ -47,7 +48,8 @@ function endOfPart(text: string, day: DayMention, next: DayMention): number {
 /** The days of a line that is an entry of a list. A sentence has none. */
 export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const { text } = span;
-  const days = findDays(text, calendar).filter(({ end }) => !DATELINE_AFTER.test(text.slice(end)));
+  const month = monthIn(/^.{1,3}(?:月|がつ)の.{0,4}(?:予定|行事)/.exec(text)?.[0] ?? '') ?? calendar.month;
+  const days = findDays(text, { ...calendar, month }).filter(({ end }) => !DATELINE_AFTER.test(text.slice(end)));
   const [first] = days;
   if (!first || isSentence(text)) return [];
   const lead = text.slice(0, first.start).replace(/[^\p{L}\d]/gu, '');

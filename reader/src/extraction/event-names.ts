@@ -33,7 +33,7 @@ const GOES_THERE = /^〼*へ(?:行き|出かけ|でかけ)/;
 const IS_THE_DAY = /^〼*(?:です|で[、す]|と(?:なり|し|いたし)|になり)/;
 /** After the date, what makes the sentence's topic take place then: 始業式は8月27日です, 試走を28日、本番を… */
 const DATED_PREDICATE =
-  /^[〓〼 の]*(?:(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
+  /^[〓〼 の]*(?:(?:[\d二三]日間)?。?$|(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
 const ENGLISH_PREDICATE =
   /^ (?:will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
 /** 準備のため, 本番に向けて: the reason, not the event. */

@@ -86,7 +86,7 @@ export function isHeading(
   )
     return true;
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
-  if (findDates(line.span.text).length && !/予定|行事/.test(text)) return false;
+  if (findDates(line.span.text).length && !/(?:予定|行事)表?$/.test(text.replace(/[\d/~ 月日]+$/, ''))) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
   if (line.heading) return !(inThingList && !isEventName(text) && !TITLE_WORD.test(text) && !EMPTY_HEADING.test(text));
   if (

@@ -121,7 +121,7 @@ export class Occasions {
       const isOwnLine = each.line === line || each === lead;
       if (!isOwnLine && (line.bullet || label || each.order > order)) return [];
       const dated = clausesOf(each).find(
-        ({ role }) => role === 'plain' || each === lead || (role === 'due' && /回収/.test(each.span.text)),
+        ({ role }) => role === 'plain' || each === lead || (role === 'due' && /回収|この日/.test(each.span.text)),
       )?.day;
       const day = dated ?? (PAST.test(each.span.text) || each.order > order ? null : this.named(each.span.text)?.day);
       const before =

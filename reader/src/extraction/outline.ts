@@ -117,7 +117,7 @@ class Outliner implements Outline {
       return like !== null && !line.span.text && line.bullet !== '' && bulletKind(like) === bulletKind(line);
     return (
       line.paragraph.region !== previous.paragraph.region &&
-      isSentence(line.span.text) &&
+      (isSentence(line.span.text) || IDLE_HEADING.test(this.section.heading?.text ?? '')) &&
       !isNote(line) &&
       !line.day &&
       (!this.row || this.row.inCalendar)

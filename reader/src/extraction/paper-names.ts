@@ -110,7 +110,7 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
 
   const isTellingHeading =
     heading &&
-    (notice.isPeriodical || !notice.subject || (heading.text.length > 3 && !/\d/.test(heading.text))) &&
+    (notice.isPeriodical || !notice.subject || (heading.text.length > 2 && !/\d/.test(heading.text))) &&
     !BARE_NAME.test(heading.text) &&
     !(section.isSlip && notice.subject);
   const subject = wish ?? (isTellingHeading ? heading : (notice.subject ?? heading));

@@ -1,4 +1,5 @@
-import { FOR_PARENTS } from '../language/events';
+import { FOR_PARENTS, isEventName } from '../language/events';
+import { ASIDE } from '../language/phrases';
 import { piecesOf } from './entry';
 import type { Finding, Notice } from './finding';
 import type { Occasions } from './occasions';
@@ -16,7 +17,8 @@ export function readProgramme(notice: Notice, occasions: Occasions): Finding[] {
     const { span, days, times, section, row } = statement;
     const [step] =
       statement.isSentence || days.length || !times.length || section.isSlip || row ? [] : piecesOf([span]);
-    const kind = step && FOR_PARENTS.exec(step.name.text)?.[0];
+    const kind =
+      step && isEventName(step.name.text.replace(ASIDE, '').slice(-3)) && FOR_PARENTS.exec(step.name.text)?.[0];
     const { event } = (kind && occasions.of(statement, '')) || {};
     if (!step || !kind || !event || FOR_PARENTS.exec(event.name.text)?.[0] === kind) return [];
     event.name = withoutPart(event.name, kind);

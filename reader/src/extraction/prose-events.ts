@@ -45,7 +45,11 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
     isEventName(topic.text) || statement.times.length > 0 || (isOwnHeading && sharedWord(topic.text, text) > 0);
   if (isLabelled || (isHeld && fits)) return { name: topic, borrowedName: true };
   const tellsOfIt =
-    isOwnHeading && isFirstDay && /ます/.test(predicate) && !ASKS.test(predicate) && !/ません/.test(predicate);
+    (isOwnHeading || sharedWord(topic.text, text) > 0) &&
+    isFirstDay &&
+    /ます/.test(predicate) &&
+    !ASKS.test(predicate) &&
+    !/ません/.test(predicate);
   return tellsOfIt
     ? { name: topic, borrowedName: true, doubt: isEventName(topic.text) ? undefined : 'maybeNotAnItem' }
     : null;

@@ -17,7 +17,7 @@ const SHORTEST_LIST = 3;
 function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
   const entries = section.statements.filter((each) => each.row?.statements[0] === each);
   const areEvents = !isEventName(notice.subject?.text ?? '') || entries.some(({ span }) => isEventName(span.text));
-  return inCalendar || (entries.length >= SHORTEST_LIST && areEvents);
+  return (inCalendar || entries.length >= SHORTEST_LIST) && areEvents;
 }
 
 /** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
@@ -38,7 +38,8 @@ function mentionedAt({ statements }: Row): Span | undefined {
 export function eventNameAt(row: Row, own: Span, statement: Statement, notice: Notice): Naming | null {
   const inList = isInList(row, notice);
   const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
-  const topic = row.inCalendar ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
+  const topic =
+    row.inCalendar && inList ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
   if (own.text) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
     if (SESSION.test(own.text)) return { name: own, subject };

@@ -10,6 +10,7 @@ import {
   TITLE_WORD,
 } from '../language/headings';
 import { madeOf, pattern, words } from '../language/pattern';
+import { findTimes } from '../language/times';
 import { bestOf, weightOf } from './evidence';
 import { isSentence } from './lines';
 import type { Candidate } from './masthead';
@@ -60,6 +61,7 @@ function scoreOf(candidate: Candidate, candidates: Candidate[]): number {
     [(ORGANISATION.exec(text)?.[0].length ?? 0) >= text.length - 1, -2],
     [isSentence(text) && !isWorded, -1.5],
     [text.length < 4, -1],
+    [findTimes(text).length, -2],
     [confidenceOf(span) < 0.5, -1.5],
     [paragraph.page > 0, -2],
   ]);

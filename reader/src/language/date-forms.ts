@@ -52,7 +52,7 @@ export const DATE_FORMS: RegExp[] = [
   // 2026 5.22
   pattern`(?<!\d)(?<year>20\d\d) (?<month>\d{1,2})[./] ?(?<day>\d{1,2})(?![\d.:])`,
   // 5.22(金)
-  pattern`(?<![\d.])${YEAR_PART}(?<month>\d{1,2})\. ?(?<day>\d{1,2})(?:${WEEKDAY_AHEAD}|(?= ?(?:[月火水木金土日](?:曜| |$)|${ENGLISH_WEEKDAY})))`,
+  pattern`(?<![\d.第])${YEAR_PART}(?<month>\d{1,2})\. ?(?<day>\d{1,2})(?:${WEEKDAY_AHEAD}|(?= ?(?:[月火水木金土日](?:曜| |$)|${ENGLISH_WEEKDAY})))`,
   // 22日, 4.11.18.25日; never 2泊3日, 週3日 or 一日
   pattern`${NO_NUMBER_BEFORE}(?<![泊約全計]|残り ?|あと ?|(?<![先今来翌])週|\d[:.,])(?!一日(?! ?[(㈪-㈰]))(?<day>${N})(?:${NICHI}${NO_DATE_AFTER}|(?<=\d)${MORE_DAYS_AHEAD})`,
   // 29(水)

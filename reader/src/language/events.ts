@@ -25,8 +25,6 @@ export const CLOSURE = anyOf([
   /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
 
-const CLOSURE_ITSELF = pattern`${CLOSURE}(?:日|期間|開始|です|の日)?(?:$|[ (・、)~]|[にとで])`;
-
 /** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
 export const EARLY_DISMISSAL = anyOf([
   /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
@@ -83,6 +81,8 @@ export const LESSON = pattern`^(?:${words(`
 
 /** What a lunch menu or a timetable says of a day without school lunch. */
 export const PACKED_LUNCH = /お?弁当(?!箱|給食|なし|不要|[はも]?(?:いり|要り|必要あり|不要))/;
+
+const CLOSURE_ITSELF = pattern`${CLOSURE}(?:日|期間|開始|です|の日)?(?:$|[(・、)~]| (?!.*${EVENT_WORD})|[にとで])`;
 
 /** A name that is a closure, and not one that mentions it: 夏休み, but not 夏休みプール教室. */
 export function isClosure(name: string): boolean {

@@ -3,7 +3,7 @@ import { THINGS } from './things';
 
 /** Frequent words of notices, beside the names of things and events. A word here is also safe from being "mended". */
 const EVERYDAY_WORDS = `
-  アンケート アレルギー インフルエンザ グラウンド ホール プール クラブ クラス バス コース グループ スポーツ ボランティア ページ ホームページ アプリ
+  ボウリング ウォーキング コンサート アンケート アレルギー インフルエンザ グラウンド ホール プール クラブ クラス バス コース グループ スポーツ ボランティア ページ ホームページ アプリ
   メール フォーム スケジュール カレンダー サッカー ピアノ バレエ ダンス レッスン スタート センター パスワード ポスト ペア ペン パン ピン ポール
   ガード ハード パート パーク ベスト ブレザー ビニール プラスチック ガラス ゲーム スピーチ プレート ボード ボタン バザー ピーマン リトミック
   カウンセラー チェック チャレンジ キャリア コーチ チーム サークル スタジオ ステージ ロッカー トイレ ルール ポイント サイズ サイン コピー
@@ -23,7 +23,7 @@ const CONFUSED = [
   'ょよ',
   'ァア',
   'ィイ',
-  'ゥウ',
+  'ゥウワ',
   'ェエ工',
   'ォオ才',
   'ッツ',
@@ -77,6 +77,8 @@ const BY_SHAPE = new Map([...KNOWN].reverse().map((word) => [shapeOf(word), word
 const LONGEST_WORD = 10;
 /** A letter read with more confidence than this is left as it is. */
 const SURE = 0.97;
+/** Unless the word is this long, and so no coincidence. */
+const LONG_WORD = 5;
 
 /** Grammar shows what the letter must have been. No replacement changes the length. */
 const GRAMMAR: [RegExp, string][] = [
@@ -105,7 +107,7 @@ export function mendText(line: string, confidences: readonly number[]): string {
       const [read, word] = [text.slice(start, end), BY_SHAPE.get(shape.slice(start, end))];
       if (!word) continue;
       const isUnsure = (char: string, at: number): boolean =>
-        char === read[at] || (confidences[start + at] ?? 1) < SURE;
+        char === read[at] || word.length >= LONG_WORD || (confidences[start + at] ?? 1) < SURE;
       if (!KNOWN.has(read) && !(isWholeWord(text, start, end) && word.split('').every(isUnsure))) continue;
       if (!KNOWN.has(read)) text = text.slice(0, start) + word + text.slice(end);
       start = end - 1;

@@ -39,7 +39,7 @@ const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[
 /** The hiragana start of どろんこ遊び or ひざ掛け: it follows a particle, and ends as no verb, particle or adverb does. */
 const KANA_START = `(?<=^|[、 ・〓〼はにをのでとやがも]|から|より)(?![はにをのでとやがもへ]|${words('から まで より ぜひ ただし しっかり ゆっくり たくさん あらかじめ ため いちばん なお また すこし きちんと いつ あれ これ それ ござい いた され させ しま おり あり なり すれ でき')})[ぁ-ん]{2,5}(?<![るたていなのはにをがでともやへらすずくうばだぐむぶつぬおご])`;
 /** The hiragana end of プールじまい, which は and a date give away. */
-const KANA_END = '(?![にでとのへをがもやかまよ])[ぁ-ん]{1,5}(?=は、?〓)';
+const KANA_END = '(?![にでとのへをがもやかまよ])[ぁ-ん]{1,5}(?<![のにでて])(?=は、?〓)';
 const PHRASE = new RegExp(
   `(?:${KANA_START}|[おご](?=\\p{sc=Han}))?(?:${NOUN_LETTER}|${OKURIGANA}){1,40}(?:${KANA_END})?|${KANA_OBJECT}`,
   'gu',
@@ -52,7 +52,7 @@ const ENGLISH_GRAMMAR = pattern`^${words(`
   is are was were be been being will would shall should must can may has have had do does on in at by to for from with of until before after
   during through and or but so as if when which who than later also next last held take takes place begin begins start starts end ends
   return returned submit submitted send sent complete completed sign signed pay paid bring hand collected due moved postponed rescheduled
-  run runs turned turn join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
+  resume resumes reopen reopens finishes run runs turned turn join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
 `)}$`;
 
 export function isEnglish(text: string): boolean {
