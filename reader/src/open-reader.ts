@@ -56,7 +56,7 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
         signal: closing.signal,
       });
       await chosen;
-      return { engine, modelsDir };
+      return { engine, modelsDir, cores };
     },
   };
 
@@ -85,7 +85,7 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
 
   try {
     await workshop.chooseEngine();
-    await Promise.all([light.run('warmUpLight', []), ocr.keepWarm('warmUp', () => [{ engine, modelsDir }])]);
+    await Promise.all([light.run('warmUpLight', []), ocr.keepWarm('warmUp', () => [{ engine, modelsDir, cores }])]);
     return reader;
   } catch (error) {
     await reader.close();

@@ -10,7 +10,7 @@ export interface ReaderOptions {
   /** Allows only this engine. */
   engine?: OcrEngine;
   hubUrl?: string;
-  /** How many OCR processes may run, each on one core. */
+  /** How many cores OCR may use, with a process for each. */
   cores?: number;
   /** Takes the default `NoticeReader`'s place. */
   modelServer?: ModelServer;

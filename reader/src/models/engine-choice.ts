@@ -5,6 +5,7 @@ import type { ReaderStatus } from './status';
 export interface EngineChoice {
   engine: OcrEngine;
   modelsDir: string;
+  cores: number;
 }
 
 export interface EngineSearch {

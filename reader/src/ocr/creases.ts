@@ -1,6 +1,6 @@
 import type { Bitmap } from '../intake/bitmap';
 import type { Stroke } from './strokes';
-import { acrossAt, crossingOf, lengthOf, type Trace } from './trace';
+import { acrossAt, crossingOf, lengthOf, partBetween, type Trace } from './trace';
 
 /** In grey levels: ink is darker than this, and a crease is not. */
 const FAINT = 60;
@@ -66,4 +66,17 @@ export function isPrinted(stroke: Stroke, page: Bitmap): boolean {
 export function isEven(stroke: Trace, page: Bitmap): boolean {
   const contrasts = contrastsOf(stroke, page);
   return contrasts[LIGHTER_PART]! > Math.max(contrasts[DARKER_PART]! / 2, FAINT / 2);
+}
+
+/** What is left of a crease that fell on a rule of a table: the part between the walls, if that is darker than the rest. */
+export function ruleUnder(crease: Trace, rules: Trace[], page: Bitmap): Trace | undefined {
+  const walls = rules.flatMap((rule) => (rule.vertical === crease.vertical ? [] : (crossingOf(crease, rule) ?? [])));
+  if (walls.length < 3) return undefined;
+  const within = partBetween(crease, Math.min(...walls), Math.max(...walls));
+  const [before, after] = [
+    partBetween(crease, crease.start, within.start),
+    partBetween(crease, within.end, crease.end),
+  ];
+  const bare = contrastsOf(lengthOf(before) > lengthOf(after) ? before : after, page)[DARKER_PART]!;
+  return contrastsOf(within, page)[LIGHTER_PART]! > bare + FAINT / 3 ? within : undefined;
 }

@@ -1,58 +1,24 @@
 import type { Glyph, TextLine } from '../page';
 import { isNarrow, type Mark } from './engine';
+import { inkedMarks } from './ink-extents';
 import { boxOf, type LineShape, partOf } from './line-shape';
 import { type Letter, spacesBetween } from './spacing';
-import { INK_HEIGHT, inkStretches, type Strip } from './strip';
+import { INK_HEIGHT, STRIP_HEIGHT, type Strip } from './strip';
 
 /** A gap of this many characters parts a line, as between two cells or columns. */
 const PARTING_GAP = 1.5;
-/** What stands alone and is read with less confidence is a picture or a speck. */
+/** What stands apart at an end of a line and is read with less confidence is a picture or a speck. */
 const LEAST_CONFIDENCE = 0.5;
-/** Digits, and words without a tail or a bracket, are only this share as high as their type. */
-const CAPITAL_HEIGHT = 0.8;
+/** How high digits and tall letters stand above the baseline, and how far the type reaches below it, in its size. */
+const LATIN = { ascent: 0.8, descent: 0.15 };
 
-const usualWidth = ({ text }: Mark) => (isNarrow(text) ? 0.6 : 1);
-
-/**
- * Where each two neighbouring marks part. An engine places marks only to within half a character, so the blanks in
- * the ink, widest first, each go to the nearest border that fits, and above all to one where the engine saw a space.
- */
-function bordersOf(marks: Mark[], spaced: boolean[], ink: [number, number][]): [number, number][] {
-  const guesses = marks.slice(1).map((right, index) => {
-    const left = marks[index]!;
-    return left.x + ((right.x - left.x) * usualWidth(left)) / (usualWidth(left) + usualWidth(right));
-  });
-  const found: ([number, number] | undefined)[] = guesses.map(() => undefined);
-  const blanks = ink.slice(1).map(([to], index): [number, number] => [ink[index]![1], to]);
-  for (const [from, to] of blanks.sort((a, b) => b[1] - b[0] - (a[1] - a[0]))) {
-    const distances = guesses.map((guess, index) => {
-      const off = Math.abs(guess - (from + to) / 2);
-      if (found[index] || off > (to - from) / 2 + INK_HEIGHT * 0.3) return Infinity;
-      const inOrder = found.every((other, at) => !other || at < index === other[0] < from);
-      return inOrder ? off - (spaced[index + 1] ? to - from : 0) : Infinity;
-    });
-    const nearest = Math.min(...distances);
-    if (nearest < Infinity) found[distances.indexOf(nearest)] = [from, to];
-  }
-  return found.map((blank, index) => blank ?? [guesses[index]!, guesses[index]!]);
-}
-
-/** Shares the strip's ink out among the marks. */
+/** The marks with their places along the line on the page, where the gaps that the strip closed are open again. */
 function lettersOf({ bitmap, pieces, shape }: Strip, marks: Mark[]): Letter[] {
-  const ink = inkStretches(bitmap, 0);
-  if (ink.length === 0) return [];
-  const inked = marks.filter(({ text }) => text.trim());
-  const spaced = inked.map((mark) => marks[marks.indexOf(mark) - 1]?.text.trim() === '');
-  const borders = bordersOf(inked, spaced, ink);
   const onLine = (x: number) => {
     const piece = pieces.findLast((one) => one.x - 4 <= x) ?? pieces[0]!;
     return (piece.start - shape.start) / shape.thickness + (x - piece.x) / INK_HEIGHT;
   };
-  return inked.map((mark, index) => {
-    const from = onLine(borders[index - 1]?.[1] ?? ink[0]![0]);
-    const to = Math.max(from, onLine(borders[index]?.[0] ?? ink.at(-1)![1]));
-    return { text: mark.text, confidence: mark.confidence, from, to, saidSpace: spaced[index]! };
-  });
+  return inkedMarks(bitmap, marks).map((mark) => ({ ...mark, from: onLine(mark.from), to: onLine(mark.to) }));
 }
 
 function partedAt<T>(items: T[], startsPart: (item: T, index: number) => boolean): T[][] {
@@ -60,9 +26,29 @@ function partedAt<T>(items: T[], startsPart: (item: T, index: number) => boolean
   return starts.map((start, index) => items.slice(start, starts[index + 1]));
 }
 
-function lineOf(shape: LineShape, words: Letter[][]): TextLine {
-  const short = words.flat().every(({ text }) => /[^gjpqy()[\]@|]/.test(text) && isNarrow(text));
-  const type = short && !shape.vertical ? { ...shape, thickness: shape.thickness / CAPITAL_HEIGHT } : shape;
+/** The ink of a Latin line is higher or lower as it has tails or not. Its type's size shows in its baseline. */
+function latinType({ bitmap: { data, width }, shape }: Strip): LineShape {
+  const rows = Array.from(
+    { length: STRIP_HEIGHT },
+    (_, y) => data.subarray(y * width, (y + 1) * width).filter((level) => level < 140).length,
+  );
+  const top = (STRIP_HEIGHT - INK_HEIGHT) / 2;
+  const baseline = rows.findLastIndex((ink, y) => y < top + INK_HEIGHT && ink > Math.max(...rows) * 0.3) + 1;
+  const ascent = (shape.thickness * Math.max(baseline - top, INK_HEIGHT * 0.7)) / INK_HEIGHT;
+  const thickness = ascent / LATIN.ascent;
+  return {
+    ...shape,
+    thickness,
+    middle: shape.middle - shape.thickness / 2 + ascent + (LATIN.descent - 0.5) * thickness,
+  };
+}
+
+function lineOf(strip: Strip, words: Letter[][]): TextLine {
+  const { shape } = strip;
+  const type =
+    !shape.vertical && words.flat().every(({ text }) => isNarrow(text) || /[•’“”—–]/.test(text))
+      ? latinType(strip)
+      : shape;
   const boxBetween = (from: number, to: number) =>
     boxOf(partOf(type, shape.start + from * shape.thickness, shape.start + to * shape.thickness));
   const glyphs = words.flatMap((word, at): Glyph[] => [
@@ -81,9 +67,11 @@ function lineOf(shape: LineShape, words: Letter[][]): TextLine {
 export function placeGlyphs(strip: Strip, marks: Mark[]): TextLine[] {
   const letters = lettersOf(strip, marks);
   const spaced = spacesBetween(letters);
-  const words = partedAt(letters, (_, index) => spaced[index]!).filter((word) =>
-    word.some(({ text, confidence }) => confidence >= LEAST_CONFIDENCE || !/\p{L}/u.test(text)),
+  const words = partedAt(letters, (_, index) => spaced[index]!).filter(
+    (word, index, all) =>
+      (index > 0 && index < all.length - 1) ||
+      word.some(({ text, confidence }) => confidence >= LEAST_CONFIDENCE || !/\p{L}/u.test(text)),
   );
   const lines = partedAt(words, (word, index) => word[0]!.from - words[index - 1]!.at(-1)!.to >= PARTING_GAP);
-  return lines.map((line) => lineOf(strip.shape, line));
+  return lines.map((line) => lineOf(strip, line));
 }

@@ -1,9 +1,9 @@
 import { type Bitmap, blankBitmap } from '../intake/bitmap';
 import type { Rule } from '../page';
-import { cutsText, isEven, isPrinted, runsAway } from './creases';
+import { cutsText, isEven, isPrinted, ruleUnder, runsAway } from './creases';
 import type { LineShape } from './line-shape';
 import { chained, findStrokes } from './strokes';
-import { acrossAt, crossingOf, lengthOf, type Trace, usualThickness } from './trace';
+import { acrossAt, lengthOf, partBetween, type Trace, usualThickness } from './trace';
 
 /** In pixels: the gap where another rule crosses, and that between the dashes of a broken one. */
 const CROSSING = 7;
@@ -57,12 +57,14 @@ function meets(stroke: Trace, along: number, others: Trace[]): boolean {
   );
 }
 
-/** What is left of a crease that fell on a rule of a table: the part between the table's walls. */
-function withinWalls(crease: Trace, rules: Trace[]): Trace[] {
-  const walls = rules.flatMap((rule) => (rule.vertical === crease.vertical ? [] : (crossingOf(crease, rule) ?? [])));
-  const [start, end] = [Math.min(...walls), Math.max(...walls)];
-  const path = crease.path.filter(([along]) => along > start && along < end);
-  return walls.length > 2 && path.length > 0 ? [{ ...crease, start, end, path }] : [];
+/** A rule that ends near a line of text gets chained to a stroke of some character there. */
+function outOfText(stroke: Trace, map: Bitmap): Trace {
+  const inText = (along: number) =>
+    map.data[cellOf(map, stroke.vertical, along, acrossAt(stroke, along))] === (stroke.vertical ? 1 : 2);
+  let { start, end } = stroke;
+  while (start < end && inText(start + TEXT_CELL)) start += 2;
+  while (start < end && inText(end - TEXT_CELL)) end -= 2;
+  return lengthOf(stroke) > 3 * (start - stroke.start + stroke.end - end) ? partBetween(stroke, start, end) : stroke;
 }
 
 /** The ruling lines, solid or broken, and the edges of filled bands on a grey page with these lines of text. */
@@ -86,11 +88,15 @@ export function findRules(page: Bitmap, lines: Trace[]): Trace[] {
   );
   const rules: Trace[] = long.filter((stroke) => !creases.includes(stroke));
   const onRules = creases
-    .flatMap((crease) => withinWalls(crease, rules))
-    .filter((part) => groundOf(part, map).inLine < 0.05 && isEven(part, page));
+    .flatMap((crease) => ruleUnder(crease, rules, page) ?? [])
+    .filter((part) => groundOf(part, map).inLine < 0.05);
   const isWall = (stroke: Trace) =>
     meets(stroke, stroke.start, long) && meets(stroke, stroke.end, long) && isEven(stroke, page);
-  return [...rules, ...onRules, ...strokes.filter((stroke) => !long.includes(stroke) && isWall(stroke))];
+  return [
+    ...rules.map((rule) => outOfText(rule, map)),
+    ...onRules,
+    ...strokes.filter((stroke) => !long.includes(stroke) && isWall(stroke)),
+  ];
 }
 
 /** One rule for each line, where a thick or double one was found as two. */

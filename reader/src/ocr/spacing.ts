@@ -11,13 +11,14 @@ export interface Letter {
 }
 
 /** In heights of a kanji: the least blank that is a space, beyond what the characters beside it bring along. */
-const SPACE = { said: 0.1, unsaid: 0.3, latin: 0.26, any: 1.3 };
+const SPACE = { said: 0.1, unsaid: 0.3, latin: 0.15, any: 1.3 };
 /** Half-width letters stand closer than this, and full-width ones (３０分) further apart. */
 const HALF_WIDTH_PITCH = 0.72;
 /** These fill one half of their square. */
 const BLANK_AFTER = /[、。，．）」』】〉》〕,.)\]・·：]/;
 const BLANK_BEFORE = /[（「『【〈《〔([・·：]/;
 
+const medianOf = (values: number[]) => values.toSorted((a, b) => a - b)[values.length >> 1]!;
 const pitchOf = (left: Letter, right: Letter) => (right.from + right.to - left.from - left.to) / 2;
 
 /** The side of a full-width character's square in this line, letter spacing included. */
@@ -26,14 +27,18 @@ function squareOf(letters: Letter[]): number {
   const pitches = letters
     .slice(1)
     .flatMap((right, index) => (isWide(right) && isWide(letters[index]!) ? [pitchOf(letters[index]!, right)] : []));
-  return pitches.length < 4
-    ? 1.08
-    : Math.min(Math.max(pitches.sort((a, b) => a - b)[pitches.length >> 1]!, 0.95), 1.35);
+  return pitches.length < 4 ? 1.08 : Math.min(Math.max(medianOf(pitches), 0.95), 1.35);
 }
 
 /** For each letter, whether a space stands before it. */
 export function spacesBetween(letters: Letter[]): boolean[] {
   const square = squareOf(letters);
+  const gaps = letters
+    .slice(1)
+    .flatMap((right, index) =>
+      /^[a-z]{2}$/i.test(letters[index]!.text + right.text) ? [right.from - letters[index]!.to] : [],
+    );
+  const wordGap = SPACE.latin + (gaps.length < 3 ? SPACE.said : medianOf(gaps));
   const isClose = (left?: Letter, right?: Letter) =>
     !!left && !!right && isNarrow(left.text) && isNarrow(right.text) && pitchOf(left, right) < HALF_WIDTH_PITCH;
   const isHalfWidth = (index: number) =>
@@ -52,7 +57,7 @@ export function spacesBetween(letters: Letter[]): boolean[] {
       const wordy = /[a-z]/i.test(left.text + right.text);
       // A 1 is given as much room as any other digit.
       const room = [left, right].filter(({ text }) => /[1:.]/.test(text)).length * 0.13;
-      return right.saidSpace ? wordy || gap - room > SPACE.said * 1.5 : gap - room > SPACE.latin;
+      return right.saidSpace ? wordy || gap - room > SPACE.latin : gap - room > wordGap;
     }
     return (
       gap - bearing(index - 1, BLANK_AFTER) - bearing(index, BLANK_BEFORE) >

@@ -6,7 +6,7 @@ import type { Engine } from './engine';
 import { straightened } from './line-shape';
 import { distinctRules, findRules } from './rules';
 import { cutStrip, type Strip } from './strip';
-import { acrossAt, crossingOf, crosswise, lengthOf, type Trace, turnedTrace, usualThickness } from './trace';
+import { crossingOf, crosswise, lengthOf, partBetween, type Trace, turnedTrace, usualThickness } from './trace';
 import { turnsToUpright } from './upright';
 
 /** All that is known of a page before its lines are read, in the pixels of the upright, straightened page. */
@@ -45,9 +45,7 @@ function partedAtRules(line: Trace, rules: Trace[]): Trace[] {
   if (walls.length === 0) return [line];
   return [line.start, ...walls.map((at) => at + RULE_CLEARANCE)].flatMap((start, index) => {
     const end = index < walls.length ? walls[index]! - RULE_CLEARANCE : line.end;
-    const inside = line.path.filter(([along]) => along > start && along < end);
-    const path: Trace['path'] = inside.length > 0 ? inside : [[(start + end) / 2, acrossAt(line, (start + end) / 2)]];
-    return end - start > line.thickness * 0.4 ? [{ ...line, start, end, path }] : [];
+    return end - start > line.thickness * 0.4 ? [partBetween(line, start, end)] : [];
   });
 }
 

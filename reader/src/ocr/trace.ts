@@ -88,3 +88,9 @@ export function crossingOf(line: Trace, rule: Trace): number | undefined {
   const through = rule.start < middle - line.thickness * 0.3 && rule.end > middle + line.thickness * 0.3;
   return through ? acrossAt(rule, middle) : undefined;
 }
+
+export function partBetween(trace: Trace, start: number, end: number): Trace {
+  const inside = trace.path.filter(([along]) => along > start && along < end);
+  const centre = (start + end) / 2;
+  return { ...trace, start, end, path: inside.length > 0 ? inside : [[centre, acrossAt(trace, centre)]] };
+}

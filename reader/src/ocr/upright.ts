@@ -2,7 +2,7 @@ import { type Bitmap, blankBitmap, type QuarterTurns, turned } from '../intake/b
 import type { Engine } from './engine';
 import { straightened } from './line-shape';
 import { cutStrip, INK_HEIGHT, inkStretches, STRIP_HEIGHT } from './strip';
-import { lengthOf, type Trace } from './trace';
+import { lengthOf, partBetween, type Trace } from './trace';
 
 const MOST_SAMPLES = 6;
 /** A sample's length, in thicknesses of its line: six characters or so. */
@@ -76,8 +76,7 @@ export async function turnsToUpright(grey: Bitmap, lines: Trace[], engine: Engin
   const votes = [0.3, 0, 0, 0];
   for (const line of samples) {
     const end = Math.min(line.end, line.start + line.thickness * SAMPLE_LENGTH);
-    const path = line.path.filter(([along], index) => index === 0 || along < end);
-    const strip = cutStrip({ grey, bend: null }, straightened({ ...line, end, path }, null));
+    const strip = cutStrip({ grey, bend: null }, straightened(partBetween(line, line.start, end), null));
     if (!strip) continue;
     const { reversed, columnar, weight } = await judge(engine, strip.bitmap);
     // In quarter turns clockwise from "to the right": where the text runs, and where it should.

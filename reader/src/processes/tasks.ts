@@ -8,8 +8,8 @@ import type { Strip } from '../ocr/strip';
 import type { PageText, TextLine } from '../page';
 import type { Pdfium } from '../pdf/pdfium';
 
-async function openEngine({ engine, modelsDir }: EngineChoice): Promise<Engine> {
-  if (engine === 'ppocr') return (await import('../ocr/ppocr/ppocr')).openPpocr(modelsDir);
+async function openEngine({ engine, modelsDir, cores }: EngineChoice): Promise<Engine> {
+  if (engine === 'ppocr') return (await import('../ocr/ppocr/ppocr')).openPpocr(modelsDir, cores);
   return (await import('../ocr/tesseract/tesseract')).openTesseract();
 }
 

@@ -2,9 +2,11 @@
 const RARE_KANJI = 0.03;
 /** Letters that a Japanese or English notice seldom has, such as ō or α. */
 const FOREIGN_LETTER = 0.1;
-/** Where the model leans the wrong way: て for the で of textbook typefaces, ± for 土, 了 for ア, 曰 for 日. */
+/** Where the model leans the wrong way: て for the で of textbook typefaces, ± for 土, 了 for ア, 曰 for 日, too few spaces and 〆. */
 const LEANINGS = new Map([
-  ['で', 10],
+  ['で', 30],
+  [' ', 3],
+  ['〆', 100],
   ['±', 0.01],
   ['了', 0.2],
   ['曰', 0],

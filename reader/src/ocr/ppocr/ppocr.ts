@@ -18,8 +18,12 @@ interface Description {
   PostProcess: { thresh: number; box_thresh: number; unclip_ratio: number; character_dict: unknown[] };
 }
 
-/** Left to itself, onnxruntime takes every core of the machine. Here cores are used by running several processes. */
-const ONE_THREAD = { intraOpNumThreads: 1, logSeverityLevel: 3 } as const;
+/** Left to itself, onnxruntime takes every core of the machine, and its threads spin while they wait. */
+const optionsFor = (threads: number): InferenceSession.SessionOptions => ({
+  intraOpNumThreads: threads,
+  logSeverityLevel: 3,
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
+});
 
 function detectorSettings({ PreProcess, PostProcess }: Description): DetectorSettings {
   const { mean, std } = PreProcess.transform_ops.find((step) => step.NormalizeImage)!.NormalizeImage!;
@@ -32,8 +36,8 @@ function detectorSettings({ PreProcess, PostProcess }: Description): DetectorSet
   };
 }
 
-/** PP-OCRv6, from a folder whose files have been checked. */
-export async function openPpocr(modelsDir: string): Promise<Engine> {
+/** PP-OCRv6, from checked files. Detection may use all `cores`, since it cannot be shared among processes as lines are. */
+export async function openPpocr(modelsDir: string, cores: number): Promise<Engine> {
   const fileOf = (model: Model, ending: string) => readFile(join(modelsDir, model.name, `inference.${ending}`));
   const describe = async (model: Model) => load(String(await fileOf(model, 'yml'))) as Description;
   const settings = detectorSettings(await describe(DETECTOR));
@@ -41,12 +45,12 @@ export async function openPpocr(modelsDir: string): Promise<Engine> {
   const classes = ['', ...(await describe(RECOGNISER)).PostProcess.character_dict.map(String), ' '];
   const priors = priorsOf(classes);
   const alphabet = classes.filter((_, index) => priors[index]! > 0);
-  const open = async (model: Model, ...edits: ((graph: Graph) => void)[]) =>
-    InferenceSession.create(editedModel(await fileOf(model, 'onnx'), ...edits), ONE_THREAD);
+  const open = async (model: Model, threads: number, ...edits: ((graph: Graph) => void)[]) =>
+    InferenceSession.create(editedModel(await fileOf(model, 'onnx'), ...edits), optionsFor(threads));
   const weigh = (graph: Graph) => weighClasses(graph, priors);
-  const detector = await open(DETECTOR, quantiseBlocks);
-  const quick = await open(RECOGNISER, weigh, allowLowLines, quantiseBlocks);
-  const exact = await open(RECOGNISER, weigh);
+  const detector = await open(DETECTOR, cores, quantiseBlocks);
+  const quick = await open(RECOGNISER, 1, weigh, allowLowLines, quantiseBlocks);
+  const exact = await open(RECOGNISER, 1, weigh);
   const look: Recognise = (strip, how) => recognise(how.exact ? exact : quick, alphabet, strip, how);
   return {
     findLines: (page, share) => detectLines(detector, settings, page, share),

@@ -1,7 +1,9 @@
 import { type Bitmap, columnsOf } from '../../intake/bitmap';
 import { isNarrow, type Mark } from '../engine';
+import { inkedMarks } from '../ink-extents';
 import { INK_HEIGHT } from '../strip';
 import type { Look, Recognise } from './recognise';
+import { sharpened } from './sharpen';
 
 /** Full-width characters survive a hard squeeze. Latin letters are narrow to begin with, as are a cell's digits and a column's brackets. */
 export const QUICK: Look = { exact: false, squeeze: 0.5 };
@@ -10,6 +12,8 @@ const CAREFUL: Look = { exact: true, squeeze: 0.8 };
 /** In pixels of the strip. */
 const SHORT = INK_HEIGHT * 3.5;
 const CONTEXT = INK_HEIGHT * 1.6;
+/** In heights of a kanji. */
+const WIDEST = { digit: 0.85, other: 1.6 };
 
 /** Small letters leave the top quarter of a line nearly empty, while kana and kanji fill it. */
 function looksLatin({ data, width, height }: Bitmap): boolean {
@@ -40,16 +44,24 @@ function stretchesAround(doubts: number[], marks: Mark[], width: number): [numbe
   return stretches;
 }
 
+/** A squeezed look can take 00 for 0, or skip a character, and be sure of it. Then some mark has ink for two. */
+function overfilled(strip: Bitmap, marks: Mark[]): number[] {
+  return inkedMarks(strip, marks)
+    .filter(({ text, from, to }) => to - from > INK_HEIGHT * (/[\d:/]/.test(text) ? WIDEST.digit : WIDEST.other))
+    .map(({ from, to }) => (from + to) / 2);
+}
+
 const worthOf = (marks: Mark[]) =>
   marks.reduce((sum, { text, confidence }) => sum + (text === ' ' ? 0 : confidence - 0.4), 0);
 
 /** Reads a strip with as few pixels as will do, and then looks again, more closely, only where that left doubt. */
 export async function readTwice(recognise: Recognise, strip: Bitmap, vertical: boolean): Promise<Mark[]> {
-  const first = await recognise(strip, vertical || strip.width < SHORT || looksLatin(strip) ? NARROW : QUICK);
+  const sharp = sharpened(strip);
+  const first = await recognise(sharp, vertical || strip.width < SHORT || looksLatin(strip) ? NARROW : QUICK);
   let { marks } = first;
-  for (const [from, to] of stretchesAround(first.doubts, marks, strip.width)) {
+  for (const [from, to] of stretchesAround([...first.doubts, ...overfilled(strip, marks)], marks, strip.width)) {
     const left = Math.max(0, Math.round(from - CONTEXT));
-    const second = await recognise(columnsOf(strip, left, Math.min(strip.width, Math.round(to + CONTEXT))), CAREFUL);
+    const second = await recognise(columnsOf(sharp, left, Math.min(strip.width, Math.round(to + CONTEXT))), CAREFUL);
     const within = ({ x }: Mark) => x >= from && x < to;
     const closer = second.marks.map((mark) => ({ ...mark, x: mark.x + left })).filter(within);
     if (worthOf(closer) > worthOf(marks.filter(within))) {
