@@ -46,7 +46,7 @@ test('a signal to npm alone stops the server that "npm start" began', async () =
 
 test('installed from a tarball, the command reads and serves', async () => {
   const folder = await scratchFolder();
-  const tarball = (await npm(ROOT, 'pack', '--pack-destination', folder)).trim();
+  const tarball = (await npm(ROOT, 'pack', '--silent', '--pack-destination', folder)).trim();
   await npm(folder, 'install', '--global', '--prefix', folder, '--no-audit', `./${tarball}`);
 
   await expectWorking(join(folder, 'bin/otayori'));
