@@ -93,8 +93,11 @@ function standsApart(piece: Piece, previous: Piece): boolean {
   if (piece.kind === 'bring' || previous.kind === 'bring') return true;
   if (piece.kind !== previous.kind) {
     const [event, due] = piece.kind === 'event' ? [b, a] : [a, b];
-    const namesItself = !BARE_NAME.test(due) || FORM.test(due.replace(/提出|締切|日/g, '').replace(/^申込$/, ''));
-    return isEventName(event) && !isPaperwork(event) && namesItself;
+    return (
+      isEventName(event) &&
+      !isPaperwork(event) &&
+      (!BARE_NAME.test(due.replace(/[^\p{L}]/gu, '')) || /集金|引落|振替/.test(due))
+    );
   }
   if (/ため$|[のとやにへは]$/.test(a) || isEnglish(a)) return false;
   if (piece.kind === 'submit') return !BARE_NAME.test(a) && !BARE_NAME.test(b);

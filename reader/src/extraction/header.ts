@@ -4,6 +4,7 @@ import { isEventName } from '../language/events';
 import { ADDRESSEE, ORNAMENT, PERIODICAL } from '../language/headings';
 import type { Paragraph } from '../layout/blocks';
 import { issuerOf } from './issuer';
+import { labelIn } from './lines';
 import { type Candidate, candidatesOf } from './masthead';
 import { noticeDateOf } from './notice-date';
 import { join, type Span, split, without } from './span';
@@ -40,7 +41,13 @@ export function readHeader(
   const isOwnWord = ({ text }: Span): boolean =>
     (group !== undefined || text !== issuer?.text) && !findDates(text).some(({ year }) => year);
   const titleWords = split(without(join(parts.map(({ span }) => span)), ORNAMENT, ' '), / /).filter(isOwnWord);
-  const undated = [...nicknamesOf(title, candidates), ...parts].filter(({ span }) => !findDates(span.text).length);
+  // A catchphrase or the issuer's name over the title heads nothing either.
+  const above = candidates
+    .slice(0, Math.min(4, title ? candidates.indexOf(title) : 0))
+    .filter(({ span, depth }) => depth < 0.2 && span.text.length < 30 && !labelIn(span));
+  const undated = [...nicknamesOf(title, candidates), ...(group ? [] : above), ...parts].filter(
+    ({ span }) => !findDates(span.text).length,
+  );
   return {
     title: titleWords.length ? join(titleWords) : null,
     issuer,

@@ -1,6 +1,7 @@
 import { findAmounts } from '../language/amounts';
 import { findDates } from '../language/dates';
 import { isEventName } from '../language/events';
+import { announcedField } from '../language/fields';
 import { EMPTY_HEADING, IDLE_HEADING, ORNAMENT, TITLE_WORD } from '../language/headings';
 import { blotted } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
@@ -87,6 +88,7 @@ export function isHeading(
     return true;
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
   if (findDates(line.span.text).length && !/(?:予定|行事)表?$/.test(text.replace(/[\d/~ 月日]+$/, ''))) return false;
+  if (announcedField(text)) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
   if (line.heading) return !(inThingList && !isEventName(text) && !TITLE_WORD.test(text) && !EMPTY_HEADING.test(text));
   if (

@@ -49,5 +49,7 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
   const mentioned = topic ? undefined : mentionedAt(row);
   if (mentioned) return { name: mentioned };
   const isEmptyDay = !isLabelled && inList && notice.isPeriodical && !isEventName(topic?.text ?? '');
+  if (!topic && row.label?.field === 'when')
+    return { name: row.label?.span ?? own, notes: [own], doubt: 'maybeNotAnItem' };
   return topic && !isEmptyDay ? { name: topic, borrowedName: true, notes: [own] } : null;
 }

@@ -46,6 +46,8 @@ export function respell(span: Span, found: RegExp, usual: (match: string) => str
 
 /** 11/1523:59, where the space was lost. */
 const DATE_BEFORE_HOUR = /\/\d\d(?=[012]\d:\d\d)/g;
+/** 10日切です: the recogniser does not know 〆. */
+const LOST_SHIME = /(?<=[日)] ?| )切(?=です|$|[ 。にはでと)>])/g;
 /** 振 替 日, at the start of a line. */
 const SPACED_LABEL = /^(?:\d{1,2}[ .]+)?(?:[\p{sc=Han}ぁ-ん] ){1,5}[\p{sc=Han}ぁ-ん](?= |:|$)/u;
 
@@ -58,7 +60,11 @@ export function spanOf(paragraph: Paragraph): Span {
     closed,
     /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=(?:^|[^\d ])[12]) (?=\d日 ?\()|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
   );
-  const parted = respell(single, DATE_BEFORE_HOUR, (date) => `${date} `);
+  const parted = respell(
+    respell(single, LOST_SHIME, () => '締切'),
+    DATE_BEFORE_HOUR,
+    (date) => `${date} `,
+  );
   return trim(respell(parted, OTHER_SPELLING, respelled));
 }
 

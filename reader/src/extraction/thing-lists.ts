@@ -1,8 +1,9 @@
 import { RULED_OUT, SUPPLIED } from '../language/cues';
 import { ORNAMENT } from '../language/headings';
+import type { Stretch } from '../language/pattern';
 import { ASIDE, isEnglish, skeletonOf } from '../language/phrases';
-import { endsInThing, isThing, NO_THING } from '../language/things';
-import { type Span, slice, split, stretchesOf, trim, without } from './span';
+import { endsInThing, isThing, NO_THING, THING_WORD } from '../language/things';
+import { around, type Span, slice, split, stretchesOf, trim, without } from './span';
 
 export interface Thing {
   name: Span;
@@ -30,16 +31,36 @@ function withContents(thing: Thing): Thing[] {
     : [thing];
 }
 
+/** What a thing's name may end in while still being one thing: ランドセルカバー. */
+const PART_OF_A_NAME =
+  /^(?:カバー|ケース|バッグ|バック|カード|シート|キャップ|ファイル|ノート|タオル|シューズ|シャツ|ズボン|パンツ|ソックス|マット|テープ|パック|ネット|ウェア|ドリル|ぶくろ|ふくろ|エプロン|プリント)$/;
+
+/** 懐中電灯レジャーシート: where the gaps or tick boxes of a list were lost, its things stand end to end. */
+function unglued(member: Span): Span[] {
+  const known = stretchesOf(member.text.replace(/\(.*/, ''), THING_WORD);
+  const isWhole = ({ start, end }: Stretch): boolean =>
+    end - start >= 3 && !PART_OF_A_NAME.test(member.text.slice(start, end));
+  const cuts = known.filter(
+    (each, at) => at > 0 && known[at - 1]?.end === each.start && isWhole(each) && isWhole(known[at - 1] as Stretch),
+  );
+  return around(
+    member,
+    cuts.map(({ start }) => ({ start, end: start })),
+  );
+}
+
 /** The things of a list: お弁当、水筒(お茶か水)・着替え1組. Brackets and quantities become notes. */
 export function listedThings(list: Span): Thing[] {
   const inEnglish = isEnglish(list.text);
   const whole = /^\([^()]*\)$/.test(list.text) ? slice(list, 1, -1) : list;
   const guide = skeletonOf(whole.text, []).replace(/(?<=[\d大小白黒赤青])[・,](?=[\d大小白黒赤青])/g, '名');
-  const members = split(
-    whole,
-    inEnglish ? ENGLISH_SEPARATOR : SEPARATOR,
-    inEnglish ? whole.text.replace(ASIDE, (aside) => '〼'.repeat(aside.length)) : guide,
-  );
+  const members = inEnglish
+    ? split(
+        whole,
+        ENGLISH_SEPARATOR,
+        whole.text.replace(ASIDE, (aside) => '〼'.repeat(aside.length)),
+      )
+    : split(whole, SEPARATOR, guide).flatMap(unglued);
   return members.flatMap((member) => {
     const asides = stretchesOf(member.text, ASIDE).map(({ start, end }) => slice(member, start + 1, end - 1));
     const bare = without(without(member, ASIDE), /\(.*$|^[^(]*\)/);

@@ -20,6 +20,8 @@ const LIST_IN_SENTENCE =
   /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装)(?:は|として)、?(.{2,}?)(?:です|になります|となります|を|$)/d;
 /** What stands over a list of things that are not to be brought. */
 const OTHER_LIST = /回収|販売|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|かしだし|用意します/;
+/** Advice for every day, which is no item. */
+const EVERY_DAY = /毎日|毎朝|いつも|日頃|日ごろ|常に|普段|every day|daily|always/i;
 const VERB = /ます|ません|ください|ましょう|です/;
 
 const placed = (things: Thing[], at = 0): AskedThing[] => things.map((thing) => ({ ...thing, at }));
@@ -100,20 +102,23 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
             (WORK.test(name.text) && /提出/.test(statement.span.text) && !statement.days.length)) &&
           HANDING_IN.test(statement.span.text);
     const things = thingsOf(statement, notice).filter((thing) => !isHandedIn(thing));
-    return things.map(({ name, notes, at }): Finding => {
+    return things.flatMap(({ name, notes, at }): Finding[] => {
       const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);
       const { day = null, event: parent, guessed, otherDates } = occasion ?? {};
-      return {
-        kind: 'bring',
-        name,
-        notes,
-        statement,
-        day,
-        times: [],
-        parent,
-        doubt: guessed ? 'guessedDate' : undefined,
-        otherDates,
-      };
+      if (!day && EVERY_DAY.test(statement.span.text)) return [];
+      return [
+        {
+          kind: 'bring',
+          name,
+          notes,
+          statement,
+          day,
+          times: [],
+          parent,
+          doubt: guessed ? 'guessedDate' : undefined,
+          otherDates,
+        },
+      ];
     });
   });
 }

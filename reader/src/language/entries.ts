@@ -17,7 +17,7 @@ export const NO_NAME = madeOf(
 
 /** In brackets, a remark and no part of the name: (雨天中止), (希望者のみ), (体育館にて). */
 export const SIDE_REMARK =
-  /雨|荒天|延期|順延|予備|まで|~$|^~|にて|ください|ます|場合|希望者|のみ|予定|詳細|別紙|^\d泊|^\d+(?:名|人|分|日間)/;
+  /雨|荒天|延期|順延|予備|まで|~$|^~|にて|ください|ます|ません|場合|希望者|のみ|予定|詳細|別紙|^\d泊|^\d+(?:名|人|分|日間)/;
 
 /** 弁当持参, 体操服を忘れずに, bring a hat. */
 export const BROUGHT = /持参|持って|持たせ|着用|を?忘れず|\b(?:bring|wear)\b/i;

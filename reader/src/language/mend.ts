@@ -8,7 +8,7 @@ const EVERYDAY_WORDS = `
   ガード ハード パート パーク ベスト ブレザー ビニール プラスチック ガラス ゲーム スピーチ プレート ボード ボタン バザー ピーマン リトミック
   カウンセラー チェック チャレンジ キャリア コーチ チーム サークル スタジオ ステージ ロッカー トイレ ルール ポイント サイズ サイン コピー
   ください ございます いただき おねがい ありがとう ましょう ありません できません かけっこ おたより だより よてい もちもの しめきり すいどう
-  懇談 教諭 締切 申込 保護者 提出 持参 卒業 令和 雨天 順延 延期 振替 徴収 休園 登園 降園 歯科 休業 こいのぼり`;
+  懇談 教諭 締切 申込 保護者 提出 持参 卒業 令和 雨天 順延 延期 振替 徴収 休園 登園 降園 歯科 休業 のつどい なつ休み 正午 懇談会 職員室 こいのぼり`;
 
 /** Letters that a recogniser takes for one another, beside voicing marks and small kana. */
 const CONFUSED = [
@@ -43,13 +43,14 @@ const CONFUSED = [
   'ンソ',
   '懇想墾',
   '諭論',
-  '園圍圈',
+  '園圍圈圏困',
   '績積',
   '持特待',
   '雨両',
   '検険',
   '休体',
-  '遠達',
+  '遠達違',
+  '椀腕',
   '観親',
   '訓馴',
   '練錬',
@@ -59,6 +60,7 @@ const CONFUSED = [
   '帽幅',
   '靴軌',
   '袋装',
+  '午牛生',
   '歯菌',
   '業案葉',
   '雑維',
@@ -78,20 +80,22 @@ const LONGEST_WORD = 10;
 /** A letter read with more confidence than this is left as it is. */
 const SURE = 0.97;
 /** Unless the word is this long, and so no coincidence. */
-const LONG_WORD = 5;
+const LONG_WORD = 4;
 
 /** Grammar shows what the letter must have been. No replacement changes the length. */
 const GRAMMAR: [RegExp, string][] = [
   [/(?<=[\d日時分月末曜)）] ?ま)て|(?<=ま)て(?=に)/gu, 'で'], // 10日まてに
   [/(?<=[\p{sc=Han}ァ-ヺー)）\d])(?<![見出着来似建立育当捨慌寝経果全])て(?=す[。がのね]?|した|は|も[^ら])/gu, 'で'], // 予定てす
   [/こ(?=(?:協力|理解|確認|提出|用意|持参|参加|連絡|家庭|案内|挨拶|遠慮|記入|注意))(?<![そこどあ]こ)/gu, 'ご'], // こ協力
+  [/(?<=[\d日時分曜)）]か)[5ち](?=[^\dゃ]|$)/gu, 'ら'], // 10日か5
+  [/(?<=[\p{sc=Han}ァ-ヺー])ヘ(?=[\p{sc=Han}ぁ-ん。])/gu, 'へ'], // ロッカーヘ入れて
   [/(?<=\p{sc=Han})リ(?=ま[しすせ]|[、。])/gu, 'り'], // 語リました
 ];
 
 /** Three letters are a word only with no more of their script beside them: カード, but not the start of ガードレール. */
 function isWholeWord(text: string, start: number, end: number): boolean {
   const word = text.slice(start, end);
-  if (word.length >= 4 || /^\p{sc=Han}+$/u.test(word)) return true;
+  if (word.length >= 4 || /\p{sc=Han}/u.test(word) || /^.っ.$/.test(word)) return true;
   return /^[ァ-ヺー一]{3}$/.test(word) && !/[ァ-ヺー]/.test(text.charAt(start - 1) + text.charAt(end));
 }
 

@@ -63,14 +63,14 @@ export function isEnglish(text: string): boolean {
 function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
   const phrases: Phrase[] = [];
   for (const { start, end } of [...skeleton.matchAll(/[a-z\d名][a-z\d名'’&-]*/gi)].map(stretchOf)) {
-    if (ENGLISH_GRAMMAR.test(text.slice(start, end))) continue;
+    if (ENGLISH_GRAMMAR.test(text.slice(start, end)) || /[$£€.]/.test(text.charAt(start - 1))) continue;
     const last = phrases.at(-1);
     const gap = last && text.slice(last.end, start);
     const isTitleCase =
       last && /^[A-Z][^ ,]* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
     if (last && (gap === ' ' || isTitleCase)) last.end = end;
     else {
-      if (last && /^,? and (?:the |an? |your )?[$£¥]?$/.test(gap ?? '')) last.particle = 'と';
+      if (last && /^,? and (?:the |an? |your )?(?:[$£€][\d.]+ )?$/.test(gap ?? '')) last.particle = 'と';
       phrases.push({ start, end, particle: ' ' });
     }
   }

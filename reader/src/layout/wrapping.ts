@@ -89,6 +89,12 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     ({ head, next, before, hanging }) => startsEntry(next) && (startsEntry(head) || hanging || !marks.isProse(before)),
   ],
   [false, ({ first, last }) => first && marks.HEADING.test(last.text)],
+  // あおぞら幼稚園 園長／遠足のお知らせ
+  [
+    false,
+    ({ first, last, next }) =>
+      first && last.gapped && !/[ぁ-ん]$|[、。]/.test(last.text) && marks.HEADING.test(next.text),
+  ],
   // A heading is short, and the paragraph under it begins with an indent.
   [
     false,
