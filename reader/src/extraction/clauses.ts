@@ -15,8 +15,8 @@ import type { Stretch } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
 import { BRINGING } from '../language/requests';
 import type { DayMention } from './days';
+import type { Statement } from './outline/statement';
 import { stretchesOf } from './span';
-import type { Statement } from './statement';
 
 /**
  * What a sentence says of a day. `limit` is a last day (までに) and `due` a day on which to hand in or pay;

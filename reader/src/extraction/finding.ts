@@ -2,9 +2,9 @@ import type { CalendarDate } from '@otayori/core/dates';
 import type { DoubtReason, ItemKind, ItemRole } from '@otayori/core/wire/reading';
 import type { TimeMention } from '../language/times';
 import type { Day } from './days';
-import type { Outline } from './outline';
+import type { Outline } from './outline/outline';
+import type { Statement } from './outline/statement';
 import type { Span } from './span';
-import type { Statement } from './statement';
 
 /** An item while it is still being put together. */
 export interface Finding {

@@ -2,8 +2,8 @@ import { isEventName } from '../language/events';
 import { ADDRESSEE, EMPTY_HEADING, OFFICE_HOLDER, ORGANISATION, ORNAMENT, TITLE_FRAME } from '../language/headings';
 import { ASIDE, isEnglish, type Phrase } from '../language/phrases';
 import type { Notice } from './finding';
+import type { Section, Statement } from './outline/statement';
 import { join, type Span, slice, trim, without } from './span';
-import type { Section, Statement } from './statement';
 
 /** Words that many events share, and that alone point to none. */
 const COMMON_WORD =

@@ -6,9 +6,9 @@ import { clausesOf } from './clauses';
 import type { Day } from './days';
 import { bestOf } from './evidence';
 import type { Finding, Notice } from './finding';
-import { isNote } from './line-roles';
 import { namedBy, sharedWord, subjectOf } from './naming';
-import type { Section, Statement } from './statement';
+import { isNote } from './outline/line-roles';
+import type { Section, Statement } from './outline/statement';
 
 /** The day that an undated statement speaks of, and the event on it. */
 export interface Occasion {

@@ -1,0 +1,116 @@
+import { findAmounts } from '../../language/amounts';
+import { CONTACT, PAST } from '../../language/cues';
+import { isClosure, isRoutine } from '../../language/events';
+import { BARE_NAME } from '../../language/paperwork';
+import type { TimeMention, TimeRole } from '../../language/times';
+import type { Finding, Notice } from '../finding';
+import type { Occasions } from '../occasions';
+import type { Statement } from '../outline/statement';
+import { join } from '../span';
+
+/** 集合は9時ではなく9時半です */
+const CORRECTION = /ではなく|に変更|に変わ/;
+/** What a label makes of the hour beside it. */
+const HOUR_LABELS: [TimeRole, RegExp][] = [
+  ['meeting', /集合|登[校園]|meet|arriv/i],
+  ['reception', /受付|開場/],
+  ['end', /解散|下校|降園|帰|終了|迎え/],
+  ['departure', /出発/],
+];
+
+/** The hours of a statement that bear on when an event begins or ends. In prose, an hour needs a word to say so. */
+export function hoursOf({ span, label, times, isSentence: isProse }: Statement): TimeMention[] {
+  if (CONTACT.test(span.text) || PAST.test(span.text) || label?.field === 'aside' || label?.field === 'deadline')
+    return [];
+  if (label && ['hour', 'when', 'place'].includes(label.field)) {
+    const role = HOUR_LABELS.find(([, word]) => word.test(label.span.text))?.[0];
+    return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));
+  }
+  const startsThen = ({ start }: TimeMention): boolean =>
+    !isProse || /^[^、。]{0,12}(?:から|より)/.test(span.text.slice(start));
+  return times.filter((time) => (time.role === 'plain' ? startsThen(time) : time.role !== 'limit'));
+}
+
+function addTo(event: Finding, statement: Statement, hours: TimeMention[]): void {
+  const { line, span } = statement;
+  const field = statement.label?.field;
+  if (hours.length && CORRECTION.test(span.text)) event.times = [];
+  const knowsStart = event.times.some(({ role }) => role === 'start' || role === 'plain');
+  event.times = [...event.times, ...hours.filter(({ role }) => role === 'meeting' || !knowsStart)];
+  if (line.label && span.text && (field === 'place' || field === 'fee'))
+    event.notes = [...event.notes, join([line.label.span, span], ': ')];
+  if (field === 'audience') event.audience ??= span.text;
+  if (field === 'fee') event.amountYen ??= findAmounts(span.text)[0]?.yen;
+}
+
+/** Gives events the hours, places and costs that stand on other lines. One hour serves all the days of one event. */
+export function addDetails(findings: readonly Finding[], notice: Notice, occasions: Occasions): void {
+  for (const statement of notice.statements) {
+    const { label, days, row, section, span } = statement;
+    const [hours, isDetail] = [
+      hoursOf(statement),
+      label?.field === 'place' || label?.field === 'audience' || (label?.field === 'fee' && !days.length),
+    ];
+    if (section.isSlip || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
+    const event = days[0]
+      ? occasions.on(days[0], span.text)
+      : occasions.of(statement, statement.isSentence ? span.text : '')?.event;
+    if (!event) continue;
+    const isSession = (each: Finding): boolean =>
+      each.kind === 'event' &&
+      !row &&
+      !days.length &&
+      each.statement.section === event.statement.section &&
+      (each.name.text === event.name.text || Boolean(each.subject && each.subject.text === event.subject?.text)) &&
+      !each.times.length;
+    for (const each of findings.filter((finding) => finding === event || isSession(finding)))
+      addTo(each, statement, row ? [] : hours);
+  }
+}
+
+function rainedOff(rainDate: Finding, findings: readonly Finding[], occasions: Occasions): Finding | undefined {
+  const { statement, name, day } = rainDate;
+  const earlier = findings.filter((each) => each.role !== 'rainDate' && (each.day?.date ?? '') < (day?.date ?? ''));
+  const beside = earlier.findLast((each) => each.kind === 'event' && each.statement.line === statement.line);
+  const above = earlier.find(
+    (each) => each.kind === 'submit' && each.statement.row && each.statement.order === statement.order - 1,
+  );
+  const dayBefore = earlier.findLast(
+    (each) => each.kind === 'event' && !isRoutine(each.name.text) && !isClosure(each.name.text),
+  );
+  return (
+    beside ??
+    occasions.named(name.text) ??
+    (statement.label && above) ??
+    occasions.of({ ...statement, row: null }, '')?.event ??
+    dayBefore
+  );
+}
+
+/** Ties rain dates, deadlines and the things of a row to their event. The reserve day of a deadline is a deadline too. */
+export function addParents(findings: readonly Finding[], occasions: Occasions): void {
+  for (const finding of findings) {
+    const { kind, role, name, subject, statement, day } = finding;
+    if (role === 'rainDate') {
+      finding.parent = rainedOff(finding, findings, occasions) ?? undefined;
+      if (finding.parent?.kind === 'submit')
+        Object.assign(finding, {
+          kind: 'submit',
+          subject: finding.parent.name,
+          name: statement.label?.span,
+          parent: undefined,
+        });
+    } else if (kind === 'bring' && day) {
+      finding.parent = occasions.on(day, statement.row?.statements[0]?.span.text);
+    } else if (kind === 'submit') {
+      const event = occasions.named(`${subject?.text ?? ''} ${name.text}`);
+      const isAhead = (each?: Finding): boolean => (each?.day?.date ?? '') >= (day?.date ?? '');
+      const about =
+        event ??
+        (BARE_NAME.test(name.text) && !subject
+          ? occasions.of({ ...statement, row: null }, statement.span.text)?.event
+          : undefined);
+      if (about && isAhead(about)) Object.assign(finding, { parent: about, subject: event ? subject : about.name });
+    }
+  }
+}

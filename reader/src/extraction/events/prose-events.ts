@@ -1,0 +1,177 @@
+import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, PAST, RULED_OUT } from '../../language/cues';
+import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LATE_START } from '../../language/events';
+import { anyOf, type Stretch } from '../../language/pattern';
+import { ASIDE, isEnglish } from '../../language/phrases';
+import { BRINGING } from '../../language/requests';
+import { type Clause, clausesOf, within } from '../clauses';
+import { asksForPaperwork } from '../deadlines/deadlines';
+import type { Finding, Notice } from '../finding';
+import { eventTopicOf, sharedWord, subjectOf, wordsAt } from '../naming';
+import type { Occasions } from '../occasions';
+import type { Statement } from '../outline/statement';
+import { NO_SPAN, type Span, slice, stretchesOf, withWord } from '../span';
+import { eventsIn, type NamedEvent } from './event-names';
+
+type Naming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'doubt'>;
+
+/** A sentence that speaks of the day of an event without giving its date. */
+const ON_THAT_DAY = /期間中|当日|この日|の日は/;
+const UNUSUAL_DAY = anyOf([CLOSURE, EARLY_DISMISSAL, LATE_START]);
+const ASKS = /ください|お願い|ましょう|\bplease\b/i;
+
+const isDayOff = (name: Span): boolean => CLOSURE.test(name.text) || EARLY_DISMISSAL.test(name.text);
+
+/** 給食 alone is no event; 給食開始 is. */
+function withVerb(name: Span, predicate: string, sentence: string): Span {
+  const verb = isEnglish(name.text)
+    ? /^ (?:will )?(?:resume|end|reopen|start|begin|finish)(?:e?s)?/.exec(
+        sentence.slice(sentence.indexOf(name.text) + name.text.length),
+      )?.[0]
+    : /始ま|開始|スタート/.test(predicate)
+      ? '開始'
+      : /再開|終了/.exec(predicate)?.[0];
+  return verb && !isEventName(name.text) ? withWord(name, verb) : name;
+}
+
+/** A sentence that names no event may still date the one that its heading or the title names. */
+function borrowed(statement: Statement, text: string, predicate: string, notice: Notice): Naming | null {
+  const topic = eventTopicOf(statement, notice);
+  const isLabelled = statement.label?.field === 'when';
+  if (!topic || (!isLabelled && (BRINGING.test(predicate) || GIVING.test(predicate)))) return null;
+  const isHeld = HAPPENING.test(isEnglish(text) ? text : predicate) || statement.times.length > 0;
+  const isOwnHeading = topic.letters[0]?.paragraph === statement.section.heading?.letters[0]?.paragraph;
+  const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
+  const fits =
+    isEventName(topic.text) || statement.times.length > 0 || (isOwnHeading && sharedWord(topic.text, text) > 0);
+  if (isLabelled || (isHeld && fits)) return { name: topic, borrowedName: true };
+  const tellsOfIt =
+    (isOwnHeading || sharedWord(topic.text, text) > 0) &&
+    isFirstDay &&
+    /ます/.test(predicate) &&
+    !ASKS.test(predicate) &&
+    !/ません/.test(predicate);
+  return tellsOfIt
+    ? { name: topic, borrowedName: true, doubt: isEventName(topic.text) ? undefined : 'maybeNotAnItem' }
+    : null;
+}
+
+/** A closure or a changed hour is the news of its day, whatever its reason: 職員研修のため、13時30分下校. */
+function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undefined): Naming | null {
+  const text = statement.span.text.slice(clause.start, clause.end);
+  const [phrased] = stretchesOf(
+    text.replace(ASIDE, (aside) => ' '.repeat(aside.length)),
+    UNUSUAL_DAY,
+  );
+  const isPhrase =
+    phrased && (isEnglish(text) || /\d|ありません|停止|休止|遅らせ/.test(text.slice(phrased.start, phrased.end)));
+  const name =
+    best && isDayOff(best.name)
+      ? best.name
+      : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
+  if (!name) return null;
+  const reason =
+    best && !isDayOff(best.name) && isEventName(best.name.text)
+      ? best
+      : eventsIn(statement, clause).find(({ isReason }) => isReason);
+  return { name, subject: reason && !name.text.includes(reason.name.text) ? reason.name : undefined };
+}
+
+function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undefined, notice: Notice): Naming | null {
+  const text = statement.span.text.slice(clause.start, clause.end);
+  const predicate = statement.span.text.slice(clause.day.end, clause.end).replace(ASIDE, '');
+  const dayOff = dayOffIn(statement, clause, best);
+  if (dayOff) return dayOff;
+  if (AS_USUAL.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
+  if (!best?.announced && (RULED_OUT.test(predicate) || /ありません/.test(predicate))) return null;
+  if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);
+
+  // 親子除草作業: 8月22日に校庭の草取りをします
+  const heading = subjectOf(statement.section.heading);
+  const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
+  const isPart =
+    heading && isFirstDay && !best.isTopic && isEventName(heading.text) && !sharedWord(heading.text, best.name.text);
+  const isSure = isEventName(best.name.text) && (best.announced || within(clause, statement.times).length > 0);
+  return {
+    name: withVerb(best.name, predicate, text),
+    subject: isPart ? heading : undefined,
+    doubt: isSure ? undefined : 'maybeNotAnItem',
+  };
+}
+
+/** 5時間目に授業参観、その後14時45分から懇談会: further events of the same day, each in its own part of the clause. */
+function partsOf(statement: Statement, clause: Clause, named: NamedEvent[]): { part: Stretch; event: NamedEvent }[] {
+  const commas = stretchesOf(statement.skeleton.slice(clause.start, clause.end), /、/).map(
+    ({ end }) => clause.start + end,
+  );
+  const parts = [clause.start, ...commas].map((start, at) => ({ start, end: commas[at] ?? clause.end }));
+  const isHeld = ({ name, phrase }: NamedEvent): boolean =>
+    EVENT_WORD.test(name.text) && /^[、はをが]$/.test(phrase.particle);
+  const found = parts.flatMap((part) =>
+    named
+      .filter((each) => isHeld(each) && within(part, [each.phrase]).length)
+      .slice(0, 1)
+      .map((event) => ({ part, event })),
+  );
+  return found.length > 1 && found.some(({ event }) => event === named[0]) ? found : [];
+}
+
+/** 授業参観と懇談会を行います names both in one title. */
+function withListed(best: NamedEvent, named: NamedEvent[], { span }: Statement): NamedEvent {
+  const listed = named.find(
+    ({ phrase }) => /^[と・]|および/.test(phrase.particle) && phrase.end + phrase.particle.length === best.phrase.start,
+  );
+  return listed ? { ...best, name: slice(span, listed.phrase.start, best.phrase.end) } : best;
+}
+
+function eventsAt(statement: Statement, clause: Clause, notice: Notice): Finding[] {
+  const base = { kind: 'event' as const, statement, times: within(clause, statement.times), notes: [] };
+  if (clause.role === 'rain') return [{ ...base, name: NO_SPAN, day: clause.day, role: 'rainDate' }];
+  if (clause.role !== 'plain' || statement.section.isSlip || asksForPaperwork(statement, clause, notice)) return [];
+  const named = eventsIn(statement, clause);
+  const naming = namingOf(statement, clause, named[0] && withListed(named[0], named, statement), notice);
+  if (!naming) return [];
+  const parts = partsOf(statement, clause, named).map(({ part, event }) => ({
+    name: event.name,
+    times: within(part, statement.times),
+  }));
+  return [clause.day, ...clause.day.others].flatMap((day) =>
+    (parts.length ? parts : [naming]).map((each) => ({ ...base, ...each, day })),
+  );
+}
+
+/** Events that sentences announce with their day. */
+export function readProseEvents(notice: Notice): Finding[] {
+  return notice.statements.flatMap((statement) =>
+    clausesOf(statement).flatMap((clause) => eventsAt(statement, clause, notice)),
+  );
+}
+
+/** 面談期間中は4時間授業です: a short day that is dated only by its event. */
+export function readUndatedEvents(notice: Notice, occasions: Occasions): Finding[] {
+  return notice.statements.flatMap((statement): Finding[] => {
+    const { span, days, row, times } = statement;
+    if (
+      !statement.isSentence ||
+      days.length ||
+      row ||
+      !ON_THAT_DAY.test(span.text) ||
+      PAST.test(span.text) ||
+      /場合|ありません/.test(span.text)
+    )
+      return [];
+    const phrase = statement.phrases.find((each) => EARLY_DISMISSAL.test(wordsAt(statement, each)));
+    const occasion = phrase && occasions.of(statement, span.text.slice(0, phrase.start));
+    if (!phrase || !occasion) return [];
+    return [
+      {
+        kind: 'event',
+        name: slice(span, phrase.start, phrase.end),
+        day: occasion.day,
+        statement,
+        times,
+        notes: [],
+        parent: occasion.event,
+      },
+    ];
+  });
+}

@@ -1,0 +1,135 @@
+import { daysBetween } from '@otayori/core/dates';
+import { findAudience } from '../../language/audience';
+import { DISH, EARLY_DISMISSAL, isEventName, isRoutine, LESSON } from '../../language/events';
+import { isThing } from '../../language/things';
+import { findTimes } from '../../language/times';
+import { median } from '../../layout/geometry';
+import type { ScheduleEntry } from '../../schedule/entry';
+import { join, type Span, spanOf } from '../span';
+import { isSentence, type LineLabel, labelIn } from './lines';
+
+/** What a calendar's row or column is for. */
+export type Role =
+  'event' | 'lesson' | 'meal' | 'dismissal' | 'idle' | 'hour' | 'place' | 'audience' | 'bring' | 'due' | 'remark';
+
+export interface Cell {
+  entry: ScheduleEntry;
+  heading: Span;
+  span: Span;
+  role: Role;
+}
+
+const ROLE_BY_HEADING: [Role, RegExp][] = [
+  ['event', /行事/],
+  [
+    'lesson',
+    /^(?:\d|[一二三四五六①-⑥])(?:校時|時間目|じかんめ|時限目?|限)?(?:$|[ \d(])|^\d{1,2}:\d\d|^朝|時間割|学習内容|period/i,
+  ],
+  ['dismissal', /下校|降園|げこう|dismissal/i],
+  ['meal', /給食|昼食|献立|おかず|主[食菜]|副菜|おやつ|弁当|材料|食品|栄養|エネルギー|lunch|menu/i],
+  ['idle', /宿題|しゅくだい|家庭学習|当番|日直|清掃|そうじ|時数|部活|バス|homework/i],
+];
+const ROLE_BY_FIELD: Partial<Record<LineLabel['field'], Role>> = {
+  hour: 'hour',
+  place: 'place',
+  audience: 'audience',
+  bring: 'bring',
+  deadline: 'due',
+  handIn: 'due',
+  remark: 'remark',
+  fee: 'place',
+  aside: 'idle',
+  leaveAtHome: 'idle',
+};
+const DISHES = /献立|主[食菜]|おかず/;
+/** ○, ×, a slash, or what OCR makes of them. */
+export const MARK = /^(?:[^\p{L}\d]|[OoXx0〇一ー])*$/u;
+export const HOURS_ONLY = /^[\d:~ ()頃ごろ時分半]+$/;
+/** A day counts as short if it ends before this, and this many minutes before the usual hour. */
+const EARLY = { before: '14:00', minutes: 45 };
+
+/** 水筒・帽子・せんたくばさみ1こ: a cell that names things and says nothing of them. */
+export function listsThings(text: string): boolean {
+  const words = text.split(/[、・ □]/).filter(Boolean);
+  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ/.test(text);
+  return isBare && words.filter((word) => isThing(word) && !isEventName(word)).length > 0.45 * words.length;
+}
+
+function roleByHeading(heading: Span): Role | undefined {
+  const field = labelIn(heading)?.field;
+  const byField = field && ROLE_BY_FIELD[field];
+  if (byField === 'bring' || byField === 'due') return byField;
+  const words = heading.text.replace(/(?<=\D) (?=\D)/g, '');
+  return ROLE_BY_HEADING.find(([, sign]) => sign.test(words))?.[0] ?? byField;
+}
+
+/** Where the heading is missing or misread, most of a column's cells show what it is for. */
+function roleByContent(texts: string[]): Role | undefined {
+  const mostly = (sign: RegExp): boolean =>
+    texts.length >= 3 && texts.filter((text) => sign.test(text)).length > texts.length / 2;
+  if (mostly(/^\S{0,2}\d:\d\d\S{0,2}$/)) return texts.length >= 8 ? 'dismissal' : 'hour';
+  if (mostly(/^.?[○◯〇O×X].?$/)) return 'meal';
+  if (mostly(/^(?:全(?:学年|員|校|園児)?|[\d・~、]+(?:年生?|歳児)|年[少中長]|[低中高]学年|希望者|.{1,4}組)$/))
+    return 'audience';
+  if (mostly(DISH)) return 'meal';
+  return mostly(LESSON) ? 'lesson' : undefined;
+}
+
+export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cell[] {
+  const cells = entries.map((entry) => ({
+    entry,
+    heading: join(entry.headings.map(spanOf)),
+    span: join(entry.paragraphs.map(spanOf)),
+  }));
+  const listsDishes =
+    isMenu ||
+    cells.filter(({ span }) => DISH.test(span.text)).length > 0.3 * cells.length + 2 ||
+    cells.some(({ heading }) => DISHES.test(heading.text));
+  const columnRoles = new Map(
+    [...new Set(cells.map(({ heading }) => heading.text))].map((name) => {
+      const column = cells.filter(({ heading }) => heading.text === name);
+      const texts = column.map(({ span }) => span.text);
+      const byGrade = findAudience(name) && texts.some((text) => HOURS_ONLY.test(text)) ? 'dismissal' : undefined;
+      return [
+        name,
+        column[0] && name !== '' ? (roleByHeading(column[0].heading) ?? byGrade ?? roleByContent(texts)) : undefined,
+      ] as const;
+    }),
+  );
+  // Of several columns without a role, those that name few events are remarks on the one that names many.
+  const open = [...columnRoles].flatMap(([name, role]) => (name !== '' && (!role || role === 'event') ? [name] : []));
+  const eventShare = (name: string): number => {
+    const column = cells.filter(({ heading }) => heading.text === name);
+    return column.filter(({ span }) => isEventName(span.text) || isRoutine(span.text)).length / column.length;
+  };
+  if (open.some((name) => eventShare(name) >= 0.6)) {
+    for (const name of open)
+      if (eventShare(name) <= 0.25 && !columnRoles.get(name) && !findAudience(name)) columnRoles.set(name, 'remark');
+  }
+  const ownRole = ({ text }: Span): Role => (listsDishes ? 'meal' : LESSON.test(text) ? 'lesson' : 'event');
+  return cells.map((cell) => {
+    const role =
+      columnRoles.get(cell.heading.text) ?? (cell.entry.further && !listsDishes ? 'remark' : ownRole(cell.span));
+    // A grade's column of hours names an event on the day of its trip.
+    const isOuting =
+      role === 'dismissal' && !listsDishes && isEventName(cell.span.text) && !EARLY_DISMISSAL.test(cell.span.text);
+    return { ...cell, role: isOuting ? 'event' : role };
+  });
+}
+
+const minutesOf = (time = ''): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const hourOf = ({ span }: Cell): string | undefined => findTimes(span.text)[0]?.time;
+
+/** The dismissal cells that are well before the usual hour, but for those that come round every week. */
+export function earlyDismissals(cells: Cell[]): Set<Cell> {
+  const timed = cells.filter((cell) => cell.role === 'dismissal' && hourOf(cell));
+  const peers = (cell: Cell): Cell[] => timed.filter(({ heading }) => heading.text === cell.heading.text);
+  const isEarly = (cell: Cell): boolean =>
+    (hourOf(cell) ?? '') < EARLY.before &&
+    minutesOf(hourOf(cell)) <= median(peers(cell).map((peer) => minutesOf(hourOf(peer)))) - EARLY.minutes;
+  const isWeekly = (cell: Cell): boolean =>
+    peers(cell).filter(
+      (peer) => hourOf(peer) === hourOf(cell) && daysBetween(peer.entry.date, cell.entry.date) % 7 === 0,
+    ).length >= 3;
+  return new Set(timed.filter((cell) => isEarly(cell) && !isWeekly(cell)));
+}

@@ -1,0 +1,231 @@
+import { RAIN } from '../../language/cues';
+import { monthIn } from '../../language/dates';
+import { EVENT_WORD } from '../../language/events';
+import { announcedField } from '../../language/fields';
+import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../../language/headings';
+import { FORM } from '../../language/paperwork';
+import { blotted } from '../../language/pattern';
+import { isEnglish } from '../../language/phrases';
+import { isThing } from '../../language/things';
+import { findTimes } from '../../language/times';
+import { type Calendar, findDays } from '../days';
+import { subjectOf } from '../naming';
+import { NO_SPAN, type Span, slice, trim, without } from '../span';
+import { datedAsidesOf, datedPartsOf, entryAndRemarks } from './dated-lines';
+import { continuesRow, follows, headsText, isHeading, isNote, isThingLine } from './line-roles';
+import { isSentence, type Line, type LineLabel } from './lines';
+import { type Row, type Section, type Statement, sentencesOf, statementOf } from './statement';
+
+/** The notice as its writer built it: sections under headings, rows at days, and statements in them. */
+export interface Outline {
+  sections: Section[];
+  rows: Row[];
+  statements: Statement[];
+}
+
+/** Labels whose value may run on over several lines. The others do so only where the label stands on a line alone. */
+const LIST_FIELDS = ['bring', 'leaveAtHome', 'handIn', 'when'];
+const SLIP_TITLE = /[書票]$|^[a-z ]*\b(?:slip|form)$/i;
+/** (~26日), (through 11/6), (6日まで) */
+const LAST_DAY_ASIDE = /^(?:~|through|until|to) ?〓+(?:まで)?$|^〓+まで$/;
+
+const bulletKind = ({ bullet }: Line): string => bullet.replace(/\d+|[①-⑳]/g, '0');
+
+/** Walks down the lines, and keeps track of the heading, the label, the day and the month that govern each. */
+class Outliner implements Outline {
+  readonly sections: Section[] = [];
+  readonly rows: Row[] = [];
+  readonly statements: Statement[] = [];
+  private section: Section = { heading: null, isSlip: false, statements: [] };
+  private headingLine: Line | null = null;
+  private label: LineLabel | null = null;
+  private labelStandsAlone = false;
+  private row: Row | null = null;
+  private month: number | null = null;
+  private readonly issue: Calendar;
+
+  constructor(issue: Calendar) {
+    this.issue = issue;
+    this.sections.push(this.section);
+  }
+
+  private get calendar(): Calendar {
+    return { ...this.issue, month: this.month ?? this.issue.month };
+  }
+
+  /** A date alone on its line, and not the one line under its own heading. */
+  private get rowAwaitsName(): boolean {
+    const isBlank = this.row?.statements.every(({ span }) => !span.text) ?? false;
+    return isBlank && !this.row?.label && !(this.section.statements.length === 1 && subjectOf(this.section.heading));
+  }
+
+  read(line: Line, previous: Line | undefined, next: Line | undefined): void {
+    const canBeValue =
+      this.label?.field === 'hour' ? findTimes(line.span.text).length > 0 : this.label?.field !== 'remark';
+    const awaitsValue =
+      this.label !== null &&
+      canBeValue &&
+      (this.label.lead === this.statements.length - 1 || Boolean(previous?.label && !previous.span.text));
+    if (previous && line.paragraph.page !== previous.paragraph.page && this.section.isSlip) this.open(null, false);
+    if (CUT_LINE.test(line.bullet + line.span.text.slice(0, 60)) && !isSentence(line.span.text)) {
+      this.open(null, true);
+      if (!/[書票]/.test(line.span.text)) return;
+    }
+    const inThingList = this.label?.field === 'bring' || this.label?.field === 'handIn';
+    if (
+      isHeading(line, {
+        previous,
+        next,
+        awaitsValue,
+        inThingList,
+        inRow: this.row !== null,
+        rowAwaitsName: this.rowAwaitsName,
+      })
+    ) {
+      this.open(line.label?.span ?? line.span, this.section.isSlip);
+      this.headingLine = line;
+      if (/持ち物|(?:用意|準備|持って)[ぁ-ん]{2,7}(?:もの|物)/.test(line.span.text))
+        this.label = { field: 'bring', span: line.span, qualifier: line.span };
+      return;
+    }
+    if (this.startsAfresh(line, previous, awaitsValue)) this.open(null, this.section.isSlip);
+    if (
+      IDLE_HEADING.test(this.section.heading?.text ?? '') &&
+      !isSentence(line.span.text) &&
+      !line.day &&
+      !EVENT_WORD.test(line.span.text)
+    )
+      return;
+
+    const { rest, asides } = isSentence(line.span.text)
+      ? { rest: line.span, asides: [] }
+      : datedAsidesOf(line.span, this.calendar);
+    const [only, second] = datedPartsOf(rest, this.calendar);
+    if (only && !second && headsText(line, only, previous, next)) this.open(only.words, this.section.isSlip);
+    this.keepLabel(line, previous, next, awaitsValue);
+    this.keepRow(line, previous);
+    for (const [at, part] of entryAndRemarks(rest, this.calendar).entries()) this.add(part, line, at === 0);
+    for (const aside of asides) this.addAside(aside, line);
+  }
+
+  /** Prose in another box, or a label set like the headings (8 持ち物), is no longer under the last heading. */
+  private startsAfresh(line: Line, previous: Line | undefined, awaitsValue: boolean): boolean {
+    const isBlank = !this.section.statements.length && !IDLE_HEADING.test(this.section.heading?.text ?? '');
+    if (!previous || line.hanging || awaitsValue || isBlank) return false;
+    const like = this.headingLine;
+    if (line.label)
+      return like !== null && !line.span.text && line.bullet !== '' && bulletKind(like) === bulletKind(line);
+    return (
+      line.paragraph.region !== previous.paragraph.region &&
+      (isSentence(line.span.text) || IDLE_HEADING.test(this.section.heading?.text ?? '')) &&
+      !isNote(line) &&
+      !line.day &&
+      (!this.row || this.row.inCalendar)
+    );
+  }
+
+  private open(written: Span | null, inSlip: boolean): void {
+    const heading = written && trim(without(written, ORNAMENT), ' ~-=【】<>〈〉《》[]');
+    const text = heading?.text ?? '';
+    this.section = {
+      heading,
+      isSlip: inSlip || (this.statements.length > 3 && SLIP_TITLE.test(text) && (FORM.test(text) || isEnglish(text))),
+      statements: [],
+    };
+    this.sections.push(this.section);
+    [this.label, this.row, this.month] = [null, null, monthIn(text)];
+  }
+
+  private keepLabel(line: Line, previous: Line | undefined, next: Line | undefined, awaitsValue: boolean): void {
+    if (line.label) {
+      // The cells of a packing list repeat the label that stands over the table.
+      const repeats =
+        this.labelStandsAlone &&
+        this.label?.field === line.label.field &&
+        !line.label.qualifier.text &&
+        line.span.text !== '';
+      if (!repeats) [this.label, this.labelStandsAlone] = [line.label, !line.span.text];
+      this.month = monthIn(line.label.qualifier.text) ?? this.month;
+    } else if (line.day || (!line.hanging && !awaitsValue)) {
+      const isList =
+        LIST_FIELDS.includes(this.label?.field ?? '') ||
+        (this.labelStandsAlone && ['deadline', 'hour'].includes(this.label?.field ?? ''));
+      const isNear = previous && (follows(line, previous) || line.paragraph.region !== previous.paragraph.region);
+      const isMoreThings = this.label?.field === 'bring' && (isThingLine(line) || isThingLine(next));
+      const endsList = isSentence(line.span.text) && !isNote(line) && !line.bullet;
+      if (!isList || !(isNear || isMoreThings) || endsList || line.day) this.label = null;
+    }
+  }
+
+  private keepRow(line: Line, previous: Line | undefined): void {
+    if (line.day) {
+      if (this.row?.day !== line.day)
+        this.openRow({ day: line.day, label: null, isLimit: false, inCalendar: true, dateSpan: NO_SPAN });
+    } else if (this.row && (this.row.inCalendar || !previous || !continuesRow(line, previous, this.row))) {
+      this.row = null;
+    }
+  }
+
+  private openRow(row: Omit<Row, 'section' | 'statements'>): void {
+    this.row = { ...row, section: this.section, statements: [] };
+    this.rows.push(this.row);
+  }
+
+  private addAside(aside: Span, line: Line): void {
+    const days = findDays(aside.text, this.calendar);
+    const lastDay = days[0]?.date ?? '';
+    if (this.row && lastDay > this.row.day.date && LAST_DAY_ASIDE.test(blotted(aside.text, days)))
+      this.row.day.endDate = lastDay;
+    else this.add(aside, line, false);
+  }
+
+  /** A note or an aside within a line is not `leading`, and leaves the line's own row open. */
+  private add(span: Span, line: Line, leading: boolean): void {
+    const parts = datedPartsOf(span, this.calendar);
+    const lineRow = this.row;
+    if (!parts.length) this.state(span, line);
+    if (
+      parts.length &&
+      !line.label &&
+      !line.hanging &&
+      this.statements.at(-1)?.span.text &&
+      ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
+      !parts.every(({ words }) => isThing(words.text) || FORM.test(words.text))
+    )
+      this.label = null;
+    for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {
+      this.openRow({ day, dateSpan, isLimit, nameLeads, label: this.label, inCalendar: false });
+      this.month = day.month ?? this.month;
+      this.state(words, line);
+    }
+    if (!leading) this.row = lineRow;
+  }
+
+  private state(span: Span, line: Line): void {
+    let calendar = this.calendar;
+    const unbracketed = /^\([^()]*\)$/.test(span.text) && isSentence(span.text) ? slice(span, 1, -1) : span;
+    for (const sentence of span.text ? sentencesOf(unbracketed) : [span]) {
+      const setting = { line, label: this.label, section: this.section, row: this.row, order: this.statements.length };
+      const statement = statementOf(sentence, setting, calendar);
+      for (const list of [this.statements, this.section.statements, this.row?.statements]) list?.push(statement);
+      const named = statement.days.findLast(
+        (day) => day.month && day.date >= (calendar.noticeDate ?? calendar.capturedOn),
+      );
+      calendar = {
+        ...calendar,
+        month: named?.month ?? calendar.month,
+        lastNamed: RAIN.test(sentence.text)
+          ? calendar.lastNamed
+          : (named?.endDate ?? named?.date ?? calendar.lastNamed),
+      };
+      const field = announcedField(sentence.text);
+      if (field) this.label = { field, span: NO_SPAN, qualifier: NO_SPAN, lead: statement.order };
+    }
+  }
+}
+
+export function outlineOf(lines: readonly Line[], calendar: Calendar): Outline {
+  const outliner = new Outliner(calendar);
+  for (const [at, line] of lines.entries()) outliner.read(line, lines[at - 1], lines[at + 1]);
+  return outliner;
+}

@@ -1,0 +1,55 @@
+import { SESSION } from '../../language/entries';
+import { EVENT_WORD, isEventName } from '../../language/events';
+import { ASIDE } from '../../language/phrases';
+import { eventsIn } from '../events/event-names';
+import type { Finding, Notice } from '../finding';
+import { eventTopicOf, sharedWord, subjectOf } from '../naming';
+import { isSentence } from '../outline/lines';
+import type { Row, Statement } from '../outline/statement';
+import { type Span, slice, stretchesOf } from '../span';
+
+type Naming = Pick<Finding, 'name'> & Partial<Finding>;
+
+/** From this many days on, a section is a list, and the words at each day are that day's name. */
+const SHORTEST_LIST = 3;
+
+/** In a letter about one event, days beside districts or classes are that event's days, however many. */
+function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
+  const entries = section.statements.filter((each) => each.row?.statements[0] === each);
+  const areEvents = !isEventName(notice.subject?.text ?? '') || entries.some(({ span }) => isEventName(span.text));
+  return (inCalendar || entries.length >= SHORTEST_LIST) && areEvents;
+}
+
+/** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
+function mentionedAt({ statements }: Row): Span | undefined {
+  const told = statements
+    .filter((each) => each.isSentence)
+    .flatMap((each) => eventsIn(each).filter(({ name }) => isEventName(name.text)));
+  const bracketed = statements.flatMap(({ span }) =>
+    stretchesOf(span.text, ASIDE).map(({ start, end }) => slice(span, start + 1, end - 1)),
+  );
+  return told[0]?.name ?? bracketed.find(({ text }) => EVENT_WORD.test(text) && !isSentence(text));
+}
+
+/**
+ * The name of the event at a row. Under 日時, or on a flyer, the words beside a date are a place or a remark unless
+ * they name an event, and the name is the heading's or the title's.
+ */
+export function eventNameAt(row: Row, own: Span, statement: Statement, notice: Notice): Naming | null {
+  const inList = isInList(row, notice);
+  const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
+  const topic =
+    row.inCalendar && inList ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
+  if (own.text) {
+    const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
+    if (SESSION.test(own.text)) return { name: own, subject };
+    if (isEventName(own.text) || !topic || (inList && (row.nameLeads || !isLabelled))) return { name: own };
+    if (row.nameLeads || (!isLabelled && !statement.times.length)) return { name: own, subject };
+  }
+  const mentioned = topic ? undefined : mentionedAt(row);
+  if (mentioned) return { name: mentioned };
+  const isEmptyDay = !isLabelled && inList && notice.isPeriodical && !isEventName(topic?.text ?? '');
+  if (!topic && row.label?.field === 'when')
+    return { name: row.label?.span ?? own, notes: [own], doubt: 'maybeNotAnItem' };
+  return topic && !isEmptyDay ? { name: topic, borrowedName: true, notes: [own] } : null;
+}
