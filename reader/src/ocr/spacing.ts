@@ -11,7 +11,7 @@ export interface Letter {
 }
 
 /** In heights of a kanji: the least blank that is a space, beyond what the characters beside it bring along. */
-const SPACE = { said: 0.1, unsaid: 0.3, latin: 0.15, any: 1.3 };
+const SPACE = { said: 0.1, unsaid: 0.3, latin: 0.15, digits: 0.27, any: 1.3 };
 /** Half-width letters stand closer than this, and full-width ones (３０分) further apart. */
 const HALF_WIDTH_PITCH = 0.72;
 /** These fill one half of their square. */
@@ -53,10 +53,13 @@ export function spacesBetween(letters: Letter[]): boolean[] {
     if (!left) return false;
     const gap = right.from - left.to;
     if (gap > SPACE.any) return true;
+    if (/[、。）」』】)]/.test(right.text) || /[（「『【(]/.test(left.text)) return false;
     if (isNarrow(left.text) && isNarrow(right.text) && (isHalfWidth(index - 1) || isHalfWidth(index))) {
       const wordy = /[a-z]/i.test(left.text + right.text);
       // A 1 is given as much room as any other digit.
       const room = [left, right].filter(({ text }) => /[1:.]/.test(text)).length * 0.13;
+      if (/^\d\d$/.test(left.text + right.text))
+        return gap - room > (right.saidSpace ? SPACE.digits : SPACE.digits + SPACE.said);
       return right.saidSpace ? wordy || gap - room > SPACE.latin : gap - room > wordGap;
     }
     return (

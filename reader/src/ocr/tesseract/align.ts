@@ -13,7 +13,7 @@ const WIDTHS: [RegExp, number, number][] = [
   [/./su, 0.3, 1.15],
 ];
 /** What each liberty costs, against 1 for a character whose ink is a third of a kanji too wide or too narrow. */
-const COST = { cutThroughInk: 0.35, drift: 0.25, strayInk: 2, dropDoubtful: 0.25, dropSure: 1.5, dropRepeat: 0.3 };
+const COST = { cutThroughInk: 0.35, drift: 0.1, strayInk: 2.5, dropDoubtful: 0.25, dropSure: 1.5, dropRepeat: 0.3 };
 /** Touching characters may be parted at places this many pixels apart. */
 const CUT_STEP = 6;
 

@@ -7,6 +7,7 @@ import type { Engine, Mark } from '../engine';
 import { alignToInk } from './align';
 import { betterOfBoth } from './better-of-both';
 import { findLines } from './find-lines';
+import { takeOutSigns, withoutStandIns } from './signs';
 
 type Language = 'jpn' | 'jpn_vert' | 'eng';
 
@@ -60,7 +61,8 @@ async function marksIn(worker: Tesseract.Worker, strip: Bitmap, { side, top, str
       marks.push(...[...text].map((one) => ({ text: one, x, confidence: Math.max(0, (confidence - 80) / 20) })));
     });
   }
-  return marks;
+  // A wide blank comes back as an underscore.
+  return marks.filter(({ text }) => text !== '_');
 }
 
 const meanConfidence = (marks: Mark[]) =>
@@ -73,7 +75,7 @@ export async function openTesseract(): Promise<Engine> {
     if (!workers.has(language)) workers.set(language, await startWorker(language));
     return alignToInk(strip, await marksIn(workers.get(language)!, strip, framing), language === 'jpn_vert');
   };
-  const readStrip = async (strip: Bitmap, vertical: boolean) => {
+  const readWords = async (strip: Bitmap, vertical: boolean) => {
     let language: Language = vertical ? 'jpn_vert' : 'jpn';
     let marks = await look(language, strip, FRAMINGS[0]);
     const latin = marks.filter(({ text }) => /[a-z ]/i.test(text)).length;
@@ -90,7 +92,10 @@ export async function openTesseract(): Promise<Engine> {
   return {
     findLines: async (page) => findLines(page),
     glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]),
-    readStrip,
+    async readStrip(strip, vertical) {
+      const { signs, rest } = takeOutSigns(strip);
+      return withoutStandIns([...(await readWords(rest, vertical)), ...signs].sort((a, b) => a.x - b.x));
+    },
     async close() {
       await Promise.all([...workers.values()].map((worker) => worker.terminate()));
     },
