@@ -66,7 +66,7 @@ export default {
   },
   web: { output: 'single', bundler: 'metro' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production', default: false } }],
+    'expo-router',
     ['expo-camera', { cameraPermission: PURPOSES.camera, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

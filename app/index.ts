@@ -1,4 +1,1 @@
-import 'expo-router/entry';
-import { defineBackgroundTasks } from './src/platform/background-tasks';
-
-defineBackgroundTasks();
+import './src/platform/entry';

@@ -1,6 +1,9 @@
+import type { WallClock } from '@otayori/core/clock';
 import type { PushMessage } from '@otayori/core/wire/account';
+import type { StoreApi } from 'zustand/vanilla';
 import { type Captures, createCaptures } from './captures/captures';
 import { assemble, type EngineParts } from './engine-parts';
+import { familyTime } from './family-time';
 import { createEdits, type Edits } from './outbox/edits';
 import type { Platform } from './ports';
 import { leaveForLater } from './problem';
@@ -10,6 +13,7 @@ import { react } from './sync/reactions';
 
 /** Everything under the screens. It knows neither React nor the device, so tests run it in plain Node. */
 export interface Engine extends EngineParts {
+  time: StoreApi<WallClock>;
   session: Session;
   edits: Edits;
   captures: Captures;
@@ -48,6 +52,7 @@ export function createEngine(platform: Platform): Engine {
 
   return {
     ...parts,
+    time: familyTime(platform, replica, stopper.signal),
     session: createSession({ platform, transport, identity, sendAll }),
     edits,
     captures: createCaptures({ platform, queue, replica, client: identity.client, edits, refresh }),

@@ -1,10 +1,9 @@
 import type { Language } from '@otayori/core/wire/account';
 import { getCalendars, getLocales } from 'expo-localization';
+import { spokenAmong } from './spoken';
 
-/** The first of the device's languages that the app speaks. */
 export function deviceLanguage(): Language {
-  const codes = getLocales().map((locale) => locale.languageCode);
-  return codes.find((code) => code === 'ja' || code === 'en') ?? 'en';
+  return spokenAmong(getLocales().map((locale) => locale.languageTag));
 }
 
 export function deviceTimeZone(): string {

@@ -13,7 +13,6 @@ import { factoryReset } from './hardware';
 
 /** The morning on which the fixtures' notices were handed out. */
 const NOW = Date.parse('2026-05-07T09:00:00+09:00');
-const READING = { timeout: 60_000 };
 
 export const fixture = (name: string): string => join(__dirname, '../../../reader/fixtures/notices', name);
 
@@ -81,7 +80,7 @@ export async function addNotice(engine: Engine, source: PickedFile | string): Pr
     sourceType: isText ? 'text' : 'pdf',
     files: [isText ? textFile(source) : source],
   });
-  await waitFor(() => expect(engine.replica.rows.get('notices', id)?.status).toBe('ready'), READING);
+  await waitFor(() => expect(engine.replica.rows.get('notices', id)?.status).toBe('ready'));
   engine.edits.confirmNotice(id);
   await engine.refresh();
   return id;
@@ -106,4 +105,4 @@ export async function type(label: string, text: string): Promise<void> {
   fireEvent.changeText(field, text);
 }
 
-export const reviewAppears = (): Promise<unknown> => screen.findAllByTestId('review-item', {}, READING);
+export const reviewAppears = (): Promise<unknown> => screen.findAllByTestId('review-item');

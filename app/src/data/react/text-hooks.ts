@@ -23,11 +23,11 @@ export function useFullText(noticeId: string): string | undefined {
 /** `query` is null while the text is too short to search for. */
 export function useSearch(typed: string): { results: SearchResult[]; query: Query | null; ready: boolean } {
   const { search } = useEngine();
-  const index = useStore(search.store);
+  const version = useStore(search.store);
   return useMemo(() => {
     const query = parseQuery(typed);
-    return { results: query && index ? search.search(query) : [], query, ready: index !== null };
-  }, [search, index, typed]);
+    return { results: query && version > 0 ? search.search(query) : [], query, ready: version > 0 };
+  }, [search, version, typed]);
 }
 
 /** For one row of the results, so that only the rows on screen pay for it. */

@@ -57,12 +57,12 @@ export class Replica {
   async load(): Promise<void> {
     const { storage } = this.platform;
     const generation = ++this.generation;
-    const stored = await readPosition(storage);
+    // The position is asked for first: rows that are newer than it are only pulled again.
+    const [stored, rows] = await Promise.all([readPosition(storage), readCurrentRows(storage, this.since)]);
     const position = isReadable(stored) ? stored : undefined;
     if (stored && !position) await storage.write(WIPE_REPLICA);
-    const rows = position && (await readCurrentRows(storage, this.since));
     if (generation !== this.generation) return;
-    this.rows.take({ reset: true, ...rows });
+    this.rows.take({ reset: true, ...(position && rows) });
     this.store.setState({ position, loaded: position ? 'current' : 'texts' });
     if (this.wantsAll) void this.loadRest();
   }

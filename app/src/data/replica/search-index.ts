@@ -1,37 +1,41 @@
 import { type Snippet, snippetOf } from '@otayori/core/search/matches';
 import type { Query } from '@otayori/core/search/query';
 import { type SearchableNotice, searchable, searchNotices } from '@otayori/core/search/rank';
-import type { ActionItem } from '@otayori/core/wire/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesced, nextTask } from '../pacing';
 import type { Replica } from './replica';
 import type { NoticeRow } from './rows';
+import type { RowChange } from './views';
 
 export type IndexedNotice = NoticeRow & SearchableNotice;
 export type SearchResult = { notice: IndexedNotice; hits: number };
 
-interface Entry {
-  row: NoticeRow;
-  text: string | undefined;
-  items: ActionItem[];
-  indexed: IndexedNotice;
-}
-
 const SLICE_MS = 8;
+
+function noticeChangedBy(change: RowChange): string | null | undefined {
+  if (change.table === 'notices') return change.id;
+  if (change.table !== 'items') return null;
+  const { before, after } = change;
+  return before?.title === after?.title && before?.deletedAt === after?.deletedAt ? null : (after ?? before)?.noticeId;
+}
 
 /** Every notice's folded text, made ahead in slices so that a keystroke has only to scan it. */
 export class SearchIndex {
-  /** The notices to scan; null until all the stored text has been folded. */
-  readonly store: StoreApi<IndexedNotice[] | null> = createStore<IndexedNotice[] | null>(() => null);
-  private entries = new Map<string, Entry>();
+  /** Rises with each change of the index; 0 until all the stored text has been folded. */
+  readonly store: StoreApi<number> = createStore(() => 0);
+  private readonly indexed = new Map<string, IndexedNotice>();
+  private readonly stale = new Set<string>();
   private readonly replica: Replica;
 
   constructor(replica: Replica) {
     this.replica = replica;
+    replica.rows.subscribe((changes) => {
+      for (const noticeId of changes.map(noticeChangedBy)) if (noticeId) this.stale.add(noticeId);
+    });
   }
 
   search(query: Query): SearchResult[] {
-    return searchNotices(this.store.getState() ?? [], query);
+    return searchNotices(this.indexed.values(), query);
   }
 
   snippetOf(notice: NoticeRow, query: Query): Snippet {
@@ -39,31 +43,28 @@ export class SearchIndex {
     return snippetOf([...others, title], query);
   }
 
+  /** Folds the notices that have changed since. */
   readonly update = coalesced(async () => {
-    await nextTask();
-    const { rows, store } = this.replica;
-    if (store.getState().loaded !== 'texts') return;
-    const entries = new Map<string, Entry>();
-    let sliceEnd = Date.now() + SLICE_MS;
-    for (const row of rows.views.notices()) {
-      entries.set(row.id, this.entryOf(row));
-      if (Date.now() < sliceEnd) continue;
-      await nextTask();
-      sliceEnd = Date.now() + SLICE_MS;
+    const hasTexts = (): boolean => this.replica.store.getState().loaded === 'texts';
+    if (!hasTexts() || (this.stale.size === 0 && this.store.getState() > 0)) return;
+    let sliceEnd = 0;
+    for (const id of this.stale) {
+      if (performance.now() >= sliceEnd) {
+        await nextTask();
+        if (!hasTexts()) return;
+        sliceEnd = performance.now() + SLICE_MS;
+      }
+      this.stale.delete(id);
+      this.fold(id);
     }
-    this.entries = entries;
-    this.store.setState(
-      Array.from(entries.values(), (entry) => entry.indexed),
-      true,
-    );
+    this.store.setState((version) => version + 1, true);
   });
 
-  private entryOf(row: NoticeRow): Entry {
-    const { rows } = this.replica;
-    const [text, items, last] = [rows.textOf(row.id), rows.views.itemsOf(row.id), this.entries.get(row.id)];
-    if (last?.row === row && last.text === text && last.items === items) return last;
-    const indexed = { ...row, folded: searchable(this.textsOf(row)), date: row.noticeDate ?? row.capturedOn };
-    return { row, text, items, indexed };
+  private fold(id: string): void {
+    const row = this.replica.rows.get('notices', id);
+    if (!row || row.deletedAt) this.indexed.delete(id);
+    else
+      this.indexed.set(id, { ...row, folded: searchable(this.textsOf(row)), date: row.noticeDate ?? row.capturedOn });
   }
 
   private textsOf({ id, title }: NoticeRow): string[] {

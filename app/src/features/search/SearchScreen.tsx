@@ -58,6 +58,8 @@ export function SearchScreen(): ReactNode {
           </View>
         </View>
         <List
+          // A new list draws its first screenful only; the old one would redraw every row that it had reached.
+          key={q}
           data={results}
           initialNumToRender={7}
           keyExtractor={({ notice }) => notice.id}

@@ -18,7 +18,7 @@ export function addNetworkStateListener(listener: (state: { isConnected: boolean
 export { getRandomValues } from 'node:crypto';
 
 // expo-localization
-export const getLocales = () => [{ languageCode: 'en' }];
+export const getLocales = () => [{ languageTag: 'en-US' }];
 export const getCalendars = () => [{ timeZone: 'Asia/Tokyo' }];
 
 // expo-sharing

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { defineBackgroundTasks } from './background-tasks';
+
+defineBackgroundTasks();
