@@ -122,3 +122,10 @@ test('a folder from another version of PostgreSQL is refused with the way forwar
 
   await expect(openEmbedded(folder, log)).rejects.toThrow(/written by PostgreSQL 17.*otayori backup.*otayori restore/);
 });
+
+test('a damaged folder is refused with the way forward', async () => {
+  const folder = await dataFolder();
+  await rm(join(folder, 'database', 'pg_wal'), { recursive: true });
+
+  await expect(openEmbedded(folder, log)).rejects.toThrow(/restore a backup.*pg_wal/s);
+});

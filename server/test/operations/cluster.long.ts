@@ -12,19 +12,10 @@ import { newBucket, newDatabase, newServer } from './servers';
 beforeAll(buildCommand);
 
 const patiently = { timeout: 120_000 };
-const OTAYORI_METRICS_TOKEN = 'a-token-for-the-scraper';
-
-async function metric(server, name) {
-  const response = await fetch(`${server.url}/metrics`, {
-    headers: { authorization: `Bearer ${OTAYORI_METRICS_TOKEN}` },
-  });
-  const line = (await response.text()).split('\n').find((each) => each.startsWith(`otayori_${name} `));
-  return Number(line?.split(' ').at(-1) ?? 0);
-}
 
 /** All start at once, on a database that has no tables yet. */
 async function startAll(roles, settings) {
-  const shared = { DATABASE_URL: await newDatabase(), OTAYORI_METRICS_TOKEN, ...settings };
+  const shared = { DATABASE_URL: await newDatabase(), ...settings };
   const servers = [];
   for (const OTAYORI_ROLE of roles) servers.push(await newServer({ ...shared, OTAYORI_ROLE }));
   return Promise.all(servers.map((server) => server.start()));
@@ -49,9 +40,9 @@ test('two API and two worker processes share jobs and signals, and lose nothing 
   };
   const evenings = new Evenings(balancer, 4).begin(6);
   for (const each of [worker, otherWorker]) {
-    await expect.poll(() => metric(each, 'page_reading_seconds_count{outcome="read"}'), patiently).toBeGreaterThan(3);
+    await expect.poll(() => each.metric('page_reading_seconds_count{outcome="read"}'), patiently).toBeGreaterThan(3);
   }
-  expect(await metric(api, 'page_reading_seconds_count{outcome="read"}')).toBe(0);
+  expect(await api.metric('page_reading_seconds_count{outcome="read"}')).toBe(0);
   await Promise.all([api.end(), worker.end()]);
   alive = [otherApi];
 
@@ -125,7 +116,7 @@ test('one API process holds 2,000 live connections with their polls, and every o
 
   await expect.poll(() => screens.filter(({ changes }) => changes === 0).length, patiently).toBe(0);
   expect(faults).toEqual([]);
-  expect(await metric(api, 'live_connections')).toBe(2000);
+  expect(await api.metric('live_connections')).toBe(2000);
   const [median, p95] = [0.5, 0.95].map((share) => times.sort((a, b) => a - b)[times.length * share].toFixed(1));
   await annotate(`polls: median ${median} ms, 95% ${p95} ms; ${residentMb(api.pid)} MB`);
 });

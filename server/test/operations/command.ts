@@ -9,6 +9,7 @@ import type { Environment } from '../../src/settings/settings';
 
 export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 const BUILT = [process.execPath, `${ROOT}server/dist/otayori.js`];
+const METRICS_TOKEN = 'a-token-for-the-scraper';
 
 export async function buildCommand(): Promise<void> {
   await promisify(execFile)(process.execPath, ['--import=tsx', 'scripts/build.ts', 'bundle'], { cwd: ROOT });
@@ -19,6 +20,7 @@ const environmentWith = (settings: Environment): Environment => ({
   OTAYORI_OCR: 'tesseract',
   OTAYORI_OCR_CORES: '1',
   OTAYORI_RATE_LIMITS: 'off',
+  OTAYORI_METRICS_TOKEN: METRICS_TOKEN,
   ...settings,
 });
 
@@ -73,6 +75,13 @@ export class ServerProcess {
 
   start(): Promise<this> {
     return this.launch().healthy();
+  }
+
+  /** `name` is a metric with its labels, less the `otayori_` that all begin with. */
+  async metric(name: string): Promise<number> {
+    const response = await fetch(`${this.url}/metrics`, { headers: { authorization: `Bearer ${METRICS_TOKEN}` } });
+    const line = (await response.text()).split('\n').find((each) => each.startsWith(`otayori_${name} `));
+    return Number(line?.split(' ').at(-1) ?? 0);
   }
 
   /** Gives the exit status, or null where the signal ended it. */

@@ -29,7 +29,7 @@ describe.for(readdirSync(STORED))('what version %s stored', (version) => {
   test(
     'its data folder opens, and while it is served the operator can back it up and let a member back in',
     async () => {
-      const server = await newServer();
+      const server = await newServer({ OTAYORI_METRICS_TOKEN: '' });
       const input = brotliDecompressSync(readFileSync(stored('data-folder.tar.br')));
       execFileSync('tar', ['-x', '-C', server.settings.OTAYORI_DATA_DIR], { input });
 
