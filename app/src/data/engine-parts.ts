@@ -51,7 +51,7 @@ export function assemble(platform: Platform, stopped: AbortSignal): EngineParts 
     transport,
     identity,
     replica,
-    search: new SearchIndex(replica),
+    search: new SearchIndex(replica, platform.giveWay),
     outbox,
     queue,
     images,

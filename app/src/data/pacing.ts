@@ -5,11 +5,6 @@ export function backoffMs(failures: number): number {
   return Math.min(LONGEST_WAIT_MS, 500 * 2 ** failures) * (0.75 + Math.random() / 4);
 }
 
-/** Lets the screen be drawn and touches be answered between two slices of long work. */
-export function nextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** One run at a time. Calls made during a run share one more, so each is answered by a run that began after it. */
 export function coalesced(work: () => Promise<void>): () => Promise<void> {
   let running: Promise<void> | null = null;

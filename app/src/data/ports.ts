@@ -127,6 +127,8 @@ export interface Platform {
   /** Whether sign-in's cookie can bring back a credential that storage lost. */
   hasCookies: boolean;
   deviceName: string;
+  /** Between two slices of long work: lets the screen be drawn and touches be answered. */
+  giveWay(): Promise<void>;
   language(): Language;
   timeZone(): string;
 }

@@ -32,6 +32,7 @@ export function devicePlatform(): Platform {
     defaultAddress: Constants.expoConfig?.extra?.serverUrl?.replace(/\/+$/, '') ?? '',
     hasCookies: false,
     deviceName: deviceName(),
+    giveWay: () => new Promise((resolve) => setTimeout(resolve, 0)),
     language: deviceLanguage,
     timeZone: deviceTimeZone,
   };

@@ -7,6 +7,8 @@ import { deviceLanguage, deviceTimeZone } from './language';
 import { notifier } from './notifier';
 import { openStorage } from './storage';
 
+const SCROLL_REST_MS = 200;
+
 function secretsIn(storage: Storage): SecretStore {
   return {
     read: async () => (await storage.get('meta', ['secret']))[0]?.json ?? null,
@@ -29,6 +31,19 @@ function browserTabs(): Tabs {
   };
 }
 
+/** A browser's lists draw their rows on this same thread, so long work stands still while one is scrolled. */
+function wayGiver(): () => Promise<void> {
+  let busyUntil = 0;
+  const scrolled = (): void => {
+    busyUntil = performance.now() + SCROLL_REST_MS;
+  };
+  document.addEventListener('scroll', scrolled, { capture: true, passive: true });
+  return async () => {
+    do await new Promise((resolve) => setTimeout(resolve, Math.max(0, busyUntil - performance.now())));
+    while (performance.now() < busyUntil);
+  };
+}
+
 export function devicePlatform(): Platform {
   document.documentElement.lang = deviceLanguage();
   const storage = openStorage();
@@ -46,6 +61,7 @@ export function devicePlatform(): Platform {
     defaultAddress: location.origin,
     hasCookies: true,
     deviceName: browserName(navigator.userAgent),
+    giveWay: wayGiver(),
     language: deviceLanguage,
     timeZone: deviceTimeZone,
   };

@@ -84,6 +84,7 @@ export class TestDevice {
       defaultAddress: this.address,
       hasCookies: false,
       deviceName: 'Test device',
+      giveWay: () => new Promise((resolve) => setTimeout(resolve, 0)),
       language: () => 'en',
       timeZone: () => 'Asia/Tokyo',
     };

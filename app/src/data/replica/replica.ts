@@ -1,7 +1,6 @@
 import { addDays } from '@otayori/core/dates';
 import type { Changes } from '@otayori/core/wire/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { nextTask } from '../pacing';
 import type { Platform, StoredRecord, Table } from '../ports';
 import { CURRENT_DAYS } from './rows';
 import { ShownRows } from './shown-rows';
@@ -77,7 +76,7 @@ export class Replica {
         const slice: StoredRecord[] = await this.platform.storage.list(table, { after, limit: SLICE[table] });
         if (generation === this.generation) take(slice);
         after = slice.at(-1)?.key;
-        await nextTask();
+        await this.platform.giveWay();
       }
     };
     if (this.store.getState().loaded === 'texts') return;

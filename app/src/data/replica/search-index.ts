@@ -2,7 +2,7 @@ import { type Snippet, snippetOf } from '@otayori/core/search/matches';
 import type { Query } from '@otayori/core/search/query';
 import { type SearchableNotice, searchable, searchNotices } from '@otayori/core/search/rank';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { coalesced, nextTask } from '../pacing';
+import { coalesced } from '../pacing';
 import type { Replica } from './replica';
 import type { NoticeRow } from './rows';
 import type { RowChange } from './views';
@@ -26,8 +26,10 @@ export class SearchIndex {
   private readonly indexed = new Map<string, IndexedNotice>();
   private readonly stale = new Set<string>();
   private readonly replica: Replica;
+  private readonly giveWay: () => Promise<void>;
 
-  constructor(replica: Replica) {
+  constructor(replica: Replica, giveWay: () => Promise<void>) {
+    this.giveWay = giveWay;
     this.replica = replica;
     replica.rows.subscribe((changes) => {
       for (const noticeId of changes.map(noticeChangedBy)) if (noticeId) this.stale.add(noticeId);
@@ -50,7 +52,7 @@ export class SearchIndex {
     let sliceEnd = 0;
     for (const id of this.stale) {
       if (performance.now() >= sliceEnd) {
-        await nextTask();
+        await this.giveWay();
         if (!hasTexts()) return;
         sliceEnd = performance.now() + SLICE_MS;
       }
