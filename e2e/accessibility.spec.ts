@@ -51,5 +51,13 @@ test('at 200% text on a 320 dp phone no screen cuts off a word', async ({ openPh
   await tour(phone, async (screen) => {
     expect.soft(await page.evaluate(textThatIsCutOff), screen).toEqual([]);
   });
-  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '36px');
+  await test.step('the text was doubled, and a word that did not fit would have been found', async () => {
+    const heading = page.getByRole('dialog').last().getByRole('heading').first();
+    await expect(heading).toHaveCSS('font-size', '36px');
+    await heading.evaluate((element) => {
+      element.textContent = 'Kindergartenabschlussfeier';
+      element.style.whiteSpace = 'nowrap';
+    });
+    expect(await page.evaluate(textThatIsCutOff)).toEqual(['Kindergartenabschlussfeier']);
+  });
 });

@@ -6,12 +6,15 @@ import { useTheme } from '../../ui/ThemeProvider';
 
 const LINE = 17;
 
+/** A title wraps after the last whole character that fits, and the rest is hidden: an ellipsis would cost one of four. */
+const breakable = (title: string): string => [...title].slice(0, 40).join('\u200b');
+
 /** What a window's height must also hold: the title, the filter, the month's heading, six numerals and the tab bar. */
 const ALL_ELSE = 500;
 
 /** How many titles each day shows, so that six weeks fill the window, and the room that they take. */
 export function useRoomForTitles(): { lines: number; height: number } {
-  const lines = Math.min(5, Math.max(1, Math.floor((useWindowDimensions().height - ALL_ELSE) / 6 / LINE)));
+  const lines = Math.min(5, Math.max(2, Math.floor((useWindowDimensions().height - ALL_ELSE) / 6 / LINE)));
   return { lines, height: lines * LINE };
 }
 
@@ -38,7 +41,7 @@ export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number 
           <View key={key} style={[styles.slip, { borderColor: colour, backgroundColor: `${colour}26` }]}>
             <View style={styles.clipped}>
               <Text variant="tiny" maxScale={1} style={[styles.title, done && styles.struck]}>
-                {item.title}
+                {breakable(item.title)}
               </Text>
             </View>
             {more > 0 && index === lines - 1 && (
@@ -57,8 +60,7 @@ const styles = StyleSheet.create({
   titles: { gap: 2, paddingRight: 2 },
   slip: { flexDirection: 'row', height: LINE - 2, paddingLeft: 1, borderLeftWidth: 2 },
   clipped: { flex: 1, overflow: 'hidden' },
-  // Wider than its cell, so that no ellipsis takes the place of one of the four characters that fit.
-  title: { width: 400, flexShrink: 0, fontWeight: '400' },
+  title: { flexShrink: 0, fontWeight: '400' },
   more: { flexShrink: 0, paddingHorizontal: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -55,10 +55,15 @@ function paragraphsOf(entries: Entry[]): Paragraph[] {
   ];
 }
 
-/** Generous: a Latin letter is taken as 0.62 of a kanji, and a line as a character short of full. */
+/** Generous: a Latin letter is taken as 0.62 of a kanji, and a line as a character short of full. Things are
+ * not broken across lines, which may leave half of each line empty.
+ */
 function heightOf(cell: Paragraph[], width: number, type: number): number {
   const ems = (text: string): number => [...text].reduce((sum, character) => sum + (character <= '~' ? 0.62 : 1), 0);
-  const lines = cell.reduce((sum, { text }) => sum + Math.ceil(ems(text) / Math.max(1, 0.9 * (width / type) - 1)), 0);
+  const lines = cell.reduce(
+    (sum, { text, bold }) => sum + Math.ceil((ems(text) * (bold ? 1 : 2)) / Math.max(1, 0.9 * (width / type) - 1)),
+    0,
+  );
   return Math.max(LEAST_ROW, lines * type * LINE_HEIGHT + 2 * CELL_PADDING + 1);
 }
 
@@ -103,7 +108,7 @@ th, td { padding: ${CELL_PADDING}mm; border-bottom: 0.2mm solid ${LIGHT.edge}; t
 thead th { height: 6mm; font-size: 4mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 td { border-left: 0.2mm solid ${LIGHT.rule}; font-size: ${typeSizeFor(rows, columns.length).toFixed(2)}mm; line-height: ${LINE_HEIGHT} }
 .day { border-right: 0.3mm solid ${LIGHT.margin}; font-size: 6.5mm; line-height: 0.8; text-align: right }
-small { font-size: 3.2mm } .d0 { color: ${LIGHT.red} } .d6 { color: ${LIGHT.accent} } p { margin: 0 } .bold { font-weight: 700 }
+small { font-size: 3.2mm } .d0 { color: ${LIGHT.red} } .d6 { color: ${LIGHT.accent} } p { margin: 0; word-break: keep-all } .bold { font-weight: 700; word-break: normal }
 </style><header><h1>${title}</h1>${escaped(familyName)}</header>
 <table><thead><tr><th style="width:${TABLE.dateColumn - 2 * CELL_PADDING}mm"></th>${columns.map(nameOf).join('')}</tr></thead>
 ${dates.map((date, index) => `<tr>${dayHeading(date)}${rows[index]?.map(cellOf).join('')}</tr>`).join('\n')}</table></html>`;

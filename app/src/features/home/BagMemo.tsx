@@ -25,7 +25,7 @@ function ChildsBag({ bag }: { bag: Bag }): ReactNode {
   const unchecked = [...changes, ...events, ...checklist].some((entry) => entry.unchecked);
   return (
     <Stack gap="xs" testID={`bag-${child?.name ?? 'family'}`}>
-      <Inline>
+      <Inline style={{ rowGap: SPACE.xs }}>
         {child && <Slip label={child.name} colour={child.color} />}
         {changes.map((entry) => (
           <Mark key={entry.key} tone="red" icon={Clock} label={withTime(entry)} />

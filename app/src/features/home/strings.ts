@@ -14,7 +14,7 @@ export const t = defineStrings('home', {
   bagToday: { en: 'Today’s bag', ja: '今日のしたく' },
   bagEmpty: { en: 'Nothing extra to pack.', ja: '特別な持ち物はありません。' },
   bagReady: { en: 'All packed', ja: '準備できました' },
-  bagLeft: { en: '{{count}} left', ja: 'あと{{count}}つ' },
+  bagLeft: { en: '{{count}} left', ja: 'あと{{count}}個' },
   money: { en: 'Money to hand over: {{amount}}', ja: '持たせるお金 {{amount}}' },
 
   recoveryPrompt: {
