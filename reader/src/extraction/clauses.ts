@@ -80,8 +80,12 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   if (day.endDate) {
     const isWindow =
       /^(?:まで)?(?:の間|の期間内?|中)?に/.test(after) && (BRINGING.test(request) || /お願い/.test(request));
+    const heading =
+      statement.section.statements[0] === statement && day.start === 0 ? (statement.section.heading?.text ?? '') : '';
     const isToApply =
-      (APPLYING.test(before + request) && !/利用/.test(before + request)) || asksOnTheDay(before, request, statement);
+      DEADLINE_WORD.test(request) ||
+      (APPLYING.test(heading + before + request) && !/利用/.test(before + request)) ||
+      asksOnTheDay(before, request, statement);
     return (isWindow || isToApply) && !CLOSURE.test(after) ? 'limit' : 'plain';
   }
   if (UNTIL_AFTER.test(skeleton.slice(day.end, end)) || BY_BEFORE.test(skeleton.slice(start, day.start)))

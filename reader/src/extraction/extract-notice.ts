@@ -109,7 +109,11 @@ export function extractNotice(pages: PageText[], capturedOn: CalendarDate): Read
   const issuer = printed(header.issuer ?? NO_SPAN);
   const context = { firstGradeOffset: firstGradeOffsetOf(issuer), today: header.noticeDate ?? capturedOn };
   return {
-    title: storable(printed(header.title ?? NO_SPAN), LIMITS.noticeTitle) || storable(fullText, 20) || capturedOn,
+    title:
+      storable(printed(header.title ?? NO_SPAN), LIMITS.noticeTitle) ||
+      storable(issuer, LIMITS.noticeTitle) ||
+      storable(fullText, 20) ||
+      capturedOn,
     issuer: storable(issuer, LIMITS.issuer) || null,
     noticeDate: header.noticeDate,
     fullText,

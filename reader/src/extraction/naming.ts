@@ -54,11 +54,12 @@ export function subjectOf(heading: Span | null): Span | null {
   const subject = trim(without(bare, TITLE_FRAME), ' 「」『』【】');
   const isEmpty = [bare, subject].some(({ text }) => EMPTY_HEADING.test(text.replace(ASIDE, '')));
   return isEmpty ||
+    /^.{1,3}の$/.test(subject.text) ||
     subject.text.length < 2 ||
     ADDRESSEE.test(subject.text) ||
     /(?:みんな|かた|方|たち)へ$/.test(subject.text) ||
     OFFICE_HOLDER.test(subject.text) ||
-    /\d{3}|[.@]/.test(subject.text) ||
+    /\d{3}|[.@]|^[\d年月 ]+$/.test(subject.text) ||
     (ORGANISATION.test(subject.text) && !isEventName(subject.text))
     ? null
     : subject;

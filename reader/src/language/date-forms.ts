@@ -28,7 +28,7 @@ const MORE_DAYS_AHEAD = `(?=(?: ?[・、,.~-] ?${N}){1,12}${NICHI})`;
 
 /** What makes 3日 a length of time or a count, and no date. */
 const NO_DATE_AFTER =
-  '(?!間|かん| ?目|日(?!曜)|め[^あ-ん]|分|ぶん|前|後|以[内上]|程|ほど|おき|ごと|あたり|当たり|連続|本|頃まで待|\\d{1,2}[回食杯個本]|に\\d{1,2}[回度])';
+  '(?!間|かん| ?目|日(?!曜)|め[^あ-ん]|分|ぶん|前|後|以[内上]|程|ほど|おき|ごと|あたり|当たり|連続|本|頃まで待|\\d{1,2}(?:[回食杯個本分]|時間)|に\\d{1,2}[回度])';
 /** What makes 1/2 a fraction. */
 const NO_FRACTION =
   '(?![\\d/]| ?(?:程度|量|カップ|本|切|個|枚|丁|尾|成人|サイズ|ページ|頁|ほど|くらい|の大きさ|以[上下]|に[切折]|cup|of\\b|inch))';
@@ -55,6 +55,8 @@ export const DATE_FORMS: RegExp[] = [
   pattern`(?<![\d.第])${YEAR_PART}(?<month>\d{1,2})\. ?(?<day>\d{1,2})(?:${WEEKDAY_AHEAD}|(?= ?(?:[月火水木金土日](?:曜| |$)|${ENGLISH_WEEKDAY})))`,
   // 22日, 4.11.18.25日; never 2泊3日, 週3日 or 一日
   pattern`${NO_NUMBER_BEFORE}(?<![泊約全計]|残り ?|あと ?|(?<![先今来翌])週|\d[:.,])(?!一日(?! ?[(㈪-㈰]))(?<day>${N})(?:${NICHI}${NO_DATE_AFTER}|(?<=\d)${MORE_DAYS_AHEAD})`,
+  // The 29 of 29~1/3
+  pattern`^(?<day>\d{1,2})(?= ?~ ?\d{1,2}[/月]\d)`,
   // 29(水)
   pattern`${NO_NUMBER_BEFORE}(?<!\d[:/])(?<day>${N})${WEEKDAY_AHEAD}`,
   // "2 水 はじまりの会", a row of a list without rules

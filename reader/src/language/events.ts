@@ -114,3 +114,10 @@ export const GOES_WITH: [thing: RegExp, event: RegExp][] = [
 
 /** What comes before or stands in for an event, and is not meant by the event's bare name: 運動会総練習. */
 export const REHEARSAL = /予行|練習(?!試合)|リハーサル|説明会|事前|準備|振替|代休|配[布付]/;
+
+const ENDS_IN_EVENT = pattern`(?:${EVENT_WORD}|${EVENT_ENDING}|${CLOSURE})(?:日|の日)?$`;
+
+/** Stricter than `isEventName`: 町探検 is an event, 探検ボード is not. */
+export function endsInEvent(name: string): boolean {
+  return ENDS_IN_EVENT.test(name);
+}

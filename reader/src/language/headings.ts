@@ -15,13 +15,13 @@ export const EMPTY_HEADING = madeOf(
   pattern`[\d・、]{1,5}(?:月|がつ|学期末?)の?|今[月週後]の?|来[月週]の?|こんげつの|主な|当日の|これから|保健|ご?家庭への?|保護者の(?:方|皆様)への?|おうちの(?:方|かた)への?|${words(`
   _ と や ・ から より の  記 以上 お知らせ お願い ご案内 連絡 ご連絡 事項 その他 注意 諸注意 備考 予定 行事 日程 内容 詳細 概要 重要 流れ スケジュール 事務 担任 園 学校 保健室
   持ち物 提出物 日時 期間 について 回覧 お申込 申込 方法 プログラム タイム 当日 年間 月間 週 表 カレンダー 確認 大切な 各位
-  coming_up dates for your diary important upcoming events reminders notes key calendar
+  looking_ahead mark coming_up dates for your diary important upcoming events reminders notes key calendar
 `)}`,
 );
 
 /** The title of a paper that comes round regularly, and has no one subject. */
 export const PERIODICAL =
-  /だより|たより|通信|つうしん|新聞|ニュース|[月\d]号|予定|カレンダー|献立|時間割|週報|newsletter|bulletin|calendar|term letter|weekly/i;
+  /だより|たより|通信|つうしん|新聞|ニュース|[月\d]号|予定|カレンダー|献立|時間割|週報|newsletter|\bnotes\b|\bnews\b|bulletin|calendar|term letter|weekly/i;
 
 /** How a notice's title ends, or what it holds. */
 export const TITLE_WORD = pattern`${PERIODICAL}|お知らせ|案内|について|お願い|のしおり|募集|始まります|要項|reminder|notice|information|letter`;
@@ -38,7 +38,7 @@ export const IDLE_HEADING =
   /最近の(?:記事|投稿)|新着(?:記事|情報)|関連記事|人気の?記事|アーカイブ|過去の|バックナンバー|(?:今月|\d月)の(?:おやつ|うた|歌|献立|メニュー)|生まれの|お誕生日?おめでとう|お誕生(?:日|児|月)の|おめでとう|(?:活動|行事)報告|(?:recent|related) (?:posts|news)|birthdays?/i;
 
 const SCHOOLS = words(`
-  小学校 中学校 高等学校 高校 学校 学園 学院 幼稚園 幼稚舎 保育園 保育所 こども園 子ども園 こどもえん ナーサリー プリスクール 保育室 児童館 児童センター
+  小学校 中学校 高等学校 高校 学校 学園 学院 幼稚園 幼稚舎 保育園 保育所 こども園 子ども園 こどもえん ナーサリー プリスクール 保育室 乳児園 乳児院 幼児園 ジュニアーズ 道場 柔道場 同好会 サークル 児童館 児童センター
   公民館 図書館 センター クラブ 倶楽部 教室 スクール スイミング アカデミー スタジオ 塾 ゼミ ゼミナール 道場 少年団 合唱団 自治会 町内会 町会 子ども会
   子供会 こども会 育成会 委員会 協議会 協会 連盟 父母の会 母の会 父母会 保護者会 後援会 PTA 学童 学童保育 育成室 バレエ 教育委員会
 `);

@@ -8,7 +8,8 @@ export const WORK =
   /(?:カード|シート|プリント|作品|短歌|俳句|標語|ポスター|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒|ワーク|ノート|ドリル)$/;
 
 /** The ending of a payment's name: 給食費, バス代, 入館料, 積立金. */
-export const PAYMENT = /(?:[費代料](?:用|金|等)?|(?<![年針料])金|月謝|謝礼|残高|ひよう|おかね)$/;
+export const PAYMENT =
+  /(?:(?<![無資材飲燃原食時交世年])[費代料](?:用|金|等)?|(?<=[材食])費|(?<![年針料])金|月謝|謝礼|残高|ひよう|おかね)$/;
 
 export const ENGLISH_PAPERWORK = pattern`\b${words(`
   form slip consent waiver application registration survey questionnaire order rsvp reply response contract agreement sign-up booking
@@ -17,7 +18,7 @@ export const ENGLISH_PAPERWORK = pattern`\b${words(`
 
 /** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
 export const DEBIT =
-  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|direct debit|debited|auto-?pay/i;
+  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|direct debit|debited|withdrawn|deducted|auto-?pay/i;
 
 /** Asking for money. */
 export const PAYING =
@@ -41,7 +42,7 @@ export const DEADLINE_WORD = /締切|期限|必着|厳守|消印|\b(?:deadline|d
 export const BARE_NAME = madeOf(
   pattern`^(?:[おご]|この|本)|${words(`
     参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 フォーム アンケート カード
-    はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 口座 振替 引落 締切 期限 期間 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
+    はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 口座 振替 引落 締切 期限 期間 物 要 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
     rsvp sign up register apply pay _ form forms slip fee fees payment reply cost balance deposit
   `)}`,
 );

@@ -90,7 +90,7 @@ const FOLLOWING: [RegExp, Reckon][] = [
     /期間(?=[内中]に)|それ(?=までに)|(?:この日|その日|期日|期限|締切日?)(?=までに)|この日(?=に[^。]{0,10}(?:集金|いただ|支払|提出))/g,
     (day) => day,
   ],
-  [/(?<=^|[、は])翌日(?=[はに])|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
+  [/(?<=^|[、は])翌日(?=[はに]|から)|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
 ];
 const FORMS = RELATIVE_FORMS.map(([form, reckon]) => [everywhere(form), reckon] as const);
 

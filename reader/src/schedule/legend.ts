@@ -6,7 +6,7 @@ import type { DatedText } from './entry';
 
 /** ★…お弁当の日, ※◆印は午前保育です, ○＝体操服. */
 const KEY =
-  /(?<=^|[ ※(、。])([★☆●○◎◆◇■□▲△▼▽♪♥♡*]|\p{Extended_Pictographic}) ?(?:(?:印|マーク)?(?:の日)?は、?|[…‥:=→]+|・・+) ?/gu;
+  /(?<=^|[ ※(、。])([★☆●○◎◆◇■□▲△▼▽♪♥♡*]|[【[〔].[】\]〕]|\p{Extended_Pictographic}) ?(?:(?:印|マーク)?(?:の日)?は、?|[…‥:=→]+|・・+) ?/gu;
 const ASKS = /持って|持たせ|持参|着用|服/;
 const BLOCKS_AROUND = 6;
 

@@ -31,7 +31,7 @@ import {
 const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|から。?$)/;
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
-const DATED_BY_EVENT = /の(?:日|当日|前日|際)(?:の朝)?(?:まで)?に|(?:当日|初日)(?:の朝)?(?:まで)?に/;
+const DATED_BY_EVENT = /の(?:日|当日|前日|際|朝)(?:の朝)?(?:まで)?[には]|(?:当日|初日)(?:の朝)?(?:まで)?に/;
 
 /** 調査票に記入し、13日に持たせてください: a paper is handed in, even where the verb is 持たせて. */
 function comesBackFilledIn(statement: Statement, clause: Clause, notice: Notice): boolean {

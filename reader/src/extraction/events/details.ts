@@ -14,14 +14,16 @@ const CORRECTION = /ではなく|に変更|に変わ/;
 const HOUR_LABELS: [TimeRole, RegExp][] = [
   ['meeting', /集合|登[校園]|meet|arriv/i],
   ['reception', /受付|開場/],
-  ['end', /解散|下校|降園|帰|終了|迎え/],
-  ['departure', /出発/],
+  ['end', /解散|下校|降園|帰|終了|迎え|return|pick/i],
+  ['departure', /出発|depart/i],
 ];
 
 /** The hours of a statement that bear on when an event begins or ends. In prose, an hour needs a word to say so. */
 export function hoursOf({ span, label, times, isSentence: isProse }: Statement): TimeMention[] {
   if (CONTACT.test(span.text) || PAST.test(span.text) || label?.field === 'aside' || label?.field === 'deadline')
     return [];
+  // A chat's time stamp, or a step of a programme whose words stand elsewhere.
+  if (!label && /^\d{1,2}:\d\d$/.test(span.text)) return [];
   if (label && ['hour', 'when', 'place'].includes(label.field)) {
     const role = HOUR_LABELS.find(([, word]) => word.test(label.span.text))?.[0];
     return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));

@@ -1,5 +1,5 @@
 import { HAPPENING } from '../../language/cues';
-import { CLOSURE, EARLY_DISMISSAL, isEventName } from '../../language/events';
+import { CLOSURE, EARLY_DISMISSAL, endsInEvent, isEventName } from '../../language/events';
 import { ENGLISH_PAPERWORK, FORM, PAYMENT } from '../../language/paperwork';
 import { anyOf, pattern, type Stretch, words } from '../../language/pattern';
 import { isEnglish, type Phrase } from '../../language/phrases';
@@ -24,7 +24,7 @@ export interface NamedEvent {
 
 /** The verb right after a phrase that makes it what takes place: 遠足を行います, 給食が始まります, 公園へ行きます. */
 const TAKES_PLACE = anyOf([
-  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|開き|ひらき|予定|計画|します|いたし|開始|再開|始め)/,
+  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
   /^〼*[がも][^が、。]{0,6}?(?:あり(?!ません)|ござい(?!ません)|始ま|行われ|開かれ|開催|実施|スタート|再開|終[了わ])/,
   /^〼*(?:[へに](?:行き|出かけ|でかけ|参加|出場)|します|いたします)/,
 ]);
@@ -66,12 +66,17 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     noun.length >= 2 &&
     (!NO_EVENT_NAME.test(noun) || GOES_THERE.test(after)) &&
     !EVERYDAY_ACTIVITY.test(noun);
-  if ((isPaperOrThing && !isKnown) || /[書票届費代料袋]$/.test(noun) || (!isKnown && !isPossible)) return null;
+  if (
+    (isPaperOrThing && !(isKnown && (inEnglish || endsInEvent(noun)))) ||
+    /[書票届費代料袋]$/.test(noun) ||
+    (!isKnown && !isPossible)
+  )
+    return null;
   const distance = day ? Math.min(Math.abs(phrase.start - day.end), Math.abs(day.start - phrase.end)) : phrase.start;
   const evidence =
     (isKnown ? 4 : 0) +
     (announced ? 3 : 0) +
-    (inEnglish && isTopic ? 2 : 0) +
+    (isTopic && (inEnglish || (phrase.particle === 'は' && phrase.end + 2 >= (day?.start ?? 0))) ? 2.5 : 0) +
     (CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun) ? 1 : 0);
   const against = (AS_REASON.test(after) ? 2 : 0) + (phrase.particle === 'の' ? 2.5 : 0) + Math.min(distance, 60) / 61;
   return {

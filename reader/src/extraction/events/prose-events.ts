@@ -1,5 +1,5 @@
 import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, PAST, RULED_OUT } from '../../language/cues';
-import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LATE_START } from '../../language/events';
+import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isClosure, isEventName, LATE_START } from '../../language/events';
 import { anyOf, type Stretch } from '../../language/pattern';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { BRINGING } from '../../language/requests';
@@ -68,7 +68,7 @@ function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undef
     best && isDayOff(best.name)
       ? best.name
       : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
-  if (!name) return null;
+  if (!name || (best?.isTopic && phrased && clause.start + phrased.end < best.phrase.start)) return null;
   const reason =
     best && !isDayOff(best.name) && isEventName(best.name.text)
       ? best
@@ -81,13 +81,16 @@ function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undef
   const predicate = statement.span.text.slice(clause.day.end, clause.end).replace(ASIDE, '');
   const dayOff = dayOffIn(statement, clause, best);
   if (dayOff) return dayOff;
+  const heading = subjectOf(statement.section.heading);
+  const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
+  if (heading && isFirstDay && isClosure(heading.text) && /ません|不在/.test(predicate))
+    return { name: heading, borrowedName: true };
   if (AS_USUAL.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
+  if (best && /^〼*を[^、]{0,8}(?:ため|ので)/.test(statement.skeleton.slice(best.phrase.end))) return null;
   if (!best?.announced && (RULED_OUT.test(predicate) || /ありません/.test(predicate))) return null;
   if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);
 
   // 親子除草作業: 8月22日に校庭の草取りをします
-  const heading = subjectOf(statement.section.heading);
-  const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
   const isPart =
     heading && isFirstDay && !best.isTopic && isEventName(heading.text) && !sharedWord(heading.text, best.name.text);
   const isSure = isEventName(best.name.text) && (best.announced || within(clause, statement.times).length > 0);

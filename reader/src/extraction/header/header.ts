@@ -45,9 +45,12 @@ export function readHeader(
   const above = candidates
     .slice(0, Math.min(4, title ? candidates.indexOf(title) : 0))
     .filter(({ span, depth }) => depth < 0.2 && span.text.length < 30 && !labelIn(span));
-  const undated = [...nicknamesOf(title, candidates), ...(group ? [] : above), ...parts].filter(
-    ({ span }) => !findDates(span.text).length,
-  );
+  const undated = [
+    ...nicknamesOf(title, candidates),
+    ...(group ? [] : above),
+    ...parts,
+    ...candidates.filter(({ span }) => span.text === issuer?.text),
+  ].filter(({ span }) => !findDates(span.text).length);
   return {
     title: titleWords.length ? join(titleWords) : null,
     issuer,

@@ -34,6 +34,11 @@ function isSameEvent(kept: Finding, later: Finding): boolean {
 
 function isSameDeadline(kept: Finding, later: Finding): boolean {
   const [a, b] = [plainName(kept), plainName(later)];
+  if (
+    !kept.borrowedName &&
+    [kept, later].every(({ statement }) => statement.label?.field === 'handIn' && !statement.isSentence)
+  )
+    return a === b;
   if (a.includes(b) || b.includes(a) || (kept.borrowedName && later.statement.label?.field === 'handIn')) return true;
   if (kept.statement.row && later.statement.row && kept.statement.section === later.statement.section) return false;
   if (isPayment(kept) && isPayment(later))
@@ -79,12 +84,13 @@ function absorb(kept: Finding, later: Finding): void {
   kept.notes = [...kept.notes, ...later.notes];
   kept.amountYen ??= later.amountYen;
   if (!later.doubt && kept.doubt === 'maybeNotAnItem') kept.doubt = undefined;
-  const isListed = later.statement.label?.field === 'handIn' && kept.borrowedName;
+  const isListed = later.statement.label?.field === 'handIn' && (kept.borrowedName || BARE_NAME.test(kept.name.text));
   if (kept.kind === 'submit' && (isListed || (BARE_NAME.test(kept.name.text) && !BARE_NAME.test(later.name.text)))) {
     Object.assign(kept, {
       name: later.name,
       subject: later.subject ?? (BARE_NAME.test(later.name.text) ? kept.subject : undefined),
       borrowedName: false,
+      statement: isListed ? later.statement : kept.statement,
     });
   }
   if (!kept.day || !later.day) return;

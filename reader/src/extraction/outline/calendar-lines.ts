@@ -21,7 +21,9 @@ function useOf({ text }: Span): RemarkUse {
   const asks = [DEADLINE_WORD, PACKED_LUNCH, BROUGHT, /持ち物|提出|集金|引落|振替|予備|順延|延期/].some((sign) =>
     sign.test(text),
   );
-  return asks || isSentence(text) || isEventName(text) || findTimes(text).length > 0 ? 'entry' : 'note';
+  return asks || isSentence(text) || isEventName(text) || findTimes(text).length + findDates(text).length > 0
+    ? 'entry'
+    : 'note';
 }
 
 const wordIn = (span: Span, word: RegExp): Span =>

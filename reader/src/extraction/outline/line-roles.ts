@@ -71,12 +71,14 @@ export interface Neighbours {
   inThingList: boolean;
   inRow: boolean;
   rowAwaitsName: boolean;
+  /** The open row is a date under its own heading, so the page goes name, date, name, date. */
+  rowIsHeaded: boolean;
 }
 
 /** A heading is short and no sentence; its type, its wording or what follows it tells it from an entry of a list. */
 export function isHeading(
   line: Line,
-  { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName }: Neighbours,
+  { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName, rowIsHeaded }: Neighbours,
 ): boolean {
   const text = wordsOf(line);
   if (
@@ -107,7 +109,7 @@ export function isHeading(
   if (awaitsValue || (rowAwaitsName && previous && follows(line, previous))) return false;
   if (inThingList && isThingLine(next) && line.paragraph.size < LARGE_TYPE && !isEventName(text)) return false;
   if (next && isDayAlone(next) && follows(next, line) && !line.bullet.startsWith('・') && !isSentence(text))
-    return !(inRow && previous && follows(line, previous));
+    return rowIsHeaded || !(inRow && previous && follows(line, previous));
   const sameBullet = previous?.bullet.replace(/[\d①-⑳]/g, '0') === line.bullet.replace(/[\d①-⑳]/g, '0');
   if (inThingList && (endsInThing(text) || (sameBullet && line.bullet !== '' && !previous?.label)))
     return TITLE_WORD.test(text);

@@ -46,7 +46,12 @@ const INNER_START = /[【<〈《[]|(?=一、)|(?<=[ 。/(※★●■◆])(?=[^ 
 
 export function isSentence(text: string): boolean {
   const bare = text.replace(ASIDE, '').replace(ORNAMENT, '').trim();
-  return bare.includes('。') || SENTENCE_END.test(bare || text) || (bare.match(/ [a-z]+/g)?.length ?? 0) >= 8;
+  return (
+    bare.includes('。') ||
+    /[ぁ-ん]{2}\?$/.test(bare) ||
+    SENTENCE_END.test(bare || text) ||
+    (bare.match(/ [a-z]+/g)?.length ?? 0) >= 8
+  );
 }
 
 /** The label that a span is, brackets and all. */

@@ -1,6 +1,7 @@
+import { partsOf } from '@otayori/core/dates';
 import { RAIN } from '../../language/cues';
 import { monthIn } from '../../language/dates';
-import { EVENT_WORD } from '../../language/events';
+import { EVENT_WORD, isEventName } from '../../language/events';
 import { announcedField } from '../../language/fields';
 import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../../language/headings';
 import { FORM } from '../../language/paperwork';
@@ -29,6 +30,9 @@ const SLIP_TITLE = /[書票]$|^[a-z ]*\b(?:slip|form)$/i;
 /** (~26日), (through 11/6), (6日まで) */
 const LAST_DAY_ASIDE = /^(?:~|through|until|to) ?〓+(?:まで)?$|^〓+まで$/;
 
+/** 参加承諾書……同上 */
+const SAME_DAY = /[ …・.]+(?:同上|〃)$/;
+
 const bulletKind = ({ bullet }: Line): string => bullet.replace(/\d+|[①-⑳]/g, '0');
 
 /** Walks down the lines, and keeps track of the heading, the label, the day and the month that govern each. */
@@ -50,13 +54,29 @@ class Outliner implements Outline {
   }
 
   private get calendar(): Calendar {
-    return { ...this.issue, month: this.month ?? this.issue.month };
+    const rowMonth = this.row?.inCalendar ? partsOf(this.row.day.date).month : null;
+    return { ...this.issue, month: rowMonth ?? this.month ?? this.issue.month };
   }
 
-  /** A date alone on its line, and not the one line under its own heading. */
-  private get rowAwaitsName(): boolean {
-    const isBlank = this.row?.statements.every(({ span }) => !span.text) ?? false;
-    return isBlank && !this.row?.label && !(this.section.statements.length === 1 && subjectOf(this.section.heading));
+  private rowIsHeaded(line: Line): boolean {
+    const [[first], subject] = [this.section.statements, subjectOf(this.section.heading)];
+    return (
+      first?.row === this.row &&
+      !first.row?.label &&
+      !/\p{L}{3}/u.test(first.skeleton) &&
+      subject !== null &&
+      (isEventName(subject.text) || !isEventName(line.span.text))
+    );
+  }
+
+  /** A date alone on its line, whose name is still to come. */
+  private rowAwaitsName(line: Line): boolean {
+    return (
+      this.row !== null &&
+      !this.row.label &&
+      !this.rowIsHeaded(line) &&
+      this.row.statements.every(({ span }) => !span.text)
+    );
   }
 
   read(line: Line, previous: Line | undefined, next: Line | undefined): void {
@@ -79,7 +99,8 @@ class Outliner implements Outline {
         awaitsValue,
         inThingList,
         inRow: this.row !== null,
-        rowAwaitsName: this.rowAwaitsName,
+        rowAwaitsName: this.rowAwaitsName(line),
+        rowIsHeaded: this.rowIsHeaded(line),
       })
     ) {
       this.open(line.label?.span ?? line.span, this.section.isSlip);
@@ -176,14 +197,18 @@ class Outliner implements Outline {
     const lastDay = days[0]?.date ?? '';
     if (this.row && lastDay > this.row.day.date && LAST_DAY_ASIDE.test(blotted(aside.text, days)))
       this.row.day.endDate = lastDay;
-    else this.add(aside, line, false);
+    else if (/\p{L}/u.test(blotted(aside.text, days))) this.add(aside, line, false);
   }
 
   /** A note or an aside within a line is not `leading`, and leaves the line's own row open. */
   private add(span: Span, line: Line, leading: boolean): void {
     const parts = datedPartsOf(span, this.calendar);
     const lineRow = this.row;
-    if (!parts.length) this.state(span, line);
+    const above = this.rows.at(-1);
+    if (!parts.length && above?.section === this.section && SAME_DAY.test(span.text)) {
+      this.openRow({ ...above, dateSpan: NO_SPAN });
+      this.state(without(span, SAME_DAY), line);
+    } else if (!parts.length) this.state(span, line);
     if (
       parts.length &&
       !line.label &&
@@ -198,7 +223,7 @@ class Outliner implements Outline {
       this.month = day.month ?? this.month;
       this.state(words, line);
     }
-    if (!leading) this.row = lineRow;
+    if (!leading || line.day) this.row = lineRow;
   }
 
   private state(span: Span, line: Line): void {

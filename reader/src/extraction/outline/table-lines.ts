@@ -86,6 +86,8 @@ function datedRecord(values: Value[]): Line[] {
     ({ label }) =>
       !label || (['name', 'handIn', 'audience'].includes(label.field) && !WHERE_AND_HOW.test(label.span.text)),
   );
+  if (naming.length === 0 && undated[0] && undated[0] === values[0] && undated[0].label?.field === 'aside')
+    naming.push(undated[0]);
   const headed = naming.filter(({ label }) => label && label.field !== 'audience');
   const name = headed.length > 0 ? headed : naming.filter(({ span }, at) => at === 0 || addsToName(span.text));
   const whom = naming.filter(({ label }) => label?.field === 'audience').map(({ span }) => span.text);

@@ -43,8 +43,14 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
   if (own.text) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
     if (SESSION.test(own.text)) return { name: own, subject };
-    if (isEventName(own.text) || !topic || (inList && (row.nameLeads || !isLabelled))) return { name: own };
-    if (row.nameLeads || (!isLabelled && !statement.times.length)) return { name: own, subject };
+    const isUnder = !row.nameLeads && !inList && row.statements[0]?.span.text === '' && isEventName(topic?.text ?? '');
+    if (
+      (isUnder ? EVENT_WORD.test(own.text) : isEventName(own.text)) ||
+      !topic ||
+      (inList && (row.nameLeads || !isLabelled))
+    )
+      return { name: own };
+    if (row.nameLeads || (!isLabelled && !isUnder && !statement.times.length)) return { name: own, subject };
   }
   const mentioned = topic ? undefined : mentionedAt(row);
   if (mentioned) return { name: mentioned };

@@ -16,7 +16,7 @@ import { type Piece, piecesOf } from './entry';
 import { eventNameAt } from './row-names';
 
 /** A heading over a list of things that are due: 提出物について, 集金の予定. */
-const DUE_HEADING = /提出|締切|期限|集金|納入|支払|引落|deadline|\bdue\b/i;
+const DUE_HEADING = /提出|出す日|締切|期限|集金|納入|支払|引落|deadline|\bdue\b/i;
 const DEADLINE_FIELDS: (Field | undefined)[] = ['deadline', 'fee', 'handIn'];
 
 /** The statements that say what stands at a row's day, as against its sentences and labelled details. */
@@ -38,7 +38,7 @@ function wordsAround({ section, label, statements: [first] }: Row, notice: Notic
 /** Whether a row is a deadline though its words have no 締切: by its label, its まで, or a paper's name. */
 function isDue(row: Row, name: string, notice: Notice): boolean {
   const { label, statements, day } = row;
-  const isPaper = isPaperwork(name) && !isEventName(name.slice(-4));
+  const isPaper = (isPaperwork(name) || /感想文|作文|自由研究|レポート/.test(name)) && !isEventName(name.slice(-4));
   if (
     isPaper ||
     (DEADLINE_FIELDS.includes(label?.field) && (label === statements[0]?.line.label || !isEventName(name)))
@@ -73,9 +73,10 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
 /** Words at a day that ask nothing of the family. */
 function isIdle({ section, isLimit, label }: Row, name: string): boolean {
   const isOtherList = label?.field === 'bring' || label?.field === 'leaveAtHome' || CONTACT.test(name);
-  return (
-    section.isSlip || isLimit || CANCELLED.test(name) || AS_USUAL.test(name) || (isOtherList && !isEventName(name))
-  );
+  // A table of what happens if it rains repeats the event's own days.
+  const isIfItRains = /天候|雨天/.test(section.heading?.text ?? '') && /^お?休み$/.test(name);
+  const isOff = isIfItRains || CANCELLED.test(name) || AS_USUAL.test(name);
+  return section.isSlip || isLimit || isOff || (isOtherList && !isEventName(name));
 }
 
 function findingsOf(piece: Piece, row: Row, statement: Statement, notice: Notice): Finding[] {

@@ -9,7 +9,7 @@ import { listedThings, type Thing } from './thing-lists';
 /** Where a list of things gives way to the rest of the sentence: a hat and a towel | on Friday. */
 const LIST_END =
   /[.;:!]|,? \b(?:to|for|on|by|so|as|because|if|when|that|which|each|every|from|at|in|but|is|are|will)\b(?![^(]*\))|$/i;
-const PLAIN_REQUEST = /^(?:bring|wear|pack|send in)/i;
+const PLAIN_REQUEST = /^(?:bring|wear|pack|send in|.*forget)/i;
 
 function thingsAfter(span: Span, { start, end }: Stretch): Thing[] {
   const verb = span.text.slice(start, end);

@@ -72,6 +72,10 @@ export function listedThings(list: Span): Thing[] {
       asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
     const isPlausible =
       (isThing(name.text) && !/NG$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
+      (/^\p{sc=Han}$/u.test(name.text) &&
+        members.length > 2 &&
+        !NO_THING.test(name.text) &&
+        !/[各他等上下大小男女白黒赤青紺用]/.test(name.text)) ||
       (name.text.length >= 2 &&
         !/NG|OK/.test(name.text) &&
         name.text.length <= (inEnglish ? 30 : 14) &&

@@ -1,5 +1,5 @@
 import { PAST, QUESTION, RULED_OUT, SUPPLIED } from '../../language/cues';
-import { isEventName } from '../../language/events';
+import { endsInEvent, isEventName } from '../../language/events';
 import { HANDING_IN } from '../../language/paperwork';
 import { anyOf, everywhere, madeOf, type Stretch } from '../../language/pattern';
 import { ASIDE, isEnglish, LIST_PARTICLE, type Phrase } from '../../language/phrases';
@@ -56,7 +56,7 @@ const bareWords = (statement: Statement, phrase: Phrase): string =>
 const isKnown = (name: string): boolean =>
   endsInThing(name) || (isThing(name) && !isEventName(name) && !NO_THING.test(name) && !/[費代料金]$/.test(name));
 const isPossible = (name: string): boolean =>
-  name.length >= 2 && !/^[\d一二三]人/.test(name) && !NO_THING.test(name) && !isEventName(name);
+  name.length >= 2 && !/^[\d一二三]人/.test(name) && !NO_THING.test(name) && !endsInEvent(name);
 
 /** Whether a phrase is an object of the request, and not of some verb on the way to it. */
 function isObjectOf(statement: Statement, phrase: Phrase, request: Request): boolean {

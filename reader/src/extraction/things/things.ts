@@ -1,6 +1,7 @@
 import { CONTACT } from '../../language/cues';
 import { announcedField } from '../../language/fields';
 import { HANDING_IN, WORK } from '../../language/paperwork';
+import { isEnglish } from '../../language/phrases';
 import { MAYBE_BRINGING } from '../../language/requests';
 import { isThing } from '../../language/things';
 import { clausesOf, isDeadline } from '../clauses';
@@ -40,7 +41,11 @@ function labelledThings({ span, skeleton, line }: Statement, next?: Statement): 
 function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
   const { span, label, line, row, section, order } = statement;
   const [previous, next] = [notice.statements[order - 1], notice.statements[order + 1]];
-  if (announcedField(span.text) || (label?.field === 'leaveAtHome' && !statement.isSentence)) return [];
+  if (
+    (announcedField(span.text) && (isEnglish(span.text) || !/着用|を着/.test(span.text))) ||
+    (label?.field === 'leaveAtHome' && !statement.isSentence)
+  )
+    return [];
   const told = LIST_IN_SENTENCE.exec(span.text)?.indices?.[1];
   if (told && !/[はを]/.test(statement.skeleton.slice(...told)))
     return placed(listedThings(slice(span, ...told)), told[0]);
@@ -62,7 +67,11 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
     );
   const run = mayBeList && !MAYBE_BRINGING.test(span.text) ? thingsInRun(span) : [];
   if (run.length) return placed(run);
-  if (mayBeList && /^[□☐☑]/.test(line.bullet) && isThingLine(line)) return labelledThings(statement);
+  const isBulletedList =
+    /^[□☐☑]/.test(line.bullet) ||
+    (line.bullet !== '' &&
+      [previous, next].some((each) => each?.line.bullet === line.bullet && isThingLine(each.line)));
+  if (mayBeList && isBulletedList && isThingLine(line)) return labelledThings(statement);
   if (next?.line === line && next.days.length && asksWithoutNaming(next)) return [];
   if (previous?.line !== line || !asksWithoutNaming(statement)) return askedThings(statement);
   const earlier = askedThings(previous);
