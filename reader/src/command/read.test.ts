@@ -63,7 +63,10 @@ test('with --each every file is a notice, in order, and a refused one stops no o
     expect.stringMatching(/password\.pdf: .*needs a password/),
     'nowhere.jpg: There is no such file.',
   ]);
-  expect(readings.map(({ items }) => items[0].date)).toEqual(['2026-10-21', '2030-05-08']);
+  expect(readings.map(({ items }) => items.find(({ kind }) => kind === 'event').date)).toEqual([
+    '2026-10-21',
+    '2030-05-08',
+  ]);
 });
 
 test('behind a firewall the built-in engine reads, and says so', async () => {

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Refusal } from '../refusal';
-import { type Answer, OUT_OF_MEMORY, type Request } from './messages';
+import { OUT_OF_MEMORY, type Reply, type Request } from './messages';
 
 function start(memoryMb: number): ChildProcess {
   const extension = extname(fileURLToPath(import.meta.url));
@@ -30,15 +30,12 @@ export class Child {
 
   constructor(memoryMb: number) {
     this.process = start(memoryMb);
-    this.process.on('message', (answer: Answer) => {
+    this.process.on('message', (reply: Reply) => {
       this.hasAnswered = true;
-      if ('value' in answer) this.pending?.resolve(answer.value);
-      else
-        this.pending?.reject(
-          answer.code
-            ? new Refusal(answer.code, answer.message)
-            : Object.assign(new Error(answer.message), { stack: answer.stack }),
-        );
+      if ('value' in reply) this.pending?.resolve(reply.value);
+      else if (reply.code) this.pending?.reject(new Refusal(reply.code, reply.message));
+      else this.pending?.reject(Object.assign(new Error(reply.message), { stack: reply.stack }));
+      if (reply.bloated) this.kill();
     });
     this.ended = new Promise((resolve) => {
       this.process.on('error', (error) => {
@@ -67,7 +64,7 @@ export class Child {
   }
 
   /** Ends the process at once. The task in hand rejects with `reason`. */
-  kill(reason: unknown): void {
+  kill(reason?: unknown): void {
     this.alive = false;
     this.pending?.reject(reason);
     this.process.kill('SIGKILL');

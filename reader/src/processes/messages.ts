@@ -8,5 +8,8 @@ export interface Request {
 
 export type Answer = { value: unknown } | { code?: RefusalCode; message: string; stack?: string };
 
+/** `bloated` asks for a fresh process: a huge file has left this one holding much of its cap. */
+export type Reply = Answer & { bloated: boolean };
+
 /** The signal with which a process ends itself past its memory cap, so that its parent can tell why. */
 export const OUT_OF_MEMORY = 'SIGUSR2';

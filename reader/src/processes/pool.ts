@@ -110,7 +110,7 @@ export class Pool {
     job.child = child;
     await child.ask(job.request).then(job.resolve, job.reject);
     job.child = undefined;
-    if (this.options.singleUse) child.kill(closedError());
+    if (this.options.singleUse) child.kill();
     // The caller's next step gets into the queue first, and so ahead of newer pages.
     setImmediate(() => {
       this.busy.delete(child);

@@ -1,7 +1,9 @@
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
-import { type Answer, OUT_OF_MEMORY, type Request } from './messages';
+import { type Answer, OUT_OF_MEMORY, type Reply, type Request } from './messages';
 import { createTasks, type Tasks } from './tasks';
+
+const BLOATED = 0.65;
 
 // The watch runs on a thread of its own, since a decoder that is stuck never returns to the event loop.
 const WATCH = `
@@ -28,4 +30,7 @@ async function answer({ task, args }: Request): Promise<Answer> {
   }
 }
 
-process.on('message', async (request: Request) => process.send?.(await answer(request)));
+process.on('message', async (request: Request) => {
+  const reply: Reply = { ...(await answer(request)), bloated: process.memoryUsage.rss() > workerData.cap * BLOATED };
+  process.send?.(reply);
+});

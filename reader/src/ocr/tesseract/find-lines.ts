@@ -114,17 +114,18 @@ function isWithin(small: Trace, large: Trace): boolean {
   return Math.abs(acrossAt(large, along) - across) < large.thickness * 0.4;
 }
 
+/** Neither a speck, nor a picture, nor a frame, nor what is left of a slanting rule. */
+function mayBeType(blob: Blob, size: number): boolean {
+  const breadth = Math.min(blob.right - blob.left, blob.bottom - blob.top);
+  const isWire = sideOf(blob) > size * 1.5 && blob.area < sideOf(blob) * 7;
+  return breadth > 3 && breadth < size * LARGEST_TYPE && !isWire && blob.area > sideOf(blob) ** 2 * 0.015;
+}
+
 /** Finds lines of text with no model, by chaining the blobs of ink that stand closest. */
 export function findLines(page: Bitmap): Trace[] {
   const all = findBlobs(characterEdges(page)).filter((blob) => blob.area >= 12);
   const size = typeSize(all);
-  const isMark = ({ left, right, top, bottom }: Blob) => Math.min(right - left, bottom - top) > 3;
-  const blobs = all.filter(
-    (blob) =>
-      isMark(blob) &&
-      Math.min(blob.right - blob.left, blob.bottom - blob.top) < size * LARGEST_TYPE &&
-      blob.area > sideOf(blob) ** 2 * 0.015,
-  );
+  const blobs = all.filter((blob) => mayBeType(blob, size));
 
   // Characters stand closer along their line than from line to line, which tells each one's direction.
   const [across, down] = [false, true].map((vertical) => {
