@@ -65,11 +65,11 @@ export function ItemRow({ item, household, previous, onPress, trailing, children
     <View testID={testID} style={styles.row}>
       {!largeText && <DateMargin date={previous?.date === date ? null : date} />}
       <View style={[styles.body, !largeText && styles.indented]}>
-        <View style={[styles.line, largeText && styles.stacked]}>
+        <View style={styles.line}>
           <Touchable
             aria-label={label.filter(Boolean).join(', ')}
             onPress={onPress}
-            style={[styles.words, !largeText && styles.beside]}
+            style={[styles.words, largeText && styles.roomy]}
           >
             {writesDay && (
               <Text variant="label" tone={date ? 'ink' : 'pencil'}>
@@ -96,8 +96,7 @@ const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
   body: { flex: 1 },
   indented: { paddingLeft: SPACE.m },
-  line: { flexDirection: 'row', alignItems: 'flex-start' },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  words: { minHeight: TARGET, gap: 3, paddingVertical: 10 },
-  beside: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexBasis: '50%', minHeight: TARGET, gap: 3, paddingVertical: 10 },
+  roomy: { flexBasis: '80%' },
 }));

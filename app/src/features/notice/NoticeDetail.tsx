@@ -16,6 +16,7 @@ import { goBack } from '../../ui/go-back';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/ThemeProvider';
 import { useToast } from '../../ui/Toast';
 import { Crop } from '../pages/Crop';
@@ -36,6 +37,8 @@ import { useScrollTo } from './use-scroll-to';
 import { useShareOriginal } from './use-share-original';
 
 const PAGE_HEIGHT = { phone: 200, wide: 380 };
+/** A longer one would leave the notice little room under a header that does not scroll. */
+const LONGEST_FIXED_TITLE = 24;
 
 interface NoticeDetailProps {
   id: string;
@@ -50,7 +53,7 @@ interface NoticeDetailProps {
 function Detail({ notice, query, itemId, onClose }: Omit<NoticeDetailProps, 'id'> & { notice: NoticeRow }): ReactNode {
   const { edits } = useEngine();
   const toast = useToast();
-  const { wide } = useTheme();
+  const { wide, largeText } = useTheme();
   const focused = useIsFocused();
   const { id, pinned, pages, status, deletedAt } = notice;
   const items = useNoticeItems(id);
@@ -83,12 +86,23 @@ function Detail({ notice, query, itemId, onClose }: Omit<NoticeDetailProps, 'id'
       />
     </>
   );
+  const titleScrolls = largeText || notice.title.length > LONGEST_FIXED_TITLE;
   const marks = matches.all.length ? matches.marks : marksOfItems(items, itemId);
   return (
-    <Screen title={notice.title} embedded={Boolean(onClose)} scrollRef={scroll} {...(!deletedAt && { tools, actions })}>
+    <Screen
+      title={titleScrolls ? t('title') : notice.title}
+      embedded={Boolean(onClose)}
+      scrollRef={scroll}
+      {...(!deletedAt && { tools, actions })}
+    >
       <View ref={content} collapsable={false}>
         <Stack gap="xl">
           <Stack gap="m">
+            {titleScrolls && (
+              <Text variant="heading" level={2}>
+                {notice.title}
+              </Text>
+            )}
             <NoticeFacts notice={notice} />
             <DeletedBanner notice={notice} />
             {!deletedAt && (

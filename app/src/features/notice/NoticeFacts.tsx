@@ -6,6 +6,7 @@ import type { NoticeRow } from '../../data/replica/rows';
 import { listed } from '../../i18n/wording';
 import { Mark, Slip } from '../../ui/Slip';
 import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { t as itemWords } from '../item/strings';
 import { DateAndIssuer } from '../notices/NoticeCard';
 import { t } from './strings';
@@ -13,7 +14,7 @@ import { t } from './strings';
 const namesOf = (members: Member[]): string =>
   listed(members.map(({ displayName }) => displayName || itemWords('unnamed')));
 
-/** Its date and issuer, whose it is, its tags, and who in the family has seen it. */
+/** Its date, issuer and source, whose it is, its tags, and who in the family has seen it. */
 export function NoticeFacts({ notice }: { notice: NoticeRow }): ReactNode {
   const members = useMembers();
   const slips = [...useChildren(), ...useTags()].filter(
@@ -23,7 +24,12 @@ export function NoticeFacts({ notice }: { notice: NoticeRow }): ReactNode {
   const unseen = members.filter((member) => !seen.includes(member));
   return (
     <Stack gap="xs">
-      <DateAndIssuer notice={notice} />
+      <Inline>
+        <DateAndIssuer notice={notice} />
+        <Text variant="caption" tone="pencil">
+          {t('source', { source: t(notice.sourceType), count: notice.pageCount })}
+        </Text>
+      </Inline>
       <Inline>
         {slips.map(({ id, name, color }) => (
           <Slip key={id} label={name} colour={color} />

@@ -3,6 +3,11 @@ import { defineStrings } from '../../i18n/strings';
 
 export const t = defineStrings('notice', {
   title: { en: 'Notice', ja: 'おたより' },
+  photo: { en: 'Photo', ja: '写真' },
+  screenshot: { en: 'Screenshot', ja: 'スクリーンショット' },
+  pdf: { en: 'PDF', ja: 'PDF' },
+  text: { en: 'Text', ja: '文章' },
+  source: { en: '{{source}} · {{count}} pages', one: '{{source}} · 1 page', ja: '{{source}}・{{count}}ページ' },
   unchecked: { en: 'Nobody has checked this reading yet.', ja: '読み取った内容は、まだ確認されていません。' },
   noItems: { en: 'This notice has no dates or things to bring.', ja: 'このおたよりに、予定や持ち物はありません。' },
   moved: { en: '{{title}} moved to {{date}}', ja: '「{{title}}」を{{date}}に移しました' },

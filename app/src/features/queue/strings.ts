@@ -21,7 +21,7 @@ export const t = defineStrings('queue', {
     en: 'It is being sent from another of your devices. Open Otayori there to finish.',
     ja: 'ほかの端末から送信中です。その端末でアプリを開くと続きを送ります。',
   },
-  leave: { en: 'Leave it running', ja: 'あとで見る' },
+  leave: { en: 'Look later', ja: 'あとで見る' },
   chooseAnother: { en: 'Choose another', ja: '選び直す' },
   page: { en: 'Page {{number}}', ja: '{{number}}ページ目' },
   pageAction: { en: '{{action}}: {{page}}', ja: '{{page}}：{{action}}' },

@@ -10,6 +10,7 @@ import { textProps } from '../../ui/field-props';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/ThemeProvider';
 import { SPACE } from '../../ui/theme';
 import { ChildEditor } from '../children/ChildEditor';
 import { NameChips } from '../item/NameChips';
@@ -29,6 +30,7 @@ const switcher =
     form.setFieldValue(set, (switches) => ({ ...switches, [id]: on }));
 
 export function TitleField({ review: { form, notice }, inputRef }: FieldsProps): ReactNode {
+  const { largeText } = useTheme();
   return (
     <form.Field name="title" validators={{ onChange: NoticePatch.shape.title }}>
       {(field) => (
@@ -41,7 +43,7 @@ export function TitleField({ review: { form, notice }, inputRef }: FieldsProps):
           error={textProps(field).error}
           value={notice.title}
           onChangeText={(title) => field.handleChange(title.replace(/\n/g, ' '))}
-          style={styles.title}
+          style={largeText ? styles.tallTitle : styles.title}
         />
       )}
     </form.Field>
@@ -104,4 +106,8 @@ export function AboutFields({ review, inputRef }: FieldsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fields: { paddingTop: SPACE.m }, title: { minHeight: 66 } });
+const styles = StyleSheet.create({
+  fields: { paddingTop: SPACE.m },
+  title: { minHeight: 66 },
+  tallTitle: { minHeight: 164 },
+});

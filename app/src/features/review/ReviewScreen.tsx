@@ -66,9 +66,15 @@ function ReviewForm({ stored, wholeQueue }: { stored: NoticeRow; wholeQueue: boo
       height={wide ? height - AROUND_THE_PAGE : STRIP_HEIGHT}
     />
   );
+  const more = line.more > 0 && (
+    <Text variant="label" tone="pencil">
+      {t('more', { count: line.more })}
+    </Text>
+  );
   const fields = (
     <>
       <Stack gap="m">
+        {largeText && more}
         <DeletedBanner notice={stored} />
         <DuplicateOffer
           of={stored.duplicateOf}
@@ -103,11 +109,7 @@ function ReviewForm({ stored, wholeQueue }: { stored: NoticeRow; wholeQueue: boo
       fullWidth={wide}
       tools={
         <>
-          {line.more > 0 && (
-            <Text variant="label" tone="pencil">
-              {t('more', { count: line.more })}
-            </Text>
-          )}
+          {!largeText && more}
           <IconButton icon={Trash} tone="pencil" label={noticeWords('delete')} onPress={deletion.ask} />
         </>
       }
