@@ -35,6 +35,8 @@ async function syncThrough({ app, device }: Member, fates: Fate[]) {
   device.fateOf = () => left.shift() ?? 'dropped';
   await app.refresh();
   device.fateOf = () => 'dropped';
+  // Waits for a retry that is still on its way: the next step's jump of the clock would count as its time in transit.
+  await app.sync.send();
 }
 
 test('devices with skewed clocks, lost answers and shuffled offline edits converge on the last write of each field', async () => {
@@ -47,7 +49,7 @@ test('devices with skewed clocks, lost answers and shuffled offline edits conver
     fc.asyncProperty(
       steps,
       skews,
-      fc.shuffledSubarray(members, { minLength: DEVICES }),
+      fc.shuffledSubarray([...members.keys()], { minLength: DEVICES }),
       async (steps, skews, returning) => {
         const [first = '', second = '', doomed = ''] = ['水筒', '帽子', '雨具'].map((title) =>
           founder.app.edits.addItem({ kind: 'bring', title, noticeId }),
@@ -80,7 +82,7 @@ test('devices with skewed clocks, lost answers and shuffled offline edits conver
           if (edit.does === 'restart') await restart(member);
         }
 
-        for (const { app, device } of returning) {
+        for (const { app, device } of returning.flatMap((at) => members[at] ?? [])) {
           device.fateOf = () => 'delivered';
           await app.refresh();
         }
