@@ -1,3 +1,4 @@
+import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { accountRoutes } from './accounts/routes';
 import { adRoutes } from './ads/routes';
@@ -35,8 +36,9 @@ export function createApp(services: Services): Hono {
   let document: ReturnType<typeof openApiDocument> | undefined;
 
   app.use(`${API_ROOT}/*`, (http, next) => {
-    // Set before the answer is made, which costs a poll less than changing a finished one.
-    for (const [name, value] of HEADERS) http.header(name, value);
+    // Set on Node's own response, which costs a poll far less than a `Headers` object would.
+    const { outgoing } = http.env as HttpBindings;
+    for (const [name, value] of HEADERS) outgoing.setHeader(name, value);
     return next();
   });
   mountRoutes(app, services, {

@@ -14,7 +14,11 @@ function octetsOf(character: string): number {
   return 1 + Number(code > 0x7f) + Number(code > 0x7ff) + Number(code > 0xffff);
 }
 
+/** Most lines are ids and dates, which need no counting. */
+const SHORT_ASCII = /^[ -~]{0,75}$/;
+
 function foldLine(line: string): string {
+  if (SHORT_ASCII.test(line)) return `${line}\r\n`;
   let folded = '';
   let octets = 0;
   for (const character of line) {

@@ -27,18 +27,23 @@ export function foldText(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(FOLDED, foldCharacter);
 }
 
-/** A character with the marks that NFKC joins to it (ｶﾞ). */
-const CLUSTER = /.(?:\p{M}|[\uff9e\uff9f])*/gsu;
+const MARK = '[\\p{M}\\uff9e\\uff9f]';
+
+/**
+ * A run of everyday characters, each of which folds to one unit, or else one character with the marks that NFKC joins
+ * to it (ｶﾞ). Folding a run in one call is many times quicker.
+ */
+const PIECE = new RegExp(`([!-~、。ぁ-ゖァ-ヶー一-鿿]+)(?!${MARK})|.${MARK}*`, 'gsu');
 
 /** Unit `i` of `folded` came from `text.slice(starts[i], ends[i])`. */
 export function foldWithOffsets(text: string): { folded: string; starts: number[]; ends: number[] } {
   const starts: number[] = [];
   const ends: number[] = [];
-  const folded = text.replace(CLUSTER, (cluster: string, at: number) => {
-    const units = foldText(cluster);
+  const folded = text.replace(PIECE, (piece: string, run: string | undefined, at: number) => {
+    const units = foldText(piece);
     for (let unit = 0; unit < units.length; unit++) {
-      starts.push(at);
-      ends.push(at + cluster.length);
+      starts.push(run ? at + unit : at);
+      ends.push(run ? at + unit + 1 : at + piece.length);
     }
     return units;
   });

@@ -5,7 +5,7 @@ import { devices, users } from '../schema/accounts';
 import { type FamilyRow, families } from '../schema/families';
 import type { Services } from '../services';
 import type { FamilyScope } from '../sync/family-scope';
-import { type Pass, readToken, SESSION_AUDIENCE } from './tokens';
+import { createTokenReader, type Pass, SESSION_AUDIENCE } from './tokens';
 
 export interface Caller extends Pass {
   services: Services;
@@ -38,14 +38,8 @@ export const noFamily = (): Failure => new Failure('NO_FAMILY', 'You are not in 
 
 /** One query checks the device and finds the family's cursor, which is all that a poll with no news needs. */
 export function createDoor(services: Services): Door {
-  const { db, clock, secrets } = services;
-  const key = crypto.subtle.importKey(
-    'raw',
-    new Uint8Array(secrets.signingKey),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['verify'],
-  );
+  const { db } = services;
+  const readToken = createTokenReader(services);
   const standing = db
     .select({
       session: devices.session,
@@ -66,7 +60,7 @@ export function createDoor(services: Services): Door {
     .prepare('device_standing');
 
   async function admit(token: string, audience: string): Promise<Caller> {
-    const claims = await readToken(token, await key, audience, clock.now());
+    const claims = await readToken(token, audience);
     const [device] = claims ? await standing.execute({ id: claims.sub }) : [];
     if (device?.userId === null) throw deviceRevoked();
     if (!claims || !device?.userId || device.session !== claims.session) {

@@ -1,4 +1,5 @@
-import { type CryptoKey, jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Services } from '../services';
 
 /** A token names one session of one device, and is checked against that device whenever it is used. */
@@ -33,19 +34,34 @@ export async function signedUrl(
   return `${path}?token=${await sign(services, { sub: deviceId, session, family: familyId }, path, minutes * 60)}`;
 }
 
-/** Null where the token is forged, expired or meant for something else. */
-export function readToken(
-  token: string,
-  key: CryptoKey,
-  audience: string,
-  now: number,
-): Promise<(Claims & { exp: number }) | null> {
-  return jwtVerify<Claims & { exp: number }>(token, key, {
-    algorithms: ['HS256'],
-    audience,
-    currentDate: new Date(now),
-  }).then(
-    ({ payload }) => payload,
-    () => null,
+/** About 5 MB. */
+const REMEMBERED_TOKENS = 10_000;
+
+type Verified = Claims & { aud: string; exp: number };
+
+/** Gives the function that reads a token: null where it is forged, expired or meant for something else. */
+export function createTokenReader({
+  secrets,
+  clock,
+}: Services): (token: string, audience: string) => Promise<Verified | null> {
+  const key = crypto.subtle.importKey(
+    'raw',
+    new Uint8Array(secrets.signingKey),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['verify'],
   );
+  // An open app sends one token hundreds of times, and checking its signature is a large part of what a poll costs.
+  const verified = new LRUCache<string, Verified>({ max: REMEMBERED_TOKENS });
+
+  return async (token, audience) => {
+    const now = clock.now();
+    if (!verified.has(token)) {
+      const options = { algorithms: ['HS256'], currentDate: new Date(now) };
+      const checked = await jwtVerify<Verified>(token, await key, options).catch(() => null);
+      if (checked) verified.set(token, checked.payload);
+    }
+    const claims = verified.get(token);
+    return claims?.aud === audience && now < claims.exp * 1000 ? claims : null;
+  };
 }
