@@ -20,13 +20,14 @@ function NoPreview({ state, onRetry }: { state: Exclude<CameraState, 'live'>; on
   const retry = <Button variant="secondary" label={common('retry')} onPress={onRetry} />;
   if (state === 'unavailable') {
     return (
-      <EmptyState title={t('unavailable')} message={t('unavailableWhy')}>
+      <EmptyState drawing="search" title={t('unavailable')} message={t('unavailableWhy')}>
         {retry}
       </EmptyState>
     );
   }
   return (
     <EmptyState
+      drawing="search"
       title={t('denied')}
       message={openCameraSettings ? t('deniedWhy') : `${t('deniedWhy')}\n${t('deniedInBrowser')}`}
     >

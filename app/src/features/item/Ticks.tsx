@@ -44,5 +44,5 @@ export function TickRow({ entry }: { entry: Entry }): ReactNode {
 const styles = StyleSheet.create({
   ticks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1 },
   tick: { alignItems: 'center', maxWidth: 96 },
-  name: { marginTop: -8, marginBottom: 4 },
+  name: { marginTop: -8, marginBottom: 4, marginHorizontal: 4 },
 });

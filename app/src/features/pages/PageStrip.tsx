@@ -6,6 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { themedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 import { CORNER, SPACE, TARGET } from '../../ui/theme';
+import { fittedIn } from './framing';
 import { PageImage, type PageMark } from './PageImage';
 import { PageViewer } from './PageViewer';
 import { t } from './strings';
@@ -13,6 +14,8 @@ import { t } from './strings';
 /** Later pages start out of sight, and thirty at full size would be megabytes. */
 const SHARP_PAGES = 3;
 const THUMBNAIL_HEIGHT = 160;
+/** Width over height: a short pasted text makes a page far wider than it is tall. */
+const WIDEST = 1.45;
 
 /** A notice's pages side by side on the desk. A tap opens one in the viewer. */
 export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: PageMark[]; height: number }): ReactNode {
@@ -32,7 +35,7 @@ export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: Page
             onPress={() => setOpen(page.index)}
             style={styles.target}
           >
-            <View style={[styles.page, { height, width: (height * page.width) / page.height }]}>
+            <View style={[styles.page, fittedIn({ height, width: height * WIDEST }, page)]}>
               <PageImage
                 page={page}
                 marks={small ? [] : marks}
@@ -52,7 +55,7 @@ export function PageStrip({ pages, marks, height }: { pages: Page[]; marks: Page
 
 const useStyles = themedStyles((colours) => ({
   desk: { borderRadius: CORNER.slip, backgroundColor: colours.cover },
-  pages: { flexGrow: 1, justifyContent: 'center', gap: SPACE.m, padding: SPACE.m },
+  pages: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.m, padding: SPACE.m },
   smallPages: { gap: SPACE.s, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
   target: { minWidth: TARGET, alignItems: 'center' },
   page: { borderWidth: 1, borderColor: colours.rule, backgroundColor: colours.sheet },

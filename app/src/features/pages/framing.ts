@@ -3,7 +3,7 @@ import type { DimensionValue } from 'react-native';
 import type { Focus, Size } from '../../platform/zoomable-types';
 
 /** Parts of the page's width. */
-const MARGIN = 0.028;
+const MARGIN = 0.034;
 const NARROWEST_CROP = 0.42;
 /** Height over width. A column of vertical text widens its crop instead of filling the screen. */
 const TALLEST_CROP = 0.6;
