@@ -10,7 +10,7 @@ import {
   RAIN,
 } from '../language/cues';
 import { CLOSURE } from '../language/events';
-import { APPLYING, DEADLINE_WORD, DEBIT, HANDING_IN, PAYING } from '../language/paperwork';
+import { APPLYING, DEADLINE_WORD, DEBIT, FORM, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
 import { ASIDE } from '../language/phrases';
 import { BRINGING } from '../language/requests';
@@ -45,6 +45,8 @@ const MONEY_OBJECT = /集金袋|月謝袋|[費代料金円謝](?:\([^()]*\))?[�
 const MODIFIES = /^の(?![^、をはが]{0,8}(?:際|時|とき|朝|間|日)に|朝)/;
 const FROM_THEN_ON = /^[^、]{0,8}(?:から|より)/;
 const ASKS_ANYTHING = /ください|お願い|持たせ|行い|実施/;
+/** 入れないときは16日に行います */
+const IF_NOT_HELD = /(?:ない|中止の)(?:とき|場合|際)は、?$/;
 const RESERVE_DAY_AFTER = /^[^、。]{0,4}(?:予備日|順延)/;
 
 /** Whether the words after a day ask for something to be handed in, paid or applied for on it. */
@@ -77,6 +79,7 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
     /^に(?!は)/.test(request)
   )
     return 'idle';
+  if (/\b(?:sign-?up|registration|booking)s? opens? on $/i.test(before)) return 'idle';
   if (day.endDate) {
     const isWindow =
       /^(?:まで)?(?:の間|の期間内?|中)?に/.test(after) && (BRINGING.test(request) || /お願い/.test(request));
@@ -98,12 +101,20 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   )
     return 'due';
   if (
-    RAIN.test(span.text.slice(0, day.start).slice(-30)) ||
+    RAIN.test(before.slice(-30)) ||
+    (IF_NOT_HELD.test(before) && /^に(?:行|実施|延期|変更)/.test(after)) ||
     RESERVE_DAY_AFTER.test(after) ||
     label?.field === 'rainDate'
   )
     return 'rain';
   if (CANCELLED.test(request)) return 'idle';
+  // 出欠 7/12(日) 20時。
+  if (
+    /^[〓〼 ]*(?:です)?。?$/.test(skeleton.slice(day.end, end)) &&
+    before.length < 14 &&
+    FORM.test(before.replace(/[は、 :]+$/, ''))
+  )
+    return 'due';
   return asksOnTheDay(before, request, statement) ? 'due' : 'plain';
 }
 

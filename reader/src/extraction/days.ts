@@ -96,10 +96,11 @@ function resolve(mention: DateMention, text: string, calendar: Calendar): DayMen
   return { ...(head as Day), start, end, month, others, surelyAhead };
 }
 
-/** 1/2 months away from the notice is a fraction, and 十日 with no month or weekday near it a misread sign. */
+/** 1/2 months away from the notice is a fraction, 入学式から3日 a length of time, and 十日 with no month or weekday near it a misread sign. */
 function isUnlikely({ start, end, weekday }: DateMention, { date }: Day, text: string, calendar: Calendar): boolean {
   const written = text.slice(start, end);
   if (weekday !== undefined) return false;
+  if (text.slice(0, start).endsWith('から') && /^(?:。|が?(?:たち|経ち|過ぎ|すぎ))/.test(text.slice(end))) return true;
   if (/^[一二十]日$/.test(written)) return calendar.month === null && !/^[はにのまか]/.test(text.slice(end));
   return (
     /^(?:1\/[2-68]|2\/3|3\/4)$/.test(written) && daysBetween(calendar.noticeDate ?? calendar.capturedOn, date) > 75

@@ -21,6 +21,7 @@ export interface Occasion {
 
 /** What ties a statement to an event, and how strongly. The strongest sum wins. */
 const WEIGHT = {
+  namedByItsLabel: 10,
   namedByIt: 10,
   inItsParagraph: 9,
   namedByItsHeading: 6,
@@ -150,6 +151,7 @@ export class Occasions {
       const { text } = event.name;
       const tie =
         (byWords > 0 ? WEIGHT.namedByIt + 2 * byWords : 0) +
+        (label && naming(event, label.qualifier.text.replace(LIKEWISE, '')) > 0 ? WEIGHT.namedByItsLabel : 0) +
         (byHeading > 0 ? WEIGHT.namedByItsHeading + byHeading / 2 : 0) +
         paragraphTie(event.day) +
         this.bySection(event, statement) +

@@ -4,7 +4,7 @@ export const RULED_OUT =
 
 /** A thing that the school hands out. */
 export const SUPPLIED =
-  /(?:園|学校|こちら|教室|会場|主催者?|クラブ|宿)(?:側)?(?:で|が|にて|から)[^、。]{0,6}(?:用意|準備|配|貸|購入)|貸し?出しま|支給|配[布付](?:し|予定)|\b(?:provided|supplied)\b/i;
+  /(?:園|学校|こちら|教室|会場|主催者?|クラブ|宿|部|チーム|スタジオ|当方|会)(?:側)?(?:で|が|にて|から)[^、。]{0,6}(?:(?:用意|準備|購入)(?:いた)?し(?!て[くお])|配|貸|持って行きます)|貸し?出しま|支給|配[布付](?:し|予定)|\b(?:provided|supplied)\b/i;
 
 /** Only for some: 必要な人のみ, あれば, if needed. */
 export const IF_NEEDED =

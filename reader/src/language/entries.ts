@@ -20,7 +20,7 @@ export const SIDE_REMARK =
   /雨|荒天|延期|順延|予備|まで|~$|^~|にて|ください|ます|ません|場合|希望者|のみ|予定|詳細|別紙|^\d泊|^\d+(?:名|人|分|日間)/;
 
 /** 弁当持参, 体操服を忘れずに, bring a hat. */
-export const BROUGHT = /持参|持って|持たせ|着用|を?忘れず|\b(?:bring|wear)\b/i;
+export const BROUGHT = /持参|持って|持たせ|着用|(?<=本|図書)の?返却|due back|を?忘れず|\b(?:bring|wear)\b/i;
 
 /** 集金日, 児童票提出, 検尿回収; never 資源回収 or 集金袋配付. */
 export const HANDED_IN =

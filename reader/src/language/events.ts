@@ -11,7 +11,7 @@ export const OCCASIONS = `
   つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
   給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種
   稽古 特訓 訪問 打合 衣装合わせ ごっこ 月見 節分 水泳 スケート スキー 登山 散歩 さんぽ 点検 開園 開校 観察会 講話 学級会 公演 本番 選考 入試
-  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 クッキング 一日入園 体験入園 計測 プールじまい 相撲 すもう 配布会 引継ぎ 飾り付け 試走`;
+  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 ドッジボール バレーボール ソフトボール ボウリング ビンゴ 入所式 退所式 結団式 クッキング 一日入園 体験入園 計測 プールじまい 相撲 すもう 配布会 引継ぎ 飾り付け 試走`;
 const ENGLISH_OCCASIONS = `
   trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
   bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
@@ -28,7 +28,7 @@ export const CLOSURE = anyOf([
 /** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
 export const EARLY_DISMISSAL = anyOf([
   /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
-  /(?:一斉|集団)下校|\d{1,2}[:時](?:\d\d分?|半)?(?:頃|ごろ)?に? ?(?:完全)?(?:下校|降園)|[時分半] ?(?:下校|降園)|(?:下校|降園)(?:時[刻間])? ?\d/,
+  /(?:一斉|集団)下校|\d{1,2}[:時](?:\d\d分?|半)?(?:頃|ごろ)?に? ?(?:完全)?(?:下校|降園)|[時分半] ?(?:下校|降園)|\d{1,2}時(?:\d\d分|半)?(?:まで)?の?お迎え(?=にご|です|とな|を?お願)|(?:下校|降園)(?:時[刻間])? ?\d/,
   /early (?:dismissal|release|finish|closure)|(?:school|class(?:es)?) (?:will )?(?:finish|end|close|be dismissed|dismiss)(?:e?s)? early|half[- ]day|minimum day/,
 ]);
 

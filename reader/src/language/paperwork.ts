@@ -1,7 +1,7 @@
 import { anyOf, madeOf, pattern, words } from './pattern';
 
 /** The ending of a form's name: 参加票, 同意書, 口座変更届, 出欠. */
-export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?:委任|承諾)状|(?<![発代公])表|用紙|書類|問診|調査|調べ|アンケート|(?<!ユニ)フォーム|出欠|出欠確認|はがき|葉書|ハガキ|申込|申請|応募|エントリー|予約|返事|回答|登録|注文|(?:申込|注文|集金|月謝)(?:袋|封筒)|ひょう|同意|承諾)$`;
+export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?:委任|承諾)状|(?<![発代公])表|用紙|書類|問診|調査|調べ|アンケート|(?<!ユニ)フォーム|出欠|出欠確認|(?<!損じ)(?:はがき|葉書|ハガキ)|申込|申請|応募|エントリー|予約|返事|回答|登録|注文|(?:申込|注文|集金|月謝)(?:袋|封筒)|ひょう|同意|承諾|控え?)$`;
 
 /** What may be handed in like a form, or carried like a thing: 健康観察カード, 作品. */
 export const WORK =
@@ -18,7 +18,7 @@ export const ENGLISH_PAPERWORK = pattern`\b${words(`
 
 /** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
 export const DEBIT =
-  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|direct debit|debited|withdrawn|deducted|auto-?pay/i;
+  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|(?<=[費代料謝]は[^。]{0,16}に)振替(?=と|ま|さ|で)|direct debit|debited|withdrawn|deducted|auto-?pay/i;
 
 /** Asking for money. */
 export const PAYING =
@@ -30,19 +30,20 @@ export const APPLYING =
 
 /** Asking for something to be handed in or answered. */
 export const HANDING_IN = anyOf([
-  /提出|お出し|出して|出しま|お渡し(?:く|願|いただ)|渡して|手渡し|お届け|届けて|お返し(?!(?:いた)?しま)|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|郵送|お送り|お寄せ|お申し出|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
+  /提出|お出し|出して|出しま|お渡し(?:く|願|いただ)|渡して|手渡し|お届け|届けて|お返し(?!(?:いた)?しま)|返して|返却(?!日)|返送|返信|回答|お答え|入力|送信|郵送|お送り|お寄せ|お申し出|ご一報|申し出て|回収|(?:ポスト|箱|ボックス|BOX)[へに](?:お?入れ)/,
   /お知らせ(?:ください|願|いただ)|ご?連絡(?:を?(?:ください|お願い)|願|して|いただ)|お伝えください|ご記入/,
   /\b(?:return|submit|hand(?:ed)? in|turn(?:ed)? in|send (?:in|back)|complete|sign|reply|respond|rsvp|let us know|confirm|fill)/,
 ]);
 
 /** A word that makes its date a last day. */
-export const DEADLINE_WORD = /締切|期限|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
+export const DEADLINE_WORD =
+  /締切|期限|が最終日|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
 export const BARE_NAME = madeOf(
   pattern`^(?:[おご]|この|本)|${words(`
     参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 フォーム アンケート カード
-    はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 口座 振替 引落 締切 期限 期間 物 要 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
+    はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 届け出 口座 振替 引落 締切 期限 期間 物 要 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
     rsvp sign up register apply pay _ form forms slip fee fees payment reply cost balance deposit
   `)}`,
 );

@@ -33,7 +33,7 @@ export function skeletonOf(text: string, figures: readonly Stretch[]): string {
 const NOUN_LETTER = '[\\p{sc=Han}ァ-ヺーA-Za-z\\d々ヶ]';
 /** The kana inside 引き取り者 and at the end of 手洗い: okurigana, where no verb ending follows. */
 const OKURIGANA =
-  '(?<=\\p{sc=Han})(?:わせ|[きりみびれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違拾])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
+  '(?<=\\p{sc=Han})(?:わせ|[きりみびべれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違拾])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
 /** An unknown word in hiragana, which only its を gives away. */
 const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、|へ)';
 /** The hiragana start of どろんこ遊び or ひざ掛け: it follows a particle, and ends as no verb, particle or adverb does. */

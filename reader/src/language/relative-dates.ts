@@ -75,7 +75,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`週明け`, (today) => nextWeekday(today, 1)],
   // 水曜日までに; never 毎週水曜日, 第2・4土曜 or 月・水曜日
   [
-    pattern`(?<!毎週?の? ?|隔週|[\d・、~一二三四]|第\d )(?<weekday>[月火水木金土日]|げつ|すい|もく|きん)${YOUBI}(?=まで|の朝|[にはのがを]|から|締切|です)`,
+    pattern`(?<!毎週?の? ?|隔週|[\d一二三四]|[月火水木金土日曜][・、~]|第\d )(?<weekday>[月火水木金土日]|げつ|すい|もく|きん)${YOUBI}(?!日?の(?:時間割|日課|授業))(?=まで|の朝|[にはのがを]|から|締切|です)`,
     onWeekday,
   ],
   [
@@ -87,7 +87,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
 const FOLLOWING: [RegExp, Reckon][] = [
   [everywhere(pattern`(?<week>翌週)の?(?<weekday>${WEEKDAY})${YOUBI}`), onWeekday], // 翌週の月曜日
   [
-    /期間(?=[内中]に)|それ(?=までに)|(?:この日|その日|期日|期限|締切日?)(?=までに)|この日(?=に[^。]{0,10}(?:集金|いただ|支払|提出))/g,
+    /期間(?=[内中]に)|それ(?=までに)|(?:この日|その日|同じ日|同日|期日|期限|締切日?)(?=までに)|この日(?=に[^。]{0,10}(?:集金|いただ|支払|提出))/g,
     (day) => day,
   ],
   [/(?<=^|[、は])翌日(?=[はに]|から)|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],

@@ -36,7 +36,7 @@ const ROLE_WORDS: [TimeRole, RegExp][] = [
   ['reception', /受付|受け付け|うけつけ|開場|開門|入場|doors|\bopen\b|registration|check-in|gates/i],
   [
     'meeting',
-    /集合|しゅうごう|集ま|あつま|集合時[間刻]|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|預け|入り|at school|here by|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
+    /集合|しゅうごう|集ま|あつま|集合時[間刻]|登校|とうこう|登園|とうえん|登所|来園|来校|来場|お越し|入室|着席|来て|きて|預け|入り|at school|here by|\bmeet\b|arriv|be (?:in|at)|drop[- ]?off|report/i,
   ],
   [
     'end',

@@ -56,4 +56,4 @@ export function hasOpenBracket(text: string): boolean {
 }
 
 /** 〃 and what OCR makes of it, or an arrow: the same as the cell before. */
-export const DITTO = /^(?:[〃″"”'々↓⇓⇩→⇒|｜│]+|[―─—ー-]{2,}[→>]?|同上|同左|[〜～~nIDlク]|ノノ|ll)$/;
+export const DITTO = /^(?:[〃″"”'々↓⇓⇩→⇒|｜│]+|[―─—ー-]{2,}[→>]?|同上|同左|[〜～~nIDlクⅡ]|II|ノノ|ll)$/;

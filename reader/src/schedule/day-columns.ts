@@ -14,7 +14,7 @@ export interface DayColumn {
 export type DayCells = 'own' | 'shared';
 
 const DAY_HEADING = /^(?:月 ?[/・]? ?)?(?:日|日付|日にち|期日|実施日|ひ|ひにち|date|day)(?: ?[(/・]? ?曜日?\)?)?$/i;
-/** Numbers under these are no days. */
+/** Numbers under these are no days, though 回 beside weekdays is a misread 日. */
 const OTHER_HEADING = /^(?:No\.?|№|番号?|数|数量|[校時]時?限?|時間|回|月|学年|週|組)$/i;
 
 export const isWeekdayColumn = (fields: Fields, column: number): boolean => {
@@ -71,7 +71,7 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells
   // Days under 1年 and 2年 say when each grade has what the row names.
   if (
     areMonths ||
-    (OTHER_HEADING.test(heading) && !read.some(({ mark }) => mark.month)) ||
+    (OTHER_HEADING.test(heading) && !read.some(({ mark }) => mark.month) && !(heading === '回' && weekdays)) ||
     areDeadlines ||
     findAudience(heading)
   )

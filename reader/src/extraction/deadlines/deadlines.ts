@@ -30,6 +30,7 @@ import {
 /** 10日までにお願いします, 10日までに顧問へ。 */
 const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|から。?$)/;
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
+const PAID_ON_THE_DAY = /当日[^。]{0,8}(?:集め|集金|徴収|お?支払)/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
 const DATED_BY_EVENT = /の(?:日|当日|前日|際|朝)(?:の朝)?(?:まで)?[には]|(?:当日|初日)(?:の朝)?(?:まで)?に/;
 
@@ -64,7 +65,9 @@ export function asksForPaperwork(statement: Statement, clause: Clause, notice: N
   if (ENGLISH_BROUGHT.test(rest) && englishThings(statement.span).length) return false;
   if (BRINGING.test(rest) && !HANDING_IN.test(rest)) return isPaper && !/用紙$/.test(paper.text);
   if (PAYING.test(rest) || APPLYING.test(rest) || DEBIT.test(rest)) return true;
-  const isForThing = objects.some((name) => isThing(name) && !WORK.test(name));
+  const isLent =
+    paper !== null && !isPaper && isThing(paper.text) && !HANDING_IN.test(rest) && !DEADLINE_WORD.test(rest);
+  const isForThing = isLent || objects.some((name) => isThing(name) && !WORK.test(name));
   if (isForThing && !paperIn(statement, SURELY_PAPER, clause)) return false;
   return (
     HANDING_IN.test(rest) ||
@@ -78,7 +81,10 @@ function ownName(statement: Statement, clause: Clause, notice: Notice): Span {
   const before = paperBefore(statement, notice);
   const sure =
     paperIn(statement, SURELY_PAPER, clause) ??
-    (isEnglish(text) && clause.end < text.length ? null : paperIn(statement, SURELY_PAPER));
+    ((isEnglish(text) && clause.end < text.length) ||
+    (statement.days.length > 1 && paperIn(statement, LIKELY_PAPER, clause))
+      ? null
+      : paperIn(statement, SURELY_PAPER));
   // 参加費は500円です。申込書を添えて…
   if (sure && before && /添えて|とともに|と一緒に/.test(text) && PAYMENT.test(before.text) !== PAYMENT.test(sure.text))
     return join([sure, before], '・');
@@ -135,6 +141,12 @@ export function readProseDeadlines(notice: Notice): Finding[] {
 export function readUndatedDeadlines(notice: Notice, occasions: Occasions): Finding[] {
   return notice.statements.flatMap((statement) => {
     const { text } = statement.span;
+    const [amount] = PAID_ON_THE_DAY.test(text) && !statement.days.length ? findAmounts(text) : [];
+    const paidAt = amount && occasions.of(statement, '');
+    if (amount && paidAt) {
+      const fee = deadlineNamed(paperIn(statement, SURELY_PAPER) ?? NO_SPAN, NO_SPAN, statement, notice);
+      return [{ ...fee, day: dayMeant(paidAt.day, ''), parent: paidAt.event, amountYen: amount.yen }];
+    }
     const isAsked =
       statement.isSentence &&
       !statement.days.length &&

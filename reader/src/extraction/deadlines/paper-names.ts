@@ -16,7 +16,7 @@ const DUE_WORDS = anyOf([
   ORNAMENT,
 ]);
 /** The verb of a deadline, which names it where nothing else does. */
-const ACTION = pattern`${words('申込 申請 応募 エントリー 予約 注文 回答 出欠 引落 口座振替 振込 集金 支払 納入 提出 連絡 申し出 受付 募集')}|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
+const ACTION = pattern`${words('申込 申請 応募 エントリー 予約 注文 回答 出欠 引落 口座振替 振込 集金 支払 納入 提出 連絡 申し出 届け出 受付 募集')}|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
 const NO_PAPER = pattern`^${words('下記 上記 以下 別紙 担任 事務 事務室 職員室 窓口 期限 締切 締切日 期日 現金 釣り銭 釣銭 手数料 振込手数料 残高 都合 ご都合 必要事項 連絡帳 結果 詳細 無料 提出 お願い 人数 旨 有無')}$`;
 /** お申込ください is a verb, though 申込 may be a noun. */
 const ALSO_A_VERB = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登録|予約|申請|注文)$/;

@@ -53,7 +53,10 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
       hoursOf(statement),
       label?.field === 'place' || label?.field === 'audience' || (label?.field === 'fee' && !days.length),
     ];
-    if (section.isSlip || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
+    const isOfficeHours =
+      label?.span.text === '受付時間' &&
+      CONTACT.test(notice.statements[statement.order - 1]?.line.paragraph.text ?? '');
+    if (section.isSlip || isOfficeHours || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
     const event = days[0]
       ? occasions.on(days[0], span.text)
       : occasions.of(statement, statement.isSentence ? span.text : '')?.event;

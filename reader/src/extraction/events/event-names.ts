@@ -68,7 +68,7 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     !EVERYDAY_ACTIVITY.test(noun);
   if (
     (isPaperOrThing && !(isKnown && (inEnglish || endsInEvent(noun)))) ||
-    /[書票届費代料袋]$/.test(noun) ||
+    /[書票届費代料袋]$|とき$|^day$/.test(noun) ||
     (!isKnown && !isPossible)
   )
     return null;

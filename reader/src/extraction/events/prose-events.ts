@@ -64,10 +64,13 @@ function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undef
   );
   const isPhrase =
     phrased && (isEnglish(text) || /\d|ありません|停止|休止|遅らせ/.test(text.slice(phrased.start, phrased.end)));
-  const name =
-    best && isDayOff(best.name)
-      ? best.name
-      : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
+  const off = eventsIn(statement, clause).find(
+    (each) =>
+      isDayOff(each.name) && (each.phrase === best?.phrase || (each.announced && each.phrase.start >= clause.day.end)),
+  );
+  const name = off
+    ? off.name
+    : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
   if (!name || (best?.isTopic && phrased && clause.start + phrased.end < best.phrase.start)) return null;
   const reason =
     best && !isDayOff(best.name) && isEventName(best.name.text)
@@ -85,14 +88,18 @@ function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undef
   const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
   if (heading && isFirstDay && isClosure(heading.text) && /ません|不在/.test(predicate))
     return { name: heading, borrowedName: true };
-  if (AS_USUAL.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
+  if (AS_USUAL.test(text) || /の時間割/.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
   if (best && /^〼*を[^、]{0,8}(?:ため|ので)/.test(statement.skeleton.slice(best.phrase.end))) return null;
   if (!best?.announced && (RULED_OUT.test(predicate) || /ありません/.test(predicate))) return null;
   if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);
 
   // 親子除草作業: 8月22日に校庭の草取りをします
+  const isVague = /^(?:lessons?|sessions?|classes|day)$/i.test(best.name.text);
   const isPart =
-    heading && isFirstDay && !best.isTopic && isEventName(heading.text) && !sharedWord(heading.text, best.name.text);
+    heading &&
+    isFirstDay &&
+    (isVague || (!best.isTopic && isEventName(heading.text))) &&
+    !sharedWord(heading.text, best.name.text);
   const isSure = isEventName(best.name.text) && (best.announced || within(clause, statement.times).length > 0);
   return {
     name: withVerb(best.name, predicate, text),

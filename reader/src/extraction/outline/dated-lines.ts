@@ -2,6 +2,7 @@ import { DATELINE_AFTER } from '../../language/cues';
 import { monthIn } from '../../language/dates';
 import { isEventName } from '../../language/events';
 import { EMPTY_HEADING } from '../../language/headings';
+import { APPLYING } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { ASIDE } from '../../language/phrases';
 import { findTimes } from '../../language/times';
@@ -24,13 +25,14 @@ const LIMIT_BEFORE = /(?:\b(?:by|before|until)|~) ?$/i;
 const SEPARATORS = ' 、,/:;…‥・|▶→⇒-–—―';
 
 /** Brackets that hold a date are read on their own: (予備日 5/29), (1/12までに役員へ). */
-export function datedAsidesOf(span: Span, calendar: Calendar): { rest: Span; asides: Span[] } {
+export function datedAsidesOf(span: Span, calendar: Calendar, hasDay: boolean): { rest: Span; asides: Span[] } {
   const masked = blotted(span.text, findDays(span.text, calendar));
   const dated = stretchesOf(masked, ASIDE).filter(({ start, end }) => masked.slice(start, end).includes('〓'));
   const rest = join(around(span, dated), '');
   const asides = dated.map(({ start, end }) => slice(span, start + 1, end - 1));
   // 親子遠足(5月22日・午前9時集合) has its own day in the brackets.
   const isOwnDay =
+    (!hasDay || APPLYING.test(rest.text)) &&
     dated.length === 1 &&
     masked.indexOf('〓') === (dated[0]?.start ?? 0) + 1 &&
     !/〓/.test(masked.slice(dated[0]?.end));
@@ -55,7 +57,15 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const lead = text.slice(0, first.start).replace(/[^\p{L}\d]/gu, '');
   const dayLeads = lead === '' || (days.length > 1 && EMPTY_HEADING.test(lead));
 
-  const cuts = days.slice(1).map((next, at) => (dayLeads ? next.start : endOfPart(text, days[at] as DayMention, next)));
+  const labelBefore = (next: DayMention): number =>
+    /(?:予備日|雨天時|締切)[ :は]?$/.exec(text.slice(0, next.start))?.[0].length ?? 0;
+  const cuts = days
+    .slice(1)
+    .map((next, at) =>
+      dayLeads
+        ? next.start - (/\p{L}/u.test(text.slice(next.end)) ? 0 : labelBefore(next))
+        : endOfPart(text, days[at] as DayMention, next),
+    );
   return days.map((day, at) => {
     const [before, after] = [
       slice(span, cuts[at - 1] ?? (dayLeads ? first.start : 0), day.start),

@@ -35,7 +35,7 @@ export interface Line {
   day?: Day;
 }
 
-const EDGES = ' :;…‥・=→⇒▶【】[]<>〈〉《》〔〕';
+const EDGES = ' \\/:;…‥・=→⇒▶【】[]<>〈〉《》〔〕';
 /** 【持ち物】, <11月の予定>, ◆おうちの方へ◆, 遠足について; each with more text after it. */
 const RUN_IN_HEADING =
   /^(?:[【[<〈《〔][^【】[\]<>〈〉《》〔〕]{1,24}[】\]>〉》〕]|[^。、 ]{2,20}?(?:[◆■★☆●◇]|(?:について|のお知らせ|のお願い)[ :…]))/;
@@ -91,6 +91,7 @@ function secondLabelAt(value: Span, afterLabel: boolean): number | undefined {
       if (!found || found.label.qualifier.text.includes(' ') || found.label.span.text.includes(' ')) return false;
       const isMarked = /^[【<〈《[]|^[^ ]{2,12} ?:/.test(value.text.slice(start, start + 16).replace(/\d:\d/g, ''));
       const isBracketed = value.text[start - 1] === '(';
+      if (/\([^)]*$/.test(value.text.slice(0, start - 1))) return false;
       if (found.label.field === 'bring') return found.value.text !== '';
       return !isBracketed && found.label.field !== 'hour' && found.value.text !== '' && (isMarked || afterLabel);
     });

@@ -7,7 +7,7 @@ import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../../language/headings';
 import { FORM } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { isEnglish } from '../../language/phrases';
-import { isThing } from '../../language/things';
+import { endsInThing } from '../../language/things';
 import { findTimes } from '../../language/times';
 import { type Calendar, findDays } from '../days';
 import { subjectOf } from '../naming';
@@ -120,7 +120,7 @@ class Outliner implements Outline {
 
     const { rest, asides } = isSentence(line.span.text)
       ? { rest: line.span, asides: [] }
-      : datedAsidesOf(line.span, this.calendar);
+      : datedAsidesOf(line.span, this.calendar, line.day !== undefined);
     const [only, second] = datedPartsOf(rest, this.calendar);
     if (only && !second && headsText(line, only, previous, next)) this.open(only.words, this.section.isSlip);
     this.keepLabel(line, previous, next, awaitsValue);
@@ -213,9 +213,9 @@ class Outliner implements Outline {
       parts.length &&
       !line.label &&
       !line.hanging &&
-      this.statements.at(-1)?.span.text &&
+      (this.statements.at(-1)?.span.text || parts.some(({ words }) => isEventName(words.text))) &&
       ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
-      !parts.every(({ words }) => isThing(words.text) || FORM.test(words.text))
+      !parts.every(({ words }) => endsInThing(words.text) || FORM.test(words.text))
     )
       this.label = null;
     for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {
@@ -227,7 +227,11 @@ class Outliner implements Outline {
   }
 
   private state(span: Span, line: Line): void {
-    let calendar = this.calendar;
+    // A sentence under a whole schedule is not about the month of its last row.
+    const isUnderSchedule = !this.row && this.rows.filter(({ section }) => section === this.section).length > 4;
+    let calendar = isUnderSchedule
+      ? { ...this.issue, month: monthIn(this.section.heading?.text ?? '') ?? this.issue.month }
+      : this.calendar;
     const unbracketed = /^\([^()]*\)$/.test(span.text) && isSentence(span.text) ? slice(span, 1, -1) : span;
     for (const sentence of span.text ? sentencesOf(unbracketed) : [span]) {
       const setting = { line, label: this.label, section: this.section, row: this.row, order: this.statements.length };

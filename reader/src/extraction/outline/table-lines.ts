@@ -192,6 +192,22 @@ function fieldLines(grid: Grid): Line[] {
 /** A table that is no calendar, as the lines that a letter would have used. */
 export function tableLines(table: Table): Line[] {
   const grid = gridOf(table);
+  const [caption, ...others] = new Set(grid[0]?.filter((cell) => textOf(cell).text));
+  // A first row with one text, over the row of headings, is the table's own heading.
+  if (
+    caption &&
+    !others.length &&
+    caption.column === 0 &&
+    table.columns > 1 &&
+    count(labelsOf(grid[1] ?? [])) >= 2 &&
+    !labelIn(textOf(grid[2]?.[0]))
+  ) {
+    const body = table.cells.flatMap((cell) => (cell.row > 0 ? [{ ...cell, row: cell.row - 1 }] : []));
+    return [
+      ...caption.paragraphs.flatMap((paragraph) => linesOf(paragraph)),
+      ...tableLines({ ...table, rows: table.rows - 1, cells: body }),
+    ];
+  }
   const [top = []] = grid;
   const startsWithRecord = top.some((cell) => findDates(textOf(cell).text).length) && labelIn(textOf(top[0])) === null;
   const [across, down] = [startsWithRecord ? [] : labelsOf(top), labelsOf(grid.map(([first]) => first))];

@@ -5,7 +5,7 @@ import { RULED_OUT } from '../../language/cues';
 import { BROUGHT, DISMISSAL_HOUR, HANDED_IN, HOUR_WORDS, NO_NAME, ONLY_DUE, SIDE_REMARK } from '../../language/entries';
 import { EARLY_DISMISSAL, isEventName, isRoutine, PACKED_LUNCH } from '../../language/events';
 import { ORNAMENT } from '../../language/headings';
-import { BARE_NAME, DEADLINE_WORD, DEBIT, FORM } from '../../language/paperwork';
+import { BARE_NAME, DEADLINE_WORD, DEBIT, ENGLISH_PAPERWORK, FORM } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { endsInThing, THING_WORD } from '../../language/things';
@@ -32,6 +32,7 @@ function isThings(words: string): boolean {
 
 function kindOf(text: string): ItemKind {
   const bare = text.replace(ASIDE, '').trim();
+  if (/due back/i.test(text) && !ENGLISH_PAPERWORK.test(text)) return 'bring';
   if (DEADLINE_WORD.test(text) || DEBIT.test(text) || HANDED_IN.test(bare)) return 'submit';
   return !RULED_OUT.test(bare) && (BROUGHT.test(bare) || PACKED_LUNCH.test(bare) || isThings(bare)) ? 'bring' : 'event';
 }

@@ -1,6 +1,6 @@
 import { SESSION } from '../../language/entries';
 import { EVENT_WORD, isEventName } from '../../language/events';
-import { ASIDE } from '../../language/phrases';
+import { ASIDE, isEnglish } from '../../language/phrases';
 import { eventsIn } from '../events/event-names';
 import type { Finding, Notice } from '../finding';
 import { eventTopicOf, sharedWord, subjectOf } from '../naming';
@@ -47,7 +47,8 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
     if (
       (isUnder ? EVENT_WORD.test(own.text) : isEventName(own.text)) ||
       !topic ||
-      (inList && (row.nameLeads || !isLabelled))
+      (inList &&
+        (row.nameLeads || !isLabelled || (!statement.line.label && notice.isPeriodical) || isEnglish(own.text)))
     )
       return { name: own };
     if (row.nameLeads || (!isLabelled && !isUnder && !statement.times.length)) return { name: own, subject };

@@ -3,6 +3,7 @@ import { AS_USUAL, CANCELLED, CONTACT, FORMER_BEFORE, RAIN } from '../../languag
 import { IF_IT_RAINS, OPENING } from '../../language/entries';
 import { CLOSURE, isEventName, isRoutine } from '../../language/events';
 import type { Field } from '../../language/fields';
+import { ORGANISATION } from '../../language/headings';
 import { APPLYING, DEADLINE_WORD, FORM, PAYMENT, WORK } from '../../language/paperwork';
 import { ASIDE } from '../../language/phrases';
 import { lastDayOf } from '../days';
@@ -75,7 +76,11 @@ function isIdle({ section, isLimit, label }: Row, name: string): boolean {
   const isOtherList = label?.field === 'bring' || label?.field === 'leaveAtHome' || CONTACT.test(name);
   // A table of what happens if it rains repeats the event's own days.
   const isIfItRains = /天候|雨天/.test(section.heading?.text ?? '') && /^お?休み$/.test(name);
-  const isOff = isIfItRains || CANCELLED.test(name) || AS_USUAL.test(name);
+  const isOff =
+    isIfItRains ||
+    (ORGANISATION.exec(name)?.[0] === name && /学校$|園$/.test(name) && !isEventName(name)) ||
+    CANCELLED.test(name) ||
+    AS_USUAL.test(name);
   return section.isSlip || isLimit || isOff || (isOtherList && !isEventName(name));
 }
 

@@ -11,15 +11,15 @@ export interface Thing {
 }
 
 const SEPARATOR =
-  /(?<![\p{sc=Han}ァ-ヺ名])[口ロ](?=名)|[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=名)ノ(?=名)|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
+  /(?<![\p{sc=Han}ァ-ヺ名])[口ロ](?=名)|[、,;/□☐☑✓✔■○●◯・+&①-⑳。]|(?<=[名〼\p{sc=Han}ァ-ヺー])(?:と|や|および|及び)(?=[名おご\p{sc=Han}ァ-ヺ])|(?<=名)[ノに](?=名)|(?<=〼)(?=[名\p{sc=Han}ァ-ヺ])| (?!〼)/u;
 const ENGLISH_SEPARATOR = /[,;•□☐/]| (?:and|plus|&) /;
 /** 2枚, 1人2本ずつ, ×2 */
 const QUANTITY =
   /(?:各|[1一]人 ?)?[×x]? ?[\d一二三]+(?:~\d+)? ?(?:枚|本|個|組|足|着|冊|箱|袋|合|つ|セット|まい|ほん|ぼん|こ|日分)(?:ずつ|程度|ほど|くらい|以上)?|[\d,]+円(?:以内|程度|まで|分)?|[×x] ?\d+$/;
 const FRAME =
-  /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|^[〔【[][^〕】\]]{1,6}[〕】\]]|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です|を入れる| and)$/i;
+  /^(?:要|各自|全員|必ず|その他|[a-z ]*\b(?:bring|wear|pack)|an?|the|their|your|his|her|some|own)\b ?|^(?:要|各自|全員|必ず)|^[^:]{1,8}:|^[〔【[][^〕】\]]{1,6}[〕】\]]|(?:など|等|ほか|[をの]?ご?(?:持参|着用|用意|準備)(?:日|のこと|する)?|を?(?:持って|持たせ|忘れず).*|の日|あり|です|を入れる| and| due back|の?返却日?)$/i;
 const NOT_LISTED =
-  /^(?:特に)?(?:なし|ありません)|^(?:and|or|it|them|one)$|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
+  /^(?:特に)?(?:なし|ありません)|^(?:and|or|it|them|one|pair)$|^(?:以上|記|その他|など|等|各自|全員|持ち物|服装|\d+年生?|.{0,6}(?:のみ|だけ|用|共通|場合|方|人|の中|るもの|る物|[はもで]))$|[:@]|https?|\d{3}/;
 
 /** リュック(お弁当・水筒・敷物) lists what to pack, each to be ticked. */
 function withContents(thing: Thing): Thing[] {
@@ -39,7 +39,8 @@ const PART_OF_A_NAME =
 function unglued(member: Span): Span[] {
   const known = stretchesOf(member.text.replace(/\(.*/, ''), THING_WORD);
   const isWhole = ({ start, end }: Stretch): boolean =>
-    end - start >= 3 && !PART_OF_A_NAME.test(member.text.slice(start, end));
+    (end - start >= 3 || /^(?:軍手|水筒|雑巾)$/.test(member.text.slice(start, end))) &&
+    !PART_OF_A_NAME.test(member.text.slice(start, end));
   const cuts = known.filter(
     (each, at) => at > 0 && known[at - 1]?.end === each.start && isWhole(each) && isWhole(known[at - 1] as Stretch),
   );
@@ -71,7 +72,7 @@ export function listedThings(list: Span): Thing[] {
       RULED_OUT.test(bare.text) ||
       asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
     const isPlausible =
-      (isThing(name.text) && !/NG$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
+      (isThing(name.text) && !/NG$|[てを]$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
       (/^\p{sc=Han}$/u.test(name.text) &&
         members.length > 2 &&
         !NO_THING.test(name.text) &&

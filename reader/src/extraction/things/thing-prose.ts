@@ -42,7 +42,10 @@ function requestsIn(statement: Statement): Request[] {
     .map((stretch) => ({ ...stretch, isWeak: span.text.slice(stretch.start).search(BRINGING) !== 0 }));
   // 寄贈品は30日までに玄関の箱へ。
   const isCutShort =
-    !all.length && clausesOf(statement).some(({ role }) => role === 'limit') && !/ます|です/.test(span.text);
+    !all.length &&
+    clausesOf(statement).some(({ role }) => role === 'limit') &&
+    !/ます|です/.test(span.text) &&
+    !isEnglish(span.text);
   return isCutShort ? [{ start: span.text.length, end: span.text.length, isWeak: true }] : all;
 }
 
@@ -123,6 +126,13 @@ function objectsOf(statement: Statement, request: Request, from: number): Phrase
     .slice(0, request.start)
     .search(/(?:使[いう]|使用|必要|配|持ち帰|お渡し)[^、]{0,5}(?:ので|ため)/);
   if (used > from) return objectsOf(statement, { start: used, end: used, isWeak: true }, from);
+  const spoken = phrases.filter(
+    (phrase) =>
+      /^[のを]$/.test(phrase.particle) &&
+      isKnown(bareWords(statement, phrase)) &&
+      !TOPIC_ENDS.test(statement.skeleton.slice(phrase.end, request.start)),
+  );
+  if (spoken.length) return spoken;
   return phrases
     .filter(
       (phrase) =>
@@ -158,7 +168,7 @@ function namedThings(statement: Statement, requests: Request[]): AskedThing[] {
   let from = 0;
   return requests.flatMap((request) => {
     const supplied = stretchesOf(
-      statement.span.text.slice(0, request.end + 4).replace(/配[布付]し/, '   '),
+      statement.span.text.slice(0, request.end + 6).replace(/配[布付]し/, '   '),
       SUPPLIED,
     ).at(-1);
     const objects = objectsOf(statement, request, Math.max(from, supplied?.end ?? 0));
@@ -172,7 +182,9 @@ function namedThings(statement: Statement, requests: Request[]): AskedThing[] {
 /** 記名して、9日までに持たせてください names nothing, and means the things of the sentence before. */
 export function asksWithoutNaming(statement: Statement): boolean {
   const requests = requestsIn(statement);
-  const plain = requests.find((request) => !request.isWeak && isAsked(statement, request));
+  // 20日までにお願いします
+  const hasLimit = /までにお願い/.test(statement.span.text) && !/[をは]/.test(statement.skeleton);
+  const plain = requests.find((request) => (!request.isWeak || hasLimit) && isAsked(statement, request));
   return plain !== undefined && !PAST.test(statement.span.text) && !namedThings(statement, requests).length;
 }
 

@@ -1,4 +1,4 @@
-import { CONTACT } from '../../language/cues';
+import { CONTACT, RULED_OUT } from '../../language/cues';
 import { announcedField } from '../../language/fields';
 import { HANDING_IN, WORK } from '../../language/paperwork';
 import { isEnglish } from '../../language/phrases';
@@ -32,7 +32,8 @@ function labelledThings({ span, skeleton, line }: Statement, next?: Statement): 
   // 手荷物, over a row of tick boxes
   if (!line.bullet && !line.label && /^[□☐☑]/.test(next?.line.bullet ?? '') && !/[、 □]/.test(span.text)) return [];
   const members = skeleton.replace(/^([^はをが]*[、 ☑□])[^、☑□]*$/, '$1');
-  if (VERB.test(members) || CONTACT.test(span.text.replace('携帯電話', ''))) return [];
+  const isRuledOut = !line.label && /[はも][^、]{0,6}$/.test(skeleton) && RULED_OUT.test(skeleton);
+  if (isRuledOut || VERB.test(members) || CONTACT.test(span.text.replace('携帯電話', ''))) return [];
   const things = listedThings(span).map((thing) => ({ ...thing, notes: [...thing.notes, line.remark ?? NO_SPAN] }));
   const isFarOn = !line.label && !line.hanging && !line.bullet;
   return isFarOn && !things.some(({ name }) => isThing(name.text)) ? [] : placed(things);
@@ -106,7 +107,7 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
     const isForPaper = clausesOf(statement).some((clause) => asksForPaperwork(statement, clause, notice));
     const isHandedIn = ({ name }: AskedThing): boolean =>
       isForPaper
-        ? isPaperwork(name.text) || statement.days.length === 1
+        ? isPaperwork(name.text) || WORK.test(name.text) || statement.days.length === 1
         : (isPaperwork(name.text) ||
             (WORK.test(name.text) && /提出/.test(statement.span.text) && !statement.days.length)) &&
           HANDING_IN.test(statement.span.text);
