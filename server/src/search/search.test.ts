@@ -46,7 +46,10 @@ test('a query is plain text of at least two characters', async () => {
 
 test('a family too large for the memory is searched batch by batch, with the same hits', async () => {
   const mother = await newFamily(server);
-  await addManyNotices(server.services, mother.family.id, { count: 250, textOf: (at) => (at % 50 ? '連絡' : '雑巾') });
+  await addManyNotices(server.services, mother.family.id, {
+    count: 250,
+    textOf: (at) => (at % 50 === 25 ? '雑巾' : '連絡'),
+  });
   const scope = { db: server.services.db, familyId: mother.family.id, userId: null };
   const hitsByBatch = async (families) => {
     const hits = [];
