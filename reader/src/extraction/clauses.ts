@@ -53,7 +53,11 @@ const RESERVE_DAY_AFTER = /^[^、。]{0,4}(?:予備日|順延)/;
 function asksOnTheDay(before: string, request: string, { label }: Statement): boolean {
   if (MODIFIES.test(request) || FROM_THEN_ON.test(request.slice(0, 2))) return false;
   const isMoney = label?.field === 'fee' || MONEY_OBJECT.test(before + request);
-  const pays = isMoney && (BRINGING.test(request) || /集め|お願い/.test(request)) && !/当日/.test(before + request);
+  const pays =
+    (isMoney || /宿題|清書|作品|プリント/.test(before)) &&
+    (isMoney || /集め/.test(request)) &&
+    (BRINGING.test(request) || /集め|お願い/.test(request)) &&
+    !/当日/.test(before + request);
   const applies =
     APPLYING.test(request) && !FROM_THEN_ON.test(request) && (/ください/.test(request) || label?.field === 'handIn');
   return (
@@ -122,7 +126,9 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
 function cutBetween(skeleton: string, first: DayMention, second: DayMention): number {
   const between = skeleton.slice(first.end, second.start);
   const bracket = skeleton[first.start] === '〼' ? /^〼*/.exec(between)?.[0] : undefined;
-  const comma = stretchesOf(between, /(?<![はも]|ため)、|[,;] (?:and )?| and (?=the |return |please )/).at(-1);
+  const comma = stretchesOf(between, /(?<![はも]|ため)、|[,;] (?!which|who)(?:and )?| and (?=the |return |please )/).at(
+    -1,
+  );
   return first.end + (bracket?.length ?? comma?.end ?? /^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0);
 }
 

@@ -14,7 +14,8 @@ import { readProseDeadlines, readUndatedDeadlines } from './deadlines/deadlines'
 import { readPaperLists } from './deadlines/paper-lists';
 import { addDetails, addParents } from './events/details';
 import { readProgramme } from './events/programme';
-import { readProseEvents, readUndatedEvents } from './events/prose-events';
+import { readProseEvents } from './events/prose-events';
+import { readUndatedEvents } from './events/undated-events';
 import type { Finding, Notice } from './finding';
 import { type Header, readHeader } from './header/header';
 import { storable } from './items/item-titles';
@@ -26,7 +27,7 @@ import { Occasions } from './occasions';
 import { calendarLines } from './outline/calendar-lines';
 import { type Line, linesOf } from './outline/lines';
 import { outlineOf } from './outline/outline';
-import { tableLines } from './outline/table-lines';
+import { tableLines } from './outline/tables/table-lines';
 import { readRows } from './rows/rows';
 import { NO_SPAN, printed } from './span';
 import { readThings } from './things/things';
@@ -36,7 +37,7 @@ const WEAKEST_FIRST: TextSource[] = ['tesseract', 'ppocr', 'pdf', 'text'];
 function bodyLines(blocks: Block[], header: Header, calendar: Calendar): Line[] {
   const { entries, used, notes } = readSchedule(blocks, calendar);
   const isMenu = /献立|menu/i.test(header.title?.text ?? '');
-  return blocks.flatMap((block) => {
+  return blocks.flatMap((block, at) => {
     if (used.has(block))
       return [
         ...calendarLines(
@@ -45,7 +46,10 @@ function bodyLines(blocks: Block[], header: Header, calendar: Calendar): Line[] 
         ),
         ...(notes.get(block) ?? []).flatMap((note) => linesOf(note)),
       ];
-    if (block.type === 'table') return tableLines(block).filter(({ paragraph }) => !header.used.has(paragraph));
+    if (block.type === 'table') {
+      const lead = blocks.slice(Math.max(0, at - 2), at).map((above) => (above.type === 'paragraph' ? above.text : ''));
+      return tableLines(block, lead.join(' ')).filter(({ paragraph }) => !header.used.has(paragraph));
+    }
     return block.aside || header.used.has(block) ? [] : linesOf(block);
   });
 }

@@ -36,3 +36,6 @@ export interface Notice extends Outline {
   subject: Span | null;
   isPeriodical: boolean;
 }
+
+/** The part of a finding that says what it is called. */
+export type EventNaming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'doubt'>;

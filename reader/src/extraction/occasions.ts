@@ -122,14 +122,19 @@ export class Occasions {
       const isOwnLine = each.line === line || each === lead;
       if (!isOwnLine && (line.bullet || label || each.order > order)) return [];
       const dated = clausesOf(each).find(
-        ({ role }) => role === 'plain' || each === lead || (role === 'due' && /回収|この日/.test(each.span.text)),
+        ({ role }) =>
+          role === 'plain' ||
+          each === lead ||
+          (role === 'idle' && /持ち帰ります/.test(each.span.text)) ||
+          (role === 'due' && /回収|この日/.test(each.span.text)),
       )?.day;
       const day = dated ?? (PAST.test(each.span.text) || each.order > order ? null : this.named(each.span.text)?.day);
       const before =
         each === lead
           ? WEIGHT.namedByIt
           : (isOwnLine ? WEIGHT.inItsParagraph : WEIGHT.inParagraphBefore) - (order - each.order) / 2;
-      const isIdle = dated && !this.on(dated) && GIVING.test(each.span.text);
+      const isIdle =
+        dated && !this.on(dated) && GIVING.test(each.span.text) && !(isOwnLine && /持ち帰/.test(each.span.text));
       return day && !isIdle ? [{ day, tie: each.order > order ? WEIGHT.laterInSection : before }] : [];
     });
   }

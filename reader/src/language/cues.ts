@@ -20,7 +20,7 @@ export const CANCELLED =
 
 /** A day kept free in case of bad weather. */
 export const RAIN =
-  /雨天(?!決行|中止|でも)|荒天(?!中止)|悪天候|[雨雪](?:など|等)?の(?:場合|とき|時|際)|雨が降|雨なら|あめの(?:ばあい|とき)|予備日|順延|\brain date|\bif it rains|in (?:case|the event) of (?:rain|(?:bad|wet|inclement) weather)|(?:reserve|back-?up) date/i;
+  /雨天(?!決行|中止|でも)|荒天(?!中止)|悪天候|[雨雪](?:など|等)?の(?:場合|とき|時|際)|雨が降|雨なら|あめの(?:ばあい|とき)|予備日|順延|\b(?:rain|wet weather) date|\bif it rains|in (?:case|the event) of (?:rain|(?:bad|wet|inclement) weather)|(?:reserve|back-?up) date/i;
 
 /** A date that has changed. */
 export const CHANGE =
@@ -37,7 +37,8 @@ export const DATELINE_AFTER =
   /^ ?(?:付|づけ|現在|時点|発行|号|配[布付]の|に?配[布付](?:し|済)|生まれ|以[降後]に生|更新|掲載)/;
 
 /** A day like any other. */
-export const AS_USUAL = /(?:通常|平常|いつも)(?:どおり|通り|授業|保育|日課|運行|営業)|\bas (?:usual|normal)\b/i;
+export const AS_USUAL =
+  /(?:ふつう|普通)に|(?:通常|平常|いつも)(?:どおり|通り|授業|保育|日課|運行|営業)|\bas (?:usual|normal)\b/i;
 
 /** The verbs with which an event is announced. */
 export const HAPPENING =

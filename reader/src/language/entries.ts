@@ -33,9 +33,13 @@ export const ONLY_DUE = /^(?:提出|申込)?(?:締切|期限|提出)日?$/;
 export const DISMISSAL_HOUR =
   /^[\d:時分半午前後ごろ頃に ]{0,12}(?:完全|一斉)?(?:下校|降園)(?:時[刻間])?[\d:時分半ごろ頃 ]{0,12}$/;
 
+/** What numbers the rows of a table: 第4回, STEP 2, 一次, Aコース, 10月分. */
+export const STEP =
+  /第?[\d一二三]+(?:回目?|期|次|部|日目|学期|週目?|月分)|(?:step|ステップ|week) ?\d+|[A-Z](?:コース|日程|班)|[前後][期半]/i;
+
 /** Names that tell one session from another and no more: 第1回, Aコース, 年長. */
 export const SESSION = madeOf(
-  /第?\d+(?:回目?|期|部|日目)|[A-Z]コース|前半|後半|午[前後]の部|[\d・~]{1,9}年生?|年[少中長]組?|[低中高]学年|[^ ・]{1,4}組|[ ・]/,
+  pattern`${STEP}|午[前後]の部|[\d・~]{1,9}年生?|年[少中長]組?|[低中高]学年|[^ ・]{1,4}組|[ ・]`,
 );
 
 /** The first day on which to apply, which is no deadline. */

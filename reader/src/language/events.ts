@@ -11,16 +11,16 @@ export const OCCASIONS = `
   つどい 集い おたのしみかい おはなしかい おわかれかい むしとり おでかけ 夜回り パトロール 説明会 総会 保護者会 誕生会 採寸 販売 登校再開
   給食開始 給食終了 給食最終 稽古始め 保育始め 保育はじめ オリエンテーション 遠征 練習会 納会 演奏会 上映 出前授業 交流 予防接種
   稽古 特訓 訪問 打合 衣装合わせ ごっこ 月見 節分 水泳 スケート スキー 登山 散歩 さんぽ 点検 開園 開校 観察会 講話 学級会 公演 本番 選考 入試
-  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 ドッジボール バレーボール ソフトボール ボウリング ビンゴ 入所式 退所式 結団式 クッキング 一日入園 体験入園 計測 プールじまい 相撲 すもう 配布会 引継ぎ 飾り付け 試走`;
+  出発式 壮行会 音楽鑑賞 収穫 種まき 苗植え 試食 縁日 花火 プレイデー 展示 即売 抽選 選挙 補習 特別授業 土曜授業 授業参観 フリー参観 慣らし保育 ラジオ体操 読書週間 総体 引っ越し ドッジボール バレーボール ソフトボール ボウリング ビンゴ 入所式 退所式 結団式 クッキング 一日入園 体験入園 計測 プールじまい 相撲 すもう 配布会 引継ぎ 飾り付け 試走`;
 const ENGLISH_OCCASIONS = `
   trip visit excursion residential camp gala concert recital performance show play production assembly parade party festival fair
   bazaar sale conference meeting evening night morning workshop ceremony graduation test exam assessment match game tournament
   race run meet day week photo photograph drill disco picnic celebration orientation open_house service screening rehearsal
-  lesson session tour exhibition audition tryout fundraiser bee breakfast`;
+  skating swimming tea lesson session tour exhibition audition tryout fundraiser bee breakfast`;
 
 /** Days without school or lessons: 振替休業日, 学級閉鎖, レッスンはお休み. */
 export const CLOSURE = anyOf([
-  pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|休み(?!時間|明け|中|前)`,
+  pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|(?<![分昼中業間])休み(?!時間|明け|中|前|帳)`,
   /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし|[はを]?(?:停止|休止))/,
   /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
@@ -42,7 +42,7 @@ export const ENGLISH_EVENT_WORD = pattern`\b${words(ENGLISH_OCCASIONS)}s?\b`;
 
 /** Endings that make a phrase an event's name: お楽しみ会, 離任式, 創立記念日. */
 const EVENT_ENDING =
-  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|週間|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談|拾い|の ?かい|の会)$/;
+  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|(?<!\d)週間|タイム|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談|拾い|の ?かい|の会)$/;
 
 export function isEventName(name: string): boolean {
   return [EVENT_WORD, EVENT_ENDING, CLOSURE, EARLY_DISMISSAL, ENGLISH_EVENT_WORD].some((sign) => sign.test(name));

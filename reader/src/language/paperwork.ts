@@ -5,7 +5,7 @@ export const FORM = pattern`(?:(?<![図辞科清板読])書|票|届け?|願|(?:�
 
 /** What may be handed in like a form, or carried like a thing: 健康観察カード, 作品. */
 export const WORK =
-  /(?:カード|シート|プリント|作品|短歌|俳句|標語|ポスター|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒|ワーク|ノート|ドリル)$/;
+  /(?:カード|シート|プリント|作品|短歌|俳句|標語|ポスター|作文|感想文|研究|課題|宿題|レポート|原稿|コメント|メッセージ|写真|検尿|尿|検査|検体|ファイル|あゆみ|写し|コピー|名簿|封筒|ワーク|ノート|ドリル|(?<!連絡|手|通)帳|清書)$/;
 
 /** The ending of a payment's name: 給食費, バス代, 入館料, 積立金. */
 export const PAYMENT =
@@ -18,7 +18,7 @@ export const ENGLISH_PAPERWORK = pattern`\b${words(`
 
 /** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
 export const DEBIT =
-  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|(?<=[費代料謝]は[^。]{0,16}に)振替(?=と|ま|さ|で)|direct debit|debited|withdrawn|deducted|auto-?pay/i;
+  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|(?<=[費代料謝円][はを][^。]{0,18}に)振替(?=と|ま|さ|で)|direct debit|debited|withdrawn|deducted|auto-?pay/i;
 
 /** Asking for money. */
 export const PAYING =

@@ -33,11 +33,11 @@ export function skeletonOf(text: string, figures: readonly Stretch[]): string {
 const NOUN_LETTER = '[\\p{sc=Han}ァ-ヺーA-Za-z\\d々ヶ]';
 /** The kana inside 引き取り者 and at the end of 手洗い: okurigana, where no verb ending follows. */
 const OKURIGANA =
-  '(?<=\\p{sc=Han})(?:わせ|[きりみびべれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違拾])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼 ]|$)';
+  '(?<=\\p{sc=Han})(?:わせ|(?![のはがをにでとも])[ぁ-ん]{2,4}(?<![のるたてな])(?=会(?![場費員計議館]))|っ(?=[越張])|[きりみびべれめけえちぎげ]|し(?![たてまな])|い(?=[をはがの、])|(?<=[伝払洗使誘願祝合扱違拾])い)(?=[\\p{sc=Han}ァ-ヺをはがのにとやもで、・〼〓 ]|$)';
 /** An unknown word in hiragana, which only its を gives away. */
-const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、|へ)';
+const KANA_OBJECT = '(?<=^|[、 はにのと])(?![にのとも、]|(?<!の)は)[ぁ-んー]{2,8}(?=を|は、|へ|と、)';
 /** The hiragana start of どろんこ遊び or ひざ掛け: it follows a particle, and ends as no verb, particle or adverb does. */
-const KANA_START = `(?<=^|[、 ・〓〼はにをのでとやがも]|から|より)(?![はにをのでとやがもへ]|${words('から まで より ぜひ ただし しっかり ゆっくり たくさん あらかじめ ため いちばん なお また すこし きちんと いつ あれ これ それ ござい いた され させ しま おり あり なり すれ でき')})[ぁ-ん]{2,5}(?<![るたていなのはにをがでともやへらすずくうばだぐむぶつぬおご])`;
+const KANA_START = `(?<=^|[、 ・〓〼はにをのでとやがも]|から|より)(?![はにをのでとやがもへ]|${words('および または から まで より ぜひ ただし しっかり ゆっくり たくさん あらかじめ ため いちばん なお また すこし きちんと いつ あれ これ それ ござい いた され させ しま おり あり なり すれ でき')})[ぁ-ん]{2,5}(?<![るたていなのはにをがでともやへらすずくうばだぐむぶつぬおご])`;
 /** The hiragana end of プールじまい, which は and a date give away. */
 const KANA_END = '(?![にでとのへをがもやかまよ])[ぁ-ん]{1,5}(?<![のにでて])(?=は、?〓)';
 const PHRASE = new RegExp(
@@ -67,10 +67,11 @@ function englishPhrasesOf(skeleton: string, text: string): Phrase[] {
     const last = phrases.at(-1);
     const gap = last && text.slice(last.end, start);
     const isTitleCase =
-      last && /^[A-Z][^ ,]* (?:and|of|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
+      last && /^[A-Z][^ ,]* (?:and|of|the|&) [A-Z]/.test(text.slice(text.lastIndexOf(' ', last.end - 1) + 1, end));
     if (last && (gap === ' ' || isTitleCase)) last.end = end;
     else {
-      if (last && /^,? and (?:the |an? |your )?(?:[$£€][\d.]+ )?$/.test(gap ?? '')) last.particle = 'と';
+      if (last && /^,? and (?:pay |return |sign )?(?:the |an? |your )?(?:[$£€¥][\d.,]+ )?$/.test(gap ?? ''))
+        last.particle = 'と';
       phrases.push({ start, end, particle: ' ' });
     }
   }

@@ -1,4 +1,5 @@
 import { addDays, addMonths, type CalendarDate, calendarDate, partsOf, weekdayOf } from '@otayori/core/dates';
+import { MONTH_NAME, monthOf } from './date-forms';
 import { numberOf, SMALL_NUMBER } from './numerals';
 import { everywhere, pattern, type Stretch, stretchOf } from './pattern';
 import { ENGLISH_WEEKDAY, WEEKDAY, weekdayIn, YOUBI } from './weekdays';
@@ -31,7 +32,7 @@ const onWeekday: Reckon = (today, { week = '', weekday = '' }) => {
 };
 
 function firstOfMonth(today: CalendarDate, { month, next }: Parts): CalendarDate {
-  const ahead = month ? ((numberOf(month) - partsOf(today).month + 14) % 12) - 2 : Number(Boolean(next));
+  const ahead = month ? ((monthOf(month) - partsOf(today).month + 14) % 12) - 2 : Number(Boolean(next));
   return addMonths(`${today.slice(0, 8)}01`, ahead);
 }
 
@@ -59,7 +60,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
     pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
-  [pattern`\bthe end of (?:the|this) month`, endOfMonth],
+  [pattern`\bthe end of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],
   [
     pattern`(?:明後日|あさって)(?:の?${WEEKDAY}${YOUBI}| ?\(${WEEKDAY}\))?|\bthe day after tomorrow`,
     (today) => addDays(today, 2),

@@ -5,7 +5,7 @@ export const BRINGING = anyOf([
   // 持たせて, 持ってくる, お持ちください, ご持参
   /持たせ|持って(?:き|来|くる|こ[さら]|いき|行き|いく|行く|集合|参加|お越し)|お持ち(?!帰|の|で|し)|ご?持参|携行|お預け/,
   // ご用意ください, 準備をお願いします
-  /ご?(?:用意|準備)(?:を?して(?=、|くだ|お[いき]|いただ|[き来]|持|ほし|ね|あげ|もら)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|する(?:こと|よう)|が必要|をお忘れ|を[。!]?$)/,
+  /ご?(?:用意|準備)(?:くださ|を?して(?=、|くだ|お[いき]|いただ|[き来]|持|ほし|ね|あげ|もら)|[をも]?(?:よろしく)?お願い|ください|願い|いただ[きけく]|の(?:うえ|上|ほど)|しましょう|する(?:こと|よう)|が必要|をお忘れ|を[。!]?$)/,
   // 忘れずに, お忘れになりませんよう
   /(?<=[をも]、?)お?忘れ(?:ず|な[いく]|になりません)/,
   // 着用, はかせて
@@ -36,12 +36,20 @@ export const OTHER_VERB =
 
 /** Words that describe a thing and belong in its name: 汚れてもよい服, 白いタイツ. */
 export const DESCRIBING =
-  /(?:(?:汚|よご|ぬ|濡)れても(?:よ|良|い)い|(?:動き|歩き|脱ぎ着し)やすい|(?:[は履]き|使い)慣れた|[白黒赤青古]い|大きい|小さい|暖かい|新しい|透明な)$/;
+  /(?:(?:汚|よご|ぬ|濡)れても(?:よ|良|い)い|(?:動き|歩き|脱ぎ着し)やすい|(?:[は履]き|使い)慣れた|[白黒赤青古]い|[白黒]っぽい|大きい|小さい|暖かい|新しい|透明な)$/;
 
 /** Asking that something be brought or worn, in English. What is asked for follows. */
 export const ENGLISH_BRINGING =
-  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up )?in|(?:don['’]t|not) forget|remember|come in|(?:should|must|to|child) ha(?:ve|s)(?= an? | their ))\b(?! to\b)/i;
+  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up |your child |them )?in|(?:don['’]t|not) forget|remember|come in|(?:should|must|to|child) ha(?:ve|s)(?= an? | their ))\b(?! to\b)/i;
 
 /** The same in the passive, where the thing stands before: books must be returned. */
 export const ENGLISH_BROUGHT =
-  /\b(?:(?:should|must|can|may|to) be (?:brought|sent|worn|returned|dropped)|(?:is|are) (?:required|needed|due back))\b/i;
+  /\b(?:(?:should|must|can|may|to) be (?:brought|sent|worn|returned|dropped)|(?:is|are|will be) (?:required|needed|due back))\b/i;
+
+/** The end of a sentence that tells the family to do something, whatever its verb. */
+export const INSTRUCTING =
+  /(?:ください(?:ね|ませ)?|お?願い(?:いた)?します|願います|ましょう|こと|てね|ように|回収(?:いた)?します|送ります|必要です)[。!♪ ]*$/;
+
+/** What may be asked of a thing without its leaving home: 確認してください, 記名をお願いします. */
+export const STAYS_HOME =
+  /確認|確かめ|点検|見て|見直|ご覧|切っ|持ち帰|購入|買|販売|配[布付り]|保管|洗っ|洗わ|洗濯|記名|名前|記入|書い|控え|避け|さけ|やめ|遠慮|読[んみ]|数え|整理|練習|調[節整]|選[んび]|検討|注意|気を付|気をつ|相談|連絡|知らせ|申|注文|協力|大切|作っ|遊|食べ|飲ま|ないで|ないよう|ません/;

@@ -38,13 +38,13 @@ const HOUSEHOLD = `
   毛布 ブランケット 座布団 ざぶとん マット カバー 寝袋 洗面 石けん せっけん シャンプー 常備薬 酔い止め 日焼け止め 虫よけ 虫除け
   絆創膏 カイロ うちわ 懐中電灯 ライト カメラ スマートフォン スマホ 携帯電話 バッテリー 印鑑 はんこ 認印 通帳 保険証 母子手帳
   証明書 カード チケット 整理券 入場券 プログラム 写真 現金 小づかい 小遣い こづかい 小銭 抱っこひも どんぐり まつぼっくり 落ち葉
-  毛糸 リボン ストロー 割りばし 割り箸 輪ゴム 洗濯ばさみ ハンガー 材料 プレゼント 日傘 雨傘 損じはがき ベルマーク おてふき 救急箱 数珠 念珠 羽織 荷物 品物 寄贈品 交通費 扇子 懐紙 手鏡 手かがみ ひざ掛け ひざかけ 寝間着 服装 仮装 空き容器 カッター ホチキス 雑誌 ラップ アルミホイル 保護者証 入校証`;
+  毛糸 リボン ストロー 割りばし 割り箸 輪ゴム 洗濯ばさみ ハンガー 材料 プレゼント 日傘 雨傘 ボタン フェルト ビーズ モール たわし スポンジ 短なわ 長なわ さんすうセット 算数セット アルミ缶 飲み水 提供品 色紙 ぬいぐるみ 水泳帽 ポリ袋 損じはがき ベルマーク おてふき 救急箱 数珠 念珠 羽織 荷物 品物 寄贈品 交通費 扇子 懐紙 手鏡 手かがみ ひざ掛け ひざかけ 寝間着 服装 仮装 空き容器 カッター ホチキス 雑誌 ラップ アルミホイル 保護者証 入校証`;
 
 const ENGLISH = `
   lunch snack bottle drink hat cap jacket coat raincoat waterproof wellie boot shoe trainer sneaker sock glove scarf shirt
   uniform kit costume outfit clothes clothing pyjama pajama swimsuit swimwear goggle towel sunscreen sun_cream bag backpack
   rucksack torch flashlight pillow blanket book notebook pencil pen ruler calculator folder laptop instrument recorder apron
-  helmet umbrella toothbrush toiletries medication photo box shorts trousers pants jumper sweater fleece mat slipper toy`;
+  helmet umbrella toothbrush toiletries medication photo box shorts trousers pants top jar rug teddy smock board animal goggles tights leggings dress skirt jumper sweater fleece mat slipper toy`;
 
 export const THINGS = [CLOTHES, MEALS, SCHOOL_THINGS, BAGS, HOUSEHOLD].join(' ');
 
@@ -52,7 +52,7 @@ export const THINGS = [CLOTHES, MEALS, SCHOOL_THINGS, BAGS, HOUSEHOLD].join(' ')
 export const THING_WORD = pattern`${inEitherKana(words(THINGS))}|\b${words(ENGLISH)}(?:e?s)?\b`;
 
 /** Short words and endings that name a thing only at the end of a phrase: ごみ袋, 保護者証, のり. */
-const THING_ENDING = pattern`(?:[袋靴帽服着傘筆箱鉢皿箸薬券証帳紙布巾芯缶瓶具本鈴縄鏡米笛](?<![配分]布|[見日基]本|[到必先帰]着|[検保認]証|風鈴|[沖]縄|汽笛|鼓笛|手紙|欧米)|セット|グッズ|用品|一式|ペン|ゴム|ピン|板|入れ|${words('のり かさ くつ はし くし ふで ひも はち あみ ふく びん ほん しん お金')})$`;
+const THING_ENDING = pattern`(?:[袋靴帽服着傘筆箱鉢皿椀箸薬券証帳紙布巾芯缶瓶具本鈴縄鏡米笛](?<![配分]布|[見日基]本|[到必先帰]着|[検保認]証|風鈴|[沖]縄|汽笛|鼓笛|手紙|欧米)|セット|グッズ|用品|一式|ペン|ゴム|ピン|板|入れ|${words('のり かさ くつ はし くし ふで ひも はち あみ ふく びん ほん しん お金')})$`;
 
 export function isThing(name: string): boolean {
   return THING_WORD.test(name) || THING_ENDING.test(name);

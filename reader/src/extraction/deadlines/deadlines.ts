@@ -1,9 +1,19 @@
 import { findAmounts } from '../../language/amounts';
 import { CONTACT, PAST } from '../../language/cues';
 import { CLOSURE } from '../../language/events';
-import { APPLYING, DEADLINE_WORD, DEBIT, FORM, HANDING_IN, PAYING, PAYMENT, WORK } from '../../language/paperwork';
+import {
+  APPLYING,
+  DEADLINE_WORD,
+  DEBIT,
+  ENGLISH_PAPERWORK,
+  FORM,
+  HANDING_IN,
+  PAYING,
+  PAYMENT,
+  WORK,
+} from '../../language/paperwork';
 import { isEnglish } from '../../language/phrases';
-import { BRINGING, ENGLISH_BROUGHT } from '../../language/requests';
+import { BRINGING } from '../../language/requests';
 import { isThing } from '../../language/things';
 import type { TimeMention } from '../../language/times';
 import { type Clause, clausesOf, isDeadline, within } from '../clauses';
@@ -32,7 +42,7 @@ const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|�
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 const PAID_ON_THE_DAY = /当日[^。]{0,8}(?:集め|集金|徴収|お?支払)/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
-const DATED_BY_EVENT = /の(?:日|当日|前日|際|朝)(?:の朝)?(?:まで)?[には]|(?:当日|初日)(?:の朝)?(?:まで)?に/;
+const DATED_BY_EVENT = /の(?:日|当日|前日|際|朝)(?:の朝)?(?:まで)?[には]|.{2}日には|(?:当日|初日)(?:の朝)?(?:まで)?に/;
 
 /** 調査票に記入し、13日に持たせてください: a paper is handed in, even where the verb is 持たせて. */
 function comesBackFilledIn(statement: Statement, clause: Clause, notice: Notice): boolean {
@@ -62,8 +72,9 @@ export function asksForPaperwork(statement: Statement, clause: Clause, notice: N
     (objects.some(isThing) ? null : (earlier ?? paperBefore(statement, notice)));
   const isPaper = paper !== null && isPaperwork(paper.text);
   if (!paper && !work && /回収/.test(rest)) return false;
-  if (ENGLISH_BROUGHT.test(rest) && englishThings(statement.span).length) return false;
+  if (isEnglish(rest) && !ENGLISH_PAPERWORK.test(rest) && englishThings(statement.span).length) return false;
   if (BRINGING.test(rest) && !HANDING_IN.test(rest)) return isPaper && !/用紙$/.test(paper.text);
+  if (/集め/.test(rest) && /宿題|清書/.test(rest)) return true;
   if (PAYING.test(rest) || APPLYING.test(rest) || DEBIT.test(rest)) return true;
   const isLent =
     paper !== null && !isPaper && isThing(paper.text) && !HANDING_IN.test(rest) && !DEADLINE_WORD.test(rest);
@@ -151,7 +162,7 @@ export function readUndatedDeadlines(notice: Notice, occasions: Occasions): Find
       statement.isSentence &&
       !statement.days.length &&
       DATED_BY_EVENT.test(text) &&
-      HANDING_IN.test(text) &&
+      (HANDING_IN.test(text) || ASKS_BY_THEN.test(text)) &&
       !/連絡|お知らせ/.test(text);
     const name = isAsked && !PAST.test(text) ? paperIn(statement, LIKELY_PAPER) : null;
     const occasion = name && occasions.of(statement, text.replace(name.text, ''));

@@ -37,8 +37,15 @@ function weigh(statement: Statement, phrase: Phrase): number {
   const isObject = /^(?:[をはがも]|について)$/.test(phrase.particle);
   if (NO_PAPER.test(name) || (NO_THING.test(name) && !isPaperwork(name)) || name.length < 2 || phrase.particle === '-')
     return 0;
+  // 積立金を除く残金, 証書を受け取ったお子さま
+  const modifies = /^〼*を(?:除く|含む|受け取った|入れる|書いた)/.test(statement.skeleton.slice(phrase.end));
   if (isPaperwork(name) && (isObject || !ALSO_A_VERB.test(name))) {
-    return SURELY_PAPER + (isObject ? 1.5 : phrase.particle === 'の' ? 0 : 0.5) + (BARE_NAME.test(name) ? 0 : 0.75);
+    return (
+      SURELY_PAPER -
+      (modifies ? 2 : 0) +
+      (isObject ? 1.5 : phrase.particle === 'の' ? 0 : 0.5) +
+      (BARE_NAME.test(name) ? 0 : 0.75)
+    );
   }
   return WORK.test(name.replace(/[\d一二三四五][首点枚部]$/, ''))
     ? LIKELY_PAPER + (isObject ? 0.5 : 0)

@@ -4,12 +4,15 @@ import { isClosure, isRoutine } from '../../language/events';
 import { BARE_NAME } from '../../language/paperwork';
 import type { TimeMention, TimeRole } from '../../language/times';
 import type { Finding, Notice } from '../finding';
+import { subjectOf } from '../naming';
 import type { Occasions } from '../occasions';
 import type { Statement } from '../outline/statement';
 import { join } from '../span';
 
 /** 集合は9時ではなく9時半です */
 const CORRECTION = /ではなく|に変更|に変わ/;
+/** 9時10分までに楽屋口へ。 */
+const BE_THERE_BY = /^までに[^、。]{1,10}(?:へ。?$|[へに](?:お?入り|お?連れ|送って))/;
 /** What a label makes of the hour beside it. */
 const HOUR_LABELS: [TimeRole, RegExp][] = [
   ['meeting', /集合|登[校園]|meet|arriv/i],
@@ -28,6 +31,8 @@ export function hoursOf({ span, label, times, isSentence: isProse }: Statement):
     const role = HOUR_LABELS.find(([, word]) => word.test(label.span.text))?.[0];
     return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));
   }
+  const arrives = times.filter(({ role, end }) => role === 'limit' && BE_THERE_BY.test(span.text.slice(end)));
+  if (arrives.length) return arrives.map((time) => ({ ...time, role: 'meeting' }));
   const startsThen = ({ start }: TimeMention): boolean =>
     !isProse || /^[^、。]{0,12}(?:から|より)/.test(span.text.slice(start));
   return times.filter((time) => (time.role === 'plain' ? startsThen(time) : time.role !== 'limit'));
@@ -57,9 +62,17 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
       label?.span.text === '受付時間' &&
       CONTACT.test(notice.statements[statement.order - 1]?.line.paragraph.text ?? '');
     if (section.isSlip || isOfficeHours || days.length > 1 || !(isDetail || (hours.length && !row))) continue;
-    const event = days[0]
-      ? occasions.on(days[0], span.text)
-      : occasions.of(statement, statement.isSentence ? span.text : '')?.event;
+    const occasion = days[0]
+      ? { event: occasions.on(days[0], span.text), guessed: false }
+      : occasions.of(statement, statement.isSentence ? span.text : '');
+    // 登校時刻は8時15分です, far from any event, is about every day.
+    const event =
+      occasion?.guessed &&
+      statement.isSentence &&
+      subjectOf(section.heading) &&
+      occasion.event?.statement.section !== section
+        ? undefined
+        : occasion?.event;
     if (!event) continue;
     const isSession = (each: Finding): boolean =>
       each.kind === 'event' &&

@@ -24,7 +24,7 @@ export interface NamedEvent {
 
 /** The verb right after a phrase that makes it what takes place: 遠足を行います, 給食が始まります, 公園へ行きます. */
 const TAKES_PLACE = anyOf([
-  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
+  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|やり|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
   /^〼*[がも][^が、。]{0,6}?(?:あり(?!ません)|ござい(?!ません)|始ま|行われ|開かれ|開催|実施|スタート|再開|終[了わ])/,
   /^〼*(?:[へに](?:行き|出かけ|でかけ|参加|出場)|します|いたします)/,
 ]);
@@ -33,13 +33,13 @@ const GOES_THERE = /^〼*へ(?:行き|出かけ|でかけ)/;
 const IS_THE_DAY = /^〼*(?:です|で[、す]|と(?:なり|し|いたし)|になり)/;
 /** After the date, what makes the sentence's topic take place then: 始業式は8月27日です, 試走を28日、本番を… */
 const DATED_PREDICATE =
-  /^[〓〼 の]*(?:(?:[\d二三]日間)?。?$|(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
+  /^[〓〼 の]*(?:(?:[\d二三]日間)?。?$|(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|やり|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
 const ENGLISH_PREDICATE =
-  /^ (?:will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
+  /^,? (?:itself )?(?:which )?(?:runs|will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
 /** 準備のため, 本番に向けて: the reason, not the event. */
 const AS_REASON = /^〼*(?:の|が?ある)?ため|^に(?:向け|伴|備え)|^の(?:練習|準備|様子|代)/;
 /** Words that fit those frames and name no event. */
-const NO_EVENT_NAME = pattern`^(?:${words('祝日 当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始')}|.*(?:[館室場園校中後前用]|期間))$`;
+const NO_EVENT_NAME = pattern`^(?:${words('変更 小雨決行 雨天決行 会 祝日 当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始')}|.*(?:[館室場園校中後前用号]|期間|\d週間))$`;
 /** These name an event only as the sentence's topic: 次回の練習は. */
 const EVERYDAY_ACTIVITY = /^(?:練習|授業|学習|保育|指導|教室|レッスン|遊び)$/;
 
@@ -49,13 +49,16 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
   const after = skeleton.slice(phrase.end, phrase.end + 60);
   const inEnglish = isEnglish(span.text);
   const isSubject = day !== undefined && phrase.end <= day.start && /^(?:[はをが]|について)$/.test(phrase.particle);
+  // あさっての練習は8時半からです
+  const isThatDays = day?.end === phrase.start - 1 && skeleton[day.end] === 'の' && /^は、?〓/.test(after);
   const isTopic = inEnglish
     ? ENGLISH_PREDICATE.test(span.text.slice(phrase.end))
-    : isSubject && DATED_PREDICATE.test(skeleton.slice(day.end));
+    : isThatDays || (isSubject && DATED_PREDICATE.test(skeleton.slice(day.end)));
   const isKnown =
     isEventName(noun) &&
     (!EVERYDAY_ACTIVITY.test(noun) ||
       isTopic ||
+      /^します/.test(after) ||
       (TAKES_PLACE.test(after) && phrases[phrases.indexOf(phrase) - 1]?.particle !== 'の'));
   const isPredicate = IS_THE_DAY.test(after) && (isKnown || phrase.start - (day?.end ?? 0) <= 2);
   const announced =
@@ -77,7 +80,9 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     (isKnown ? 4 : 0) +
     (announced ? 3 : 0) +
     (isTopic && (inEnglish || (phrase.particle === 'は' && phrase.end + 2 >= (day?.start ?? 0))) ? 2.5 : 0) +
-    (CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun) ? 1 : 0);
+    ((CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun)) && phrase.particle !== 'の' ? 1 : 0) +
+    (span.text[phrase.start] === '「' && announced ? 2 : 0) +
+    (phrase.end + 1 === day?.start && phrase.particle === 'の' ? 3 : 0);
   const against = (AS_REASON.test(after) ? 2 : 0) + (phrase.particle === 'の' ? 2.5 : 0) + Math.min(distance, 60) / 61;
   return {
     name: fullName(statement, phrase),

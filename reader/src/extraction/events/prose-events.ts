@@ -1,25 +1,18 @@
-import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, PAST, RULED_OUT } from '../../language/cues';
-import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isClosure, isEventName, LATE_START } from '../../language/events';
-import { anyOf, type Stretch } from '../../language/pattern';
+import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, RULED_OUT } from '../../language/cues';
+import { EVENT_WORD, isClosure, isEventName } from '../../language/events';
+import type { Stretch } from '../../language/pattern';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { BRINGING } from '../../language/requests';
 import { type Clause, clausesOf, within } from '../clauses';
 import { asksForPaperwork } from '../deadlines/deadlines';
-import type { Finding, Notice } from '../finding';
-import { eventTopicOf, sharedWord, subjectOf, wordsAt } from '../naming';
-import type { Occasions } from '../occasions';
+import type { EventNaming, Finding, Notice } from '../finding';
+import { eventTopicOf, sharedWord, subjectOf } from '../naming';
 import type { Statement } from '../outline/statement';
 import { NO_SPAN, type Span, slice, stretchesOf, withWord } from '../span';
+import { dayOffIn } from './days-off';
 import { eventsIn, type NamedEvent } from './event-names';
 
-type Naming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'doubt'>;
-
-/** A sentence that speaks of the day of an event without giving its date. */
-const ON_THAT_DAY = /期間中|当日|この日|の日は/;
-const UNUSUAL_DAY = anyOf([CLOSURE, EARLY_DISMISSAL, LATE_START]);
 const ASKS = /ください|お願い|ましょう|\bplease\b/i;
-
-const isDayOff = (name: Span): boolean => CLOSURE.test(name.text) || EARLY_DISMISSAL.test(name.text);
 
 /** 給食 alone is no event; 給食開始 is. */
 function withVerb(name: Span, predicate: string, sentence: string): Span {
@@ -34,7 +27,7 @@ function withVerb(name: Span, predicate: string, sentence: string): Span {
 }
 
 /** A sentence that names no event may still date the one that its heading or the title names. */
-function borrowed(statement: Statement, text: string, predicate: string, notice: Notice): Naming | null {
+function borrowed(statement: Statement, text: string, predicate: string, notice: Notice): EventNaming | null {
   const topic = eventTopicOf(statement, notice);
   const isLabelled = statement.label?.field === 'when';
   if (!topic || (!isLabelled && (BRINGING.test(predicate) || GIVING.test(predicate)))) return null;
@@ -43,7 +36,8 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
   const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
   const fits =
     isEventName(topic.text) || statement.times.length > 0 || (isOwnHeading && sharedWord(topic.text, text) > 0);
-  if (isLabelled || (isHeld && fits)) return { name: topic, borrowedName: true };
+  const opensItsSection = isOwnHeading && isFirstDay && isEventName(topic.text) && !ASKS.test(predicate);
+  if (isLabelled || opensItsSection || (isHeld && fits)) return { name: topic, borrowedName: true };
   const tellsOfIt =
     (isOwnHeading || sharedWord(topic.text, text) > 0) &&
     isFirstDay &&
@@ -55,31 +49,12 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
     : null;
 }
 
-/** A closure or a changed hour is the news of its day, whatever its reason: 職員研修のため、13時30分下校. */
-function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent | undefined): Naming | null {
-  const text = statement.span.text.slice(clause.start, clause.end);
-  const [phrased] = stretchesOf(
-    text.replace(ASIDE, (aside) => ' '.repeat(aside.length)),
-    UNUSUAL_DAY,
-  );
-  const isPhrase =
-    phrased && (isEnglish(text) || /\d|ありません|停止|休止|遅らせ/.test(text.slice(phrased.start, phrased.end)));
-  const off = eventsIn(statement, clause).find(
-    (each) =>
-      isDayOff(each.name) && (each.phrase === best?.phrase || (each.announced && each.phrase.start >= clause.day.end)),
-  );
-  const name = off
-    ? off.name
-    : isPhrase && slice(statement.span, clause.start + phrased.start, clause.start + phrased.end);
-  if (!name || (best?.isTopic && phrased && clause.start + phrased.end < best.phrase.start)) return null;
-  const reason =
-    best && !isDayOff(best.name) && isEventName(best.name.text)
-      ? best
-      : eventsIn(statement, clause).find(({ isReason }) => isReason);
-  return { name, subject: reason && !name.text.includes(reason.name.text) ? reason.name : undefined };
-}
-
-function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undefined, notice: Notice): Naming | null {
+function namingOf(
+  statement: Statement,
+  clause: Clause,
+  best: NamedEvent | undefined,
+  notice: Notice,
+): EventNaming | null {
   const text = statement.span.text.slice(clause.start, clause.end);
   const predicate = statement.span.text.slice(clause.day.end, clause.end).replace(ASIDE, '');
   const dayOff = dayOffIn(statement, clause, best);
@@ -88,10 +63,27 @@ function namingOf(statement: Statement, clause: Clause, best: NamedEvent | undef
   const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
   if (heading && isFirstDay && isClosure(heading.text) && /ません|不在/.test(predicate))
     return { name: heading, borrowedName: true };
-  if (AS_USUAL.test(text) || /の時間割/.test(text) || CONTACT.test(text) || CANCELLED.test(predicate)) return null;
+  if (
+    AS_USUAL.test(text) ||
+    /の時間割/.test(text) ||
+    CONTACT.test(text.replace('平日', '')) ||
+    CANCELLED.test(predicate)
+  )
+    return null;
   if (best && /^〼*を[^、]{0,8}(?:ため|ので)/.test(statement.skeleton.slice(best.phrase.end))) return null;
-  if (!best?.announced && (RULED_OUT.test(predicate) || /ありません/.test(predicate))) return null;
+  if (!best?.announced && !/予約|申込/.test(predicate) && (RULED_OUT.test(predicate) || /ありません/.test(predicate)))
+    return null;
   if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);
+
+  if (
+    heading &&
+    isEnglish(text) &&
+    isFirstDay &&
+    isEventName(heading.text) &&
+    sharedWord(heading.text, best.name.text) &&
+    heading.text.length >= best.name.text.length
+  )
+    return { name: heading };
 
   // 親子除草作業: 8月22日に校庭の草取りをします
   const isVague = /^(?:lessons?|sessions?|classes|day)$/i.test(best.name.text);
@@ -154,34 +146,4 @@ export function readProseEvents(notice: Notice): Finding[] {
   return notice.statements.flatMap((statement) =>
     clausesOf(statement).flatMap((clause) => eventsAt(statement, clause, notice)),
   );
-}
-
-/** 面談期間中は4時間授業です: a short day that is dated only by its event. */
-export function readUndatedEvents(notice: Notice, occasions: Occasions): Finding[] {
-  return notice.statements.flatMap((statement): Finding[] => {
-    const { span, days, row, times } = statement;
-    if (
-      !statement.isSentence ||
-      days.length ||
-      row ||
-      !ON_THAT_DAY.test(span.text) ||
-      PAST.test(span.text) ||
-      /場合|ありません/.test(span.text)
-    )
-      return [];
-    const phrase = statement.phrases.find((each) => EARLY_DISMISSAL.test(wordsAt(statement, each)));
-    const occasion = phrase && occasions.of(statement, span.text.slice(0, phrase.start));
-    if (!phrase || !occasion) return [];
-    return [
-      {
-        kind: 'event',
-        name: slice(span, phrase.start, phrase.end),
-        day: occasion.day,
-        statement,
-        times,
-        notes: [],
-        parent: occasion.event,
-      },
-    ];
-  });
 }

@@ -8,8 +8,9 @@ import { sharedWord } from '../naming';
 
 const fullName = ({ subject, name }: Finding): string => `${subject?.text ?? ''}${name.text}`;
 const plainName = ({ name }: Finding): string => name.text.replace(ASIDE, '').replace(/[①-⑳ ]|\d日目|^[おご]/g, '');
-const sameAudience = (a: Finding, b: Finding): boolean =>
-  JSON.stringify(findAudience(a.name.text)) === JSON.stringify(findAudience(b.name.text));
+const audienceKey = ({ name, statement }: Finding): string =>
+  JSON.stringify(findAudience(`${name.text} ${statement.line.audience ?? ''}`));
+const sameAudience = (a: Finding, b: Finding): boolean => audienceKey(a) === audienceKey(b);
 const isPayment = (finding: Finding): boolean =>
   PAYMENT.test(finding.name.text) || DEBIT.test(fullName(finding)) || /集金/.test(finding.name.text);
 

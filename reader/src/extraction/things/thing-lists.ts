@@ -72,7 +72,8 @@ export function listedThings(list: Span): Thing[] {
       RULED_OUT.test(bare.text) ||
       asides.some(({ text }) => /^(?:不要|なし)$/.test(text) || (SUPPLIED.test(text) && !RULED_OUT.test(text)));
     const isPlausible =
-      (isThing(name.text) && !/NG$|[てを]$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
+      (isThing(name.text) &&
+        !/NG$|[てを]$|から$|[はを].*(?:使用|用意)$|ます|ません|ください|です|の中$|(?:るもの|る物)$/.test(name.text)) ||
       (/^\p{sc=Han}$/u.test(name.text) &&
         members.length > 2 &&
         !NO_THING.test(name.text) &&

@@ -14,7 +14,7 @@ import { isNote, isThingLine } from '../outline/line-roles';
 import type { Statement } from '../outline/statement';
 import { NO_SPAN, slice } from '../span';
 import { listedThings, type Thing, thingsInRun } from './thing-lists';
-import { type AskedThing, askedThings, asksWithoutNaming, thingsSpokenOf } from './thing-prose';
+import { type AskedThing, askedThings, asksWithoutNaming, hintedThings, thingsSpokenOf } from './thing-prose';
 
 /** 持ち物は水筒と帽子です */
 const LIST_IN_SENTENCE =
@@ -55,6 +55,7 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
     isNote(line) || line.span.text.slice(0, Math.max(0, line.span.text.indexOf(span.text))).includes('※');
   if (label?.field === 'bring' && !isRemark) {
     const asked = statement.isSentence ? askedThings(statement) : [];
+    if (!asked.length && hintedThings(statement).length) return hintedThings(statement);
     return asked.length ? asked : labelledThings(statement, next);
   }
   // The words at a row's day have been read as its entry.
@@ -74,7 +75,10 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
       [previous, next].some((each) => each?.line.bullet === line.bullet && isThingLine(each.line)));
   if (mayBeList && isBulletedList && isThingLine(line)) return labelledThings(statement);
   if (next?.line === line && next.days.length && asksWithoutNaming(next)) return [];
-  if (previous?.line !== line || !asksWithoutNaming(statement)) return askedThings(statement);
+  if (previous?.line !== line || !asksWithoutNaming(statement)) {
+    const asked = askedThings(statement);
+    return asked.length ? asked : hintedThings(statement);
+  }
   const earlier = askedThings(previous);
   return placed(earlier.length ? earlier : thingsSpokenOf(previous), span.text.length);
 }
@@ -112,10 +116,10 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
             (WORK.test(name.text) && /提出/.test(statement.span.text) && !statement.days.length)) &&
           HANDING_IN.test(statement.span.text);
     const things = thingsOf(statement, notice).filter((thing) => !isHandedIn(thing));
-    return things.flatMap(({ name, notes, at }): Finding[] => {
+    return things.flatMap(({ name, notes, at, isHinted }): Finding[] => {
       const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);
       const { day = null, event: parent, guessed, otherDates } = occasion ?? {};
-      if (!day && EVERY_DAY.test(statement.span.text)) return [];
+      if (isHinted ? !day || guessed : !day && EVERY_DAY.test(statement.span.text)) return [];
       return [
         {
           kind: 'bring',
