@@ -71,7 +71,7 @@ function readTable(table: Table, caption: Caption, context: DateContext): DatedT
     some(readDayTable(down, caption, context, 'own')) ??
     readYearPlan(down, context) ??
     readYearPlan(across, context) ??
-    readDayTable(across, caption, context, 'shared') ??
+    some(readDayTable(across, caption, context, 'shared')) ??
     readWeekTable(across, caption, context) ??
     readWeekTable(down, caption, context) ??
     some(readDayTable(down, caption, context, 'shared'))

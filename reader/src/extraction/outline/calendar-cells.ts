@@ -1,12 +1,11 @@
 import { daysBetween } from '@otayori/core/dates';
 import { findAudience } from '../../language/audience';
 import { DISH, EARLY_DISMISSAL, isEventName, isRoutine, LESSON } from '../../language/events';
-import { isThing } from '../../language/things';
 import { findTimes } from '../../language/times';
 import { median } from '../../layout/geometry';
 import type { ScheduleEntry } from '../../schedule/entry';
 import { join, type Span, spanOf } from '../span';
-import { isSentence, type LineLabel, labelIn } from './lines';
+import { type LineLabel, labelIn } from './lines';
 
 /** What a calendar's row or column is for. */
 export type Role =
@@ -47,13 +46,6 @@ export const MARK = /^(?:[^\p{L}\d]|[OoXx0〇一ー])*$/u;
 export const HOURS_ONLY = /^[\d:~ ()頃ごろ時分半]+$/;
 /** A day counts as short if it ends before this, and this many minutes before the usual hour. */
 const EARLY = { before: '14:00', minutes: 45 };
-
-/** 水筒・帽子・せんたくばさみ1こ: a cell that names things and says nothing of them. */
-export function listsThings(text: string): boolean {
-  const words = text.split(/[、・ □]/).filter(Boolean);
-  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ/.test(text);
-  return isBare && words.filter((word) => isThing(word) && !isEventName(word)).length > 0.45 * words.length;
-}
 
 function roleByHeading(heading: Span): Role | undefined {
   const field = labelIn(heading)?.field;

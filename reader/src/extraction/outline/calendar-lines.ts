@@ -7,10 +7,9 @@ import { findTimes } from '../../language/times';
 import type { ScheduleEntry } from '../../schedule/entry';
 import type { Day } from '../days';
 import { join, NO_SPAN, type Span, slice, spanOf, stretchesOf } from '../span';
-import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, listsThings, MARK, type Role } from './calendar-cells';
+import { type Cell, cellsOf, earlyDismissals, HOURS_ONLY, MARK, type Role } from './calendar-cells';
 import { isSentence, type Line, type LineLabel, linesOf } from './lines';
-
-const TICK = /^[○◯〇◎Oo0有要]$/;
+import { listsThings, TICK } from './tables/content';
 
 type RemarkUse = 'entry' | 'hour' | 'things' | 'note';
 
@@ -77,7 +76,7 @@ function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[]
     );
 
   const breaksRoutine = ({ text }: Span): boolean =>
-    [PACKED_LUNCH, CLOSURE, EARLY_DISMISSAL].some((sign) => sign.test(text));
+    [PACKED_LUNCH, BROUGHT, CLOSURE, EARLY_DISMISSAL].some((sign) => sign.test(text));
   const short = cells.filter((cell) => early.has(cell));
   const saysShort = [...events, ...having('remark')].some(({ span }) => EARLY_DISMISSAL.test(span.text));
   const dismissal = short.slice(0, 1).flatMap((cell) => {

@@ -44,6 +44,8 @@ class Outliner implements Outline {
   private headingLine: Line | null = null;
   private label: LineLabel | null = null;
   private labelStandsAlone = false;
+  /** The label is one row's own, and ends with that row. */
+  private labelHangs = false;
   private row: Row | null = null;
   private month: number | null = null;
   private readonly issue: Calendar;
@@ -166,6 +168,7 @@ class Outliner implements Outline {
         !line.label.qualifier.text &&
         line.span.text !== '';
       if (!repeats) [this.label, this.labelStandsAlone] = [line.label, !line.span.text];
+      this.labelHangs = line.hanging && this.row !== null;
       this.month = monthIn(line.label.qualifier.text) ?? this.month;
     } else if (line.day || (!line.hanging && !awaitsValue)) {
       const isList =
@@ -176,6 +179,15 @@ class Outliner implements Outline {
       const endsList = isSentence(line.span.text) && !isNote(line) && !line.bullet;
       if (!isList || !(isNear || isMoreThings) || endsList || line.day) this.label = null;
     }
+  }
+
+  /** Whether the words at a date are one more member of the list under the label. */
+  private fitsList(words: string): boolean {
+    return (
+      endsInThing(words) ||
+      FORM.test(words) ||
+      (this.label?.field === 'handIn' && this.labelStandsAlone && !isEventName(words))
+    );
   }
 
   private keepRow(line: Line, previous: Line | undefined): void {
@@ -215,7 +227,7 @@ class Outliner implements Outline {
       !line.hanging &&
       (this.statements.at(-1)?.span.text || parts.some(({ words }) => isEventName(words.text))) &&
       ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
-      !parts.every(({ words }) => endsInThing(words.text) || FORM.test(words.text))
+      (this.labelHangs || !parts.every(({ words }) => this.fitsList(words.text)))
     )
       this.label = null;
     for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {

@@ -1,5 +1,5 @@
 import { SESSION } from '../../language/entries';
-import { EVENT_WORD, isEventName } from '../../language/events';
+import { EVENT_WORD, isEventName, isRoutine } from '../../language/events';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { eventsIn } from '../events/event-names';
 import type { Finding, Notice } from '../finding';
@@ -18,6 +18,12 @@ function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
   const entries = section.statements.filter((each) => each.row?.statements[0] === each);
   const areEvents = !isEventName(notice.subject?.text ?? '') || entries.some(({ span }) => isEventName(span.text));
   return (inCalendar || entries.length >= SHORTEST_LIST) && areEvents;
+}
+
+/** A list of names or districts under 旗当番のお知らせ, none of which says alone what happens. */
+function isRota({ section }: Row, notice: Notice): boolean {
+  const entries = section.statements.filter((each) => each.row?.statements[0] === each);
+  return !notice.isPeriodical && !entries.some(({ span }) => isEventName(span.text) || isRoutine(span.text));
 }
 
 /** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
@@ -39,10 +45,12 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
   const inList = isInList(row, notice);
   const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
   const topic =
-    row.inCalendar && inList ? null : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
+    row.inCalendar && inList && !isRota(row, notice)
+      ? null
+      : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
   if (own.text) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
-    if (SESSION.test(own.text)) return { name: own, subject };
+    if (SESSION.test(own.text) || (inList && isRota(row, notice))) return { name: own, subject };
     const isUnder = !row.nameLeads && !inList && row.statements[0]?.span.text === '' && isEventName(topic?.text ?? '');
     if (
       (isUnder ? EVENT_WORD.test(own.text) : isEventName(own.text)) ||

@@ -1,6 +1,6 @@
 import { findAmounts } from '../../language/amounts';
 import { AS_USUAL, CANCELLED, CONTACT, FORMER_BEFORE, RAIN } from '../../language/cues';
-import { IF_IT_RAINS, OPENING } from '../../language/entries';
+import { IF_IT_RAINS, OPENING, SESSION } from '../../language/entries';
 import { CLOSURE, isEventName, isRoutine } from '../../language/events';
 import type { Field } from '../../language/fields';
 import { ORGANISATION } from '../../language/headings';
@@ -67,8 +67,11 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
     ![FORM, PAYMENT, WORK, APPLYING].some((sign) => sign.test(words));
   const inWords = /[をは]/.test(statement.skeleton) ? paperIn(statement, SURELY_PAPER) : null;
   const [amount] = [...row.statements, statement.line].flatMap(({ span }) => findAmounts(span.text));
-  const named = deadlineNamed(isRemark ? NO_SPAN : (inWords ?? piece.name), label, statement, notice);
-  return { ...named, day: lastDayOf(row.day), times: piece.times, notes: piece.notes, amountYen: amount?.yen };
+  // 第4回 and Aコース say which deadline it is, but not what is due.
+  const isSession = SESSION.test(words.replace(/回収|提出|まで/g, ''));
+  const named = deadlineNamed(isRemark || isSession ? NO_SPAN : (inWords ?? piece.name), label, statement, notice);
+  const notes = isSession ? [piece.name, ...piece.notes] : piece.notes;
+  return { ...named, day: lastDayOf(row.day), times: piece.times, notes, amountYen: amount?.yen };
 }
 
 /** Words at a day that ask nothing of the family. */
@@ -120,13 +123,25 @@ function findingsAt(row: Row, notice: Notice): Finding[] {
     !head.name.text &&
     rest[0] &&
     (field === 'deadline' ||
+      field === 'handIn' ||
       (!row.inCalendar && DUE_HEADING.test(row.section.heading?.text ?? '')) ||
       (row.isLimit && WORK.test(rest[0].name.text)));
+  // Beside a list of things to bring, ドッジボール is what the day is for.
+  const thingIsName =
+    !head.name.text &&
+    rest.length === 1 &&
+    !row.inCalendar &&
+    row.statements.some(({ line }) => line.hanging && line.label?.field === 'bring');
   const isOnlyOthers =
     !head.name.text &&
     rest.length > 0 &&
     (row.isLimit || rest[0]?.kind === 'submit' || (!head.times.length && !row.label));
-  const pieces = thingIsDue ? [{ ...head, name: (rest[0] as Piece).name }] : isOnlyOthers ? rest : [head, ...rest];
+  const pieces =
+    thingIsDue || (thingIsName && rest[0]?.kind === 'bring')
+      ? [{ ...head, name: (rest[0] as Piece).name }]
+      : isOnlyOthers
+        ? rest
+        : [head, ...rest];
   return pieces.flatMap((piece) => {
     const paragraph = piece.name.letters[0]?.paragraph;
     return findingsOf(piece, row, entries.find(({ line }) => line.paragraph === paragraph) ?? first, notice);

@@ -48,10 +48,12 @@ function columnOf(headings: Slot[], slots: Slot[]): Column {
   const label = headings.findLast(({ asLabel }) => asLabel)?.asLabel ?? null;
   const column = { heading: join(headings.map(({ span }) => span)), label, content };
   if (!label) return column;
-  if (WHERE_AND_HOW.test(label.span.text)) return { ...column, label: { ...label, field: 'remark' } };
+
   // 申込 over days gives deadlines, and 日程 over events their names.
   if (content === 'day' && label.field === 'handIn') return { ...column, label: { ...label, field: 'deadline' } };
-  if (content === 'event' && label.field === 'when') return { ...column, label: { ...label, field: 'name' } };
+  if (WHERE_AND_HOW.test(label.span.text)) return { ...column, label: { ...label, field: 'remark' } };
+  if (content === 'event' && ['when', 'audience'].includes(label.field))
+    return { ...column, label: { ...label, field: 'name' } };
   return column;
 }
 
@@ -65,14 +67,12 @@ export function recordsOf(grid: Grid, isHeaded: boolean): Records {
     columns
       .flatMap(({ heading }, at) => (row[at] === slot && findAudience(heading.text) ? heading.text : []))
       .join(' ');
-  const rows = grid
-    .slice(depth)
-    .map((row) =>
-      filled(row).map((slot) => ({
-        ...slot,
-        column: columns[row.indexOf(slot)] as Column,
-        whom: gradesOver(row, slot),
-      })),
-    );
+  const rows = grid.slice(depth).map((row) =>
+    filled(row).map((slot) => ({
+      ...slot,
+      column: columns[row.indexOf(slot)] as Column,
+      whom: gradesOver(row, slot),
+    })),
+  );
   return { columns, rows };
 }

@@ -1,12 +1,12 @@
 import { findAmounts } from '../../../language/amounts';
 import { findAudience } from '../../../language/audience';
 import { findDates } from '../../../language/dates';
-import { HANDED_IN, HOUR_WORDS } from '../../../language/entries';
+import { HANDED_IN, HOUR_WORDS, STEP } from '../../../language/entries';
 import { DISH, endsInEvent, isEventName, LESSON } from '../../../language/events';
 import { DEADLINE_WORD, DEBIT } from '../../../language/paperwork';
 import { blotted, everywhere, madeOf } from '../../../language/pattern';
 import { ASIDE } from '../../../language/phrases';
-import { isThing } from '../../../language/things';
+import { endsInThing } from '../../../language/things';
 import { findTimes } from '../../../language/times';
 import { weekdayIn } from '../../../language/weekdays';
 import { commonest } from '../../../schedule/fields';
@@ -18,23 +18,31 @@ export const TICK = /^(?:[○◯〇◎●Oo0有要✓]|あり|必要|いる|持�
 /** A tick box, a row's number, a dash, a quantity, a yes or a no. */
 const MARK =
   /^[^\p{L}]{0,3}$|^\d{1,2}[組式枚本個足着冊]$|^[ロ口レOoXx〇一ー有無要]$|^(?:あり|なし|必要|不要|いる|いらない|未定|yes|no)$/iu;
-/** 第4回, STEP 2, 一次, Aコース, 10月分: they tell one row from another and no more. */
-const STEP =
-  /^(?:第?[\d一二三]+(?:回目?|期|次|部|日目|学期|週目?|月分)|(?:step|ステップ|week) ?\d+|[A-Z](?:コース|日程|班)|[前後][期半])$/i;
+/^(?:第?[\d一二三]+(?:回目?|期|次|部|日目|学期|週目?|月分)|(?:step|ステップ|week) ?\d+|[A-Z](?:コース|日程|班)|[前後][期半])$/i;
+const IS_STEP = madeOf(STEP);
 const AUDIENCE = madeOf(
   /全(?:学年|員|校|園児|児童|クラス)?|新?[小中]?[\d・~、,]+(?:年生?|歳児?|組)(?:以上|以下)?|年[少中長]組?|[低中高]学年|(?:希望|該当)者|保護者|[小中]学生|[男女]子|[^ ・、]{1,5}(?:組|ぐみ)|のみ|だれでも|\ball\b|(?:years?|grades?) [\d-]+|[ ・、()]/iu,
 );
 const PLACE =
   /(?:(?<!教)室|各教室|館|ホール|[校園]庭|公園|グラウンド|センター|プラザ|駅前?|門|[動球会広技車]場|コート|スタジオ|\b(?:hall|gym|room|library))$/i;
 
+const QUANTITY = /[\d一二三]+[^\d]{0,3}$/;
+
+export const wordsIn = (text: string): string[] =>
+  text
+    .replace(ASIDE, '')
+    .split(/[、・□,]|(?<![a-z]) /i)
+    .map((word) => word.trim())
+    .filter(Boolean);
+
 /** 水筒・帽子・せんたくばさみ1こ: a cell that names things and says nothing of them. */
 export function listsThings(text: string): boolean {
-  const words = text
-    .replace(ASIDE, '')
-    .split(/[、・ □,]/)
-    .filter(Boolean);
-  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ|集計|整理|点検/.test(text);
-  return isBare && words.filter((word) => isThing(word) && !isEventName(word)).length > 0.45 * words.length;
+  const words = wordsIn(text);
+  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ/.test(text);
+  return (
+    isBare &&
+    words.filter((word) => endsInThing(word.replace(QUANTITY, '')) && !endsInEvent(word)).length > 0.45 * words.length
+  );
 }
 
 const isOnly = (text: string, figures: Parameters<typeof blotted>[1]): boolean =>
@@ -50,10 +58,11 @@ const SIGNS = [
   ['weekday', (text) => weekdayIn(text) !== null],
   ['hour', (text) => isOnly(text, findTimes(text))],
   ['sum', (text) => isOnly(text, findAmounts(text)) || /^(?:[$£€] ?[\d,.]+|\d{1,3},\d{3})$/.test(text)],
-  ['step', (text) => STEP.test(text)],
+  ['step', (text) => IS_STEP.test(text)],
   ['audience', (text) => AUDIENCE.test(text)],
   ['sentence', isSentence],
   ['lesson', (text) => LESSON.test(text)],
+  ['things', (text) => wordsIn(text).filter(endsInThing).length > 1 && listsThings(text)],
   [
     'paper',
     (text) =>

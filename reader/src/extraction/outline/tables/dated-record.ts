@@ -1,5 +1,6 @@
 import { findAudience } from '../../../language/audience';
 import { findDates } from '../../../language/dates';
+import { BROUGHT } from '../../../language/entries';
 import type { Field } from '../../../language/fields';
 import { findTimes } from '../../../language/times';
 import { join, NO_SPAN, type Span, slice } from '../../span';
@@ -85,7 +86,7 @@ function detailsOf(values: Value[], isDue: boolean): { details: Line[]; notes: V
     if (field && field !== 'remark' && field !== 'place') return cellLines(value, column.label, true);
     if (field !== 'place' && !isDue && listsThings(span.text)) return cellLines(value, unworded('bring'), true);
     if (content === 'sum') return cellLines(value, unworded('fee'), true);
-    if (content === 'sentence' || /\d|持参|持って|忘れ|弁当/.test(span.text))
+    if (content === 'sentence' || /\d|弁当/.test(span.text) || BROUGHT.test(span.text))
       return cellLines(value, column.label, true);
     notes.push(value);
     return [];

@@ -1,23 +1,24 @@
 import { join } from '../../span';
 import type { Line } from '../lines';
 import { type Column, type Records, unworded, type Value } from './columns';
-import { contentOf } from './content';
+import { contentOf, wordsIn } from './content';
 import { cellLines } from './dated-record';
 
 /** Over a table of things that nobody is asked to bring. */
-const OTHER_THINGS = /販売|価格|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|購入しま|用意します|寄贈/;
+const OTHER_THINGS = /販売|価格|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|購入しま|用意します|回収/;
 
-/** The columns that list things. Of 大きいかばん | 着替え, the one that repeats itself only groups the other. */
+/** The columns that list things. Of 大きいかばん | 着替え, the first only groups the other: it repeats itself, or the other's cells are lists. */
 function thingColumns({ columns, rows }: Records): Column[] {
-  const repeats = (column: Column): boolean => {
-    const texts = rows.flat().flatMap((value) => (value.column === column ? value.span.text : []));
-    return new Set(texts).size <= 0.6 * texts.length;
-  };
+  const textsIn = (column: Column): string[] =>
+    rows.flat().flatMap((value) => (value.column === column ? value.span.text : []));
+  const variety = (column: Column): number => new Set(textsIn(column).flatMap(wordsIn)).size;
   const listing = columns.filter(
     ({ label, content }) => label?.field === 'bring' || (content === 'things' && (!label || label.field === 'name')),
   );
   const headed = listing.filter(({ label }) => label);
-  return headed.length > 0 ? headed : listing.filter((column) => column === listing.at(-1) || !repeats(column));
+  return headed.length > 0
+    ? headed
+    : listing.filter((column, at) => at > 0 || variety(column) > 0.6 * variety(listing[1] ?? column));
 }
 
 /** The lines of a table without days that lists things, each with its row's remark, grade and event; else null. */
@@ -25,7 +26,19 @@ export function packingLines(records: Records, lead: string): Line[] | null {
   const listing = thingColumns(records);
   const isAsked = listing.some(({ label }) => label?.field === 'bring');
   const isPriced = records.columns.some(({ content }) => content === 'sum');
-  if (listing.length === 0 || (!isAsked && (isPriced || OTHER_THINGS.test(lead)))) return null;
+  if (
+    listing.length === 0 ||
+    (!isAsked &&
+      (isPriced ||
+        OTHER_THINGS.test(
+          lead +
+            records.rows
+              .slice(0, 1)
+              .flat()
+              .map(({ span, column }) => column.heading.text + span.text),
+        )))
+  )
+    return null;
   const isListed = ({ column }: Value): boolean => listing.includes(column);
   return records.rows.flatMap((values) =>
     values.flatMap((value, at) => {
@@ -33,7 +46,8 @@ export function packingLines(records: Records, lead: string): Line[] | null {
       if (column.label?.field === 'leaveAtHome') return cellLines(value, column.label, false);
       if (!isListed(value) || content === 'mark') return [];
       const before = values.slice(0, at).filter((other) => !isListed(other));
-      if (before.some(({ asLabel }) => asLabel?.field === 'leaveAtHome')) return [];
+      if (before.some(({ asLabel, span }) => asLabel?.field === 'leaveAtHome' || /ない$|不要|禁止/.test(span.text)))
+        return [];
       const next = values.slice(at + 1).find((other) => other.content !== 'mark');
       const occasion = [...before.map(({ span }) => span), column.heading].filter(
         ({ text }) => contentOf(text) === 'event',

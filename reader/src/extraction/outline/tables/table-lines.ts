@@ -33,8 +33,9 @@ function sideBySide(values: Value[], { columns }: Records): Value[][] {
 
 function recordLines(records: Records, lead: string): Line[] {
   const isDay = ({ content }: Value): boolean => content === 'day';
+  const isPaper = ({ content, column }: Value): boolean => content === 'paper' && column.label?.field !== 'remark';
   const packing = records.columns.some(({ content }) => content === 'day') ? null : packingLines(records, lead);
-  const listsPapers = records.columns.some(({ content, label }) => content === 'paper' && label?.field !== 'remark');
+  const listsPapers = records.rows.filter((values) => values.some(isPaper)).length > 0.6 * records.rows.length;
   return (
     packing ??
     records.rows
