@@ -9,6 +9,7 @@ import {
   QUESTION,
   RAIN,
 } from '../language/cues';
+import { OPENING } from '../language/entries';
 import { CLOSURE } from '../language/events';
 import { APPLYING, DEADLINE_WORD, DEBIT, FORM, HANDING_IN, PAYING } from '../language/paperwork';
 import type { Stretch } from '../language/pattern';
@@ -83,7 +84,11 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
     /^に(?!は)/.test(request)
   )
     return 'idle';
-  if (/\b(?:sign-?up|registration|booking)s? opens? on $/i.test(before)) return 'idle';
+  if (
+    /\b(?:sign-?up|registration|booking)s? opens? on $/i.test(before) ||
+    (!day.endDate && after.search(OPENING) === 0)
+  )
+    return 'idle';
   if (day.endDate) {
     const isWindow =
       /^(?:まで)?(?:の間|の期間内?|中)?に/.test(after) && (BRINGING.test(request) || /お願い/.test(request));
@@ -95,7 +100,11 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
       asksOnTheDay(before, request, statement);
     return (isWindow || isToApply) && !CLOSURE.test(after) ? 'limit' : 'plain';
   }
-  if (UNTIL_AFTER.test(skeleton.slice(day.end, end)) || BY_BEFORE.test(skeleton.slice(start, day.start)))
+  if (
+    UNTIL_AFTER.test(skeleton.slice(day.end, end)) ||
+    /^(?:まで\)|を過ぎ)/.test(after) ||
+    BY_BEFORE.test(skeleton.slice(start, day.start))
+  )
     return 'limit';
   if (
     DEADLINE_WORD.test(before + after) ||
@@ -129,7 +138,11 @@ function cutBetween(skeleton: string, first: DayMention, second: DayMention): nu
   const comma = stretchesOf(between, /(?<![はも]|ため)、|[,;] (?!which|who)(?:and )?| and (?=the |return |please )/).at(
     -1,
   );
-  return first.end + (bracket?.length ?? comma?.end ?? /^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0);
+  const noun = /^の[名\p{sc=Han}ァ-ヺー]+/u.exec(between)?.[0];
+  return (
+    first.end +
+    (bracket?.length ?? comma?.end ?? noun?.length ?? /^(?:までに?|[にはで]|から)*/.exec(between)?.[0].length ?? 0)
+  );
 }
 
 /** A sentence's days, each with its clause. The one after a former date has moved from it. */
@@ -147,7 +160,7 @@ export function clausesOf(statement: Statement): Clause[] {
     second &&
     second.role !== 'rain' &&
     CHANGE.test(span.text.slice(second.day.end)) &&
-    /^[のにを]/.test(span.text.slice(first.day.end));
+    /^(?:[のにを]|は.*(?:な[いくかっ]|ず|ため|ので))/.test(span.text.slice(first.day.end, first.end));
   if (isMoved) first.role = 'former';
   // 26日は、24日の発表会の代休です: the second day only helps to name the first.
   const named = second && statement.phrases.find(({ start }) => start === second.day.end + 1);

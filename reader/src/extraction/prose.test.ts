@@ -231,7 +231,10 @@ describe('things are asked for, each on the day of its event', () => {
 
 describe('English letters read alike', () => {
   test.each([
-    ['On Friday, October 9, students may come to school in pajamas for Pajama Day.', ['event 10-09 Pajama Day']],
+    [
+      'On Friday, October 9, students may come to school in pajamas for Pajama Day.',
+      ['event 10-09 Pajama Day', 'bring 10-09 pajamas'],
+    ],
     [
       'Wednesday, October 14 is an early release day. Dismissal is at 12:30 p.m.',
       ['event 10-14 12:30 early release day'],

@@ -2,8 +2,8 @@ import { anyOf, madeOf, pattern, words } from './pattern';
 
 /** What is left of "午前9時15分集合" or "開演 13:30" once the hour has become 〓. */
 export const HOUR_WORDS = anyOf([
-  /(?<=〓)[ ~]*(?:から|より|まで|頃|ごろ|に|の間)*(?: ?(?:現地|駅前?|園庭|校庭|学校)?(?:集合|開[始場演会式所席園]|受付|解散|出発|終了|登[校園所]|スタート|キックオフ)(?:予定|時[間刻])?)?(?:です)?/,
-  /(?:集合|開[始場演会式]|受付|解散|出発|終了|各日|\b(?:at|from|by|open|start))(?:時[間刻])?[は :]*(?=〓)/,
+  /(?<=〓)[ ~]*(?:から|より|まで|頃|ごろ|に|の間)*(?: ?(?:現地|駅前?|園庭|校庭|学校|試合|競技)?(?:集合|開[始場演会式所席園]|受付|解散|出発|終了|登[校園所]|スタート|キックオフ)(?:予定|時[間刻])?)?(?:です)?/,
+  /(?:集合|[開閉]会式|閉[会式]|開[始場演会式]|受付|解散|出発|終了|各日|\b(?:at|from|by|open|start))(?:時[間刻])?[は :]*(?=〓)/,
 ]);
 
 /** Words beside a date that name nothing: 2校時, 1泊2日, 雨天決行, or a stray letter. */
@@ -47,3 +47,12 @@ export const OPENING = /(?:受付|申込|募集|販売|配[布付])(?:の?開始
 
 /** After a date, a condition on that day and no rain date: 5月24日雨天の場合. */
 export const IF_IT_RAINS = /^[もが]?(?:雨|荒)天の(?:場合|時|とき)$/;
+
+/** A place, and no closure of it: 市営第二球場, 多目的ホール, 市民プラザ 3F. */
+export const PLACE =
+  /^(?!.*(?:休|閉|開[館室])).*(?:(?<!教)室|各教室|館|ホール|[校園]庭|公園|グラウンド|センター|プラザ|駅前?|門|[動球会広技車]場|コート|スタジオ|\b(?:hall|gym|room|library)) ?(?:\d(?:F|階))?$/i;
+
+/** What fills the ordinary hours of a day at a nursery or an after-school club. */
+export const FREE_PLAY = madeOf(
+  /(?:自由|外|室内|戸外)(?:遊び|あそび|時間)|学習(?:タイム|時間)?|宿題|おやつ|お?昼寝|午睡|[・、 ]/,
+);

@@ -22,13 +22,13 @@ const ENGLISH_OCCASIONS = `
 export const CLOSURE = anyOf([
   pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|(?<![分昼中業間])休み(?!時間|明け|中|前|帳)`,
   /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし|[はを]?(?:停止|休止))/,
-  /\bno (?:school|class|lesson|practice)|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
+  /\bno (?:after-school )?(?:school|class(?:es)?|lessons?|practice|clubs?)|pupil-free|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);
 
 /** Days on which children come home early: 4時間授業, 午前保育, 13:10下校. */
 export const EARLY_DISMISSAL = anyOf([
   /[1-5一二三四五] ?(?:時間|校時|時限)(?:授業|日課)|午前(?:中?授業|保育|日課|降園)|半日(?:保育|授業)|短縮(?:授業|日課|保育)|早帰り|給食後(?:下校|降園)/,
-  /(?:一斉|集団)下校|\d{1,2}[:時](?:\d\d分?|半)?(?:頃|ごろ)?に? ?(?:完全)?(?:下校|降園)|[時分半] ?(?:下校|降園)|\d{1,2}時(?:\d\d分|半)?(?:まで)?の?お迎え(?=にご|です|とな|を?お願)|(?:下校|降園)(?:時[刻間])? ?\d/,
+  /(?:一斉|集団)下校|\d{1,2}[:時](?:\d\d分?|半)?(?:頃|ごろ)?に? ?(?:完全)?(?:下校|降園)|[時分半] ?(?:下校|降園)|\d{1,2}時(?:\d\d分|半)?(?:まで)?の?お迎え(?=$|にご|です|とな|を?お願)|(?:下校|降園)(?:時[刻間])? ?\d/,
   /early (?:dismissal|release|finish|closure)|(?:school|class(?:es)?) (?:will )?(?:finish|end|close|be dismissed|dismiss)(?:e?s)? early|half[- ]day|minimum day/,
 ]);
 

@@ -31,7 +31,7 @@ export const ADDRESSEE = /(?:各位|[様殿]へ?|さまへ?|みなさんへ?|皆
 
 /** The line along which a reply slip is cut off. */
 export const CUT_LINE =
-  /(?<!\p{L})[きキ切] ?[りリ]? ?[とト取] ?[りリ] ?(?:線|せん)?(?![\p{L}、])|✂|cut (?:here|along)|tear[- ]off|detach/iu;
+  /(?<!\p{L})[きキ切] ?[りリ]? ?[とト取] ?[りリ] ?(?:線|せん)?(?![\p{L}、])|^切り取って|✂|cut (?:here|along)|tear[- ]off|detach/iu;
 
 /** Parts of a paper or a web page whose days and things are not the family's business. */
 export const IDLE_HEADING =

@@ -13,16 +13,16 @@ export const PAYMENT =
 
 export const ENGLISH_PAPERWORK = pattern`\b${words(`
   form slip consent waiver application registration survey questionnaire order rsvp reply response contract agreement sign-up booking
-  fee payment balance deposit tuition contribution donation cost money dues invoice homework project essay entry entries
+  fee payment balance deposit tuition contribution donation cost money dues invoice report_card homework project essay entry entries
 `)}s?\b`;
 
 /** Money taken from the family's account: 引き落とし, 口座振替; never 振替休日. */
 export const DEBIT =
-  /引落|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|(?<=[費代料謝円][はを][^。]{0,18}に)振替(?=と|ま|さ|で)|direct debit|debited|withdrawn|deducted|auto-?pay/i;
+  /引落|自動払込|(?<!授業の?|レッスンの?)振替(?!休|授業|レッスン|練習|保育|え?の?お休み|登[校園])(?<=(?:口座|[費代料金謝再]|回目?|分)の? ?振替)|振替(?:予定)?日|(?<=口座[^。]{0,6})振替|(?<=[費代料謝円][はを][^。]{0,18}に)振替(?=と|ま|さ|で)|direct debit|debited|withdrawn|deducted|auto-?pay/i;
 
 /** Asking for money. */
 export const PAYING =
-  /支払|納入|納付|お納め|納め[てる]|振込|入金|集金|徴収|(?<=[費代料円金][^。]{0,30})(?:いただき|いただいたし|お預かりし|申し受け)ます|(?<=[費代料円金][^。]{0,30})集め(?:ます|させ)|\bpa(?:y|id|yable)\b/i;
+  /支払|納入(?!が)|納付|お納め|納め[てる]|振込|入金|集金|徴収|(?<=[費代料円金][^。]{0,30})(?:いただき|いただいたし|お預かりし|申し受け)ます|(?<=[費代料円金][^。]{0,30})集め(?:ます|させ)|\bpa(?:y|id|yable)\b/i;
 
 /** Asking for a reply or an application. */
 export const APPLYING =
@@ -37,12 +37,12 @@ export const HANDING_IN = anyOf([
 
 /** A word that makes its date a last day. */
 export const DEADLINE_WORD =
-  /締切|期限|が最終日|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes)\b/i;
+  /締切|期限|が最終日|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes|close on)\b/i;
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
 export const BARE_NAME = madeOf(
   pattern`^(?:[おご]|この|本)|${words(`
-    参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 フォーム アンケート カード
+    参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 返信 フォーム アンケート カード
     はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 届け出 口座 振替 引落 締切 期限 期間 物 要 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
     rsvp sign up register apply pay _ form forms slip fee fees payment reply cost balance deposit
   `)}`,

@@ -52,7 +52,7 @@ const ENGLISH_GRAMMAR = pattern`^${words(`
   is are was were be been being will would shall should must can may has have had do does on in at by to for from with of until before after
   during through and or but so as if when which who than later also next last held take takes place begin begins start starts end ends
   return returned submit submitted send sent complete completed sign signed pay paid bring hand collected due moved postponed rescheduled
-  resume resumes reopen reopens finishes run runs turned turn join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
+  itself resume resumes reopen reopens finishes run runs turned turn join invite invited hold host hosting attend going go remember note know let us forget ensure make sure annual
 `)}$`;
 
 export function isEnglish(text: string): boolean {

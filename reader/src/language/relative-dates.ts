@@ -60,7 +60,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
     pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
-  [pattern`\bthe end of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],
+  [pattern`\bthe (?:end|last day) of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],
   [
     pattern`(?:明後日|あさって)(?:の?${WEEKDAY}${YOUBI}| ?\(${WEEKDAY}\))?|\bthe day after tomorrow`,
     (today) => addDays(today, 2),

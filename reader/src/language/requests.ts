@@ -17,9 +17,9 @@ export const MAYBE_BRINGING = anyOf([
   // 忘れずに, が必要です, を使います
   /お?忘れ(?:ず|な[いく]|た場合|ると)|必要(?:です|と|に)|[い要]ります|使います|使用します|使う予定/,
   // をお願いします, 提出, 返却, 追加
-  /お願い|提出|お出し|出して|お届け|届けて|返却(?!日|期)|返し[てま]|お返し(?!(?:いた)?しま)|お預かり(?:いた)?します|着ての|お?戻し|運んで|搬入|運び[入込]|置かせて|補充|追加|だけで(?:大丈夫|結構|かまい)|ご?提示|集め(?:ます|て[いお])|入れて(?:くだ|お[いき])/,
+  /お願い|提出|お出し|出して|お届け|届けて|返却(?!日|期)|返し[てま]|お返し(?!(?:いた)?しま)|お預かり(?:いた)?します|着ての|お?戻し|運んで|搬入|運び[入込]|置かせて|お貸し(?:く|いただ)|お入れく|補充|追加|だけで(?:大丈夫|結構|かまい)|ご?提示|集め(?:ます|て[いお])|入れて(?:くだ|お[いき])/,
   // 運動靴で登園, 鈴を付けて登校, 帽子をかぶります
-  /(?<=[でて]、?)(?:登[校園所]|お越し|ご?参加|[来き]て|[来き]ましょう|集合|おいで|いらして|過ごし)|[は履]きま[すし]|着ま[すし]|かぶりま[すし]|持って(?:、|くだ)|(?:着|[は履]い|かぶっ)て、/,
+  /(?<=[服着]で)行います|(?<=[でて][、の]?)(?:登[校園所]|お越し|ご?参加|[来き]て|[来き]ましょう|集合|おいで|いらして|ご来[校園場]|過ごし)|[は履]きま[すし]|着ま[すし]|かぶりま[すし]|持って(?:、|くだ)|(?:着|[は履]い|かぶっ)て、/,
 ]);
 
 /** After a request's verb, what turns it round: 持たせないで, ご用意は不要, 持参には及びません. */
@@ -28,11 +28,11 @@ export const NOT_AFTER_ALL =
 
 /** What is done to a thing before it is brought, and so leaves it the thing meant: 洗って, 記名の上, 袋に入れて. */
 export const PREPARING =
-  /(?:(?:名前|なまえ|印|はんこ|サイン|記名|洗濯|丸付け|充電)を?)?(?:洗[っい]|乾か[しせ]|かわかし|記名し?|書[いき]|かい|入れ|いれ|詰め|まとめ(?:にし)?|付け|つけ|貼[っり]|集め|たたん|切[っり]|開[いき]|[そ揃]ろ?え|用意し?|準備し?|購入し?|充電し|押し|おし|記入し?|添え|[す捨]て|[は履]い|着|かぶ[っり]|はさん|持っ|縫い|すませ|済ませ|確認し?|を?し)(?:ていただき|いただき|てから|[てで]|の(?:うえ|上)|(?=、))、?/;
+  /(?:(?:名前|なまえ|印|はんこ|サイン|記名|洗濯|丸付け|充電)を?)?(?:洗[っい]|乾か[しせ]|かわかし|記名し?|書[いき]|かい|入れ|いれ|詰め|まとめ(?:にし)?|付け|つけ|貼[っり]|集め|たたん|切[っり]|開[いき]|[そ揃]ろ?え|用意し?|準備し?|購入し?|充電し|押し|おし|記入し?|添え|[す捨]て|[は履]い|着|かぶ[っり]|はさん|下げ|さげ|かけ|持っ|縫い|すませ|済ませ|確認し?|を?し)(?:ていただき|いただき|てから|[てで]|の(?:うえ|上)|(?=、))、?/;
 
 /** Any other verb that ends a clause: 確かめ、, 読んで, 使いますので. */
 export const OTHER_VERB =
-  /[\p{sc=Han}ぁ-ん](?:て(?![もの])|[んい]で|たら|ので|ため[、に]|ますが|ません)|\p{sc=Han}[ぁ-ん]{0,2}[しめきりみびえけげせれい]、/u;
+  /[\p{sc=Han}ぁ-ん](?:て(?![もの]|い[るた]|あ[るっ])|[んい]で|たら|ので|ため[、に]|ますが|ません)|\p{sc=Han}[ぁ-ん]{0,2}[しめきりみびえけげせれい]、/u;
 
 /** Words that describe a thing and belong in its name: 汚れてもよい服, 白いタイツ. */
 export const DESCRIBING =
@@ -40,7 +40,7 @@ export const DESCRIBING =
 
 /** Asking that something be brought or worn, in English. What is asked for follows. */
 export const ENGLISH_BRINGING =
-  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up |your child |them )?in|(?:don['’]t|not) forget|remember|come in|(?:should|must|to|child) ha(?:ve|s)(?= an? | their ))\b(?! to\b)/i;
+  /\b(?:bring(?:s|ing)?(?: in| along)?|wear(?:s|ing)?|pack|needs?|(?:send|come|arrive|meet)\b(?:[^.;]|\.\d|[ap]\.m\.){0,50}? with|send(?: in)?|dress(?:ed)? (?:up |your child |them )?in|(?:don['’]t|not) forget|remember|come (?:to school )?in|(?:should|must|to|child) ha(?:ve|s)(?= an? | their ))\b(?! to\b)/i;
 
 /** The same in the passive, where the thing stands before: books must be returned. */
 export const ENGLISH_BROUGHT =

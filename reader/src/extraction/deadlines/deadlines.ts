@@ -3,6 +3,7 @@ import { CONTACT, PAST } from '../../language/cues';
 import { CLOSURE } from '../../language/events';
 import {
   APPLYING,
+  BARE_NAME,
   DEADLINE_WORD,
   DEBIT,
   ENGLISH_PAPERWORK,
@@ -20,7 +21,7 @@ import { type Clause, clausesOf, isDeadline, within } from '../clauses';
 import { dayMeant, lastDayOf } from '../days';
 import { eventsIn } from '../events/event-names';
 import type { Finding, Notice } from '../finding';
-import { wordsAt } from '../naming';
+import { nameAt, wordsAt } from '../naming';
 import type { Occasions } from '../occasions';
 import type { Statement } from '../outline/statement';
 import { join, NO_SPAN, type Span, withWord } from '../span';
@@ -72,17 +73,27 @@ export function asksForPaperwork(statement: Statement, clause: Clause, notice: N
     (objects.some(isThing) ? null : (earlier ?? paperBefore(statement, notice)));
   const isPaper = paper !== null && isPaperwork(paper.text);
   if (!paper && !work && /回収/.test(rest)) return false;
-  if (isEnglish(rest) && !ENGLISH_PAPERWORK.test(rest) && englishThings(statement.span).length) return false;
+  if (
+    isEnglish(rest) &&
+    (!ENGLISH_PAPERWORK.test(rest) || /\bbrought\b/.test(rest)) &&
+    englishThings(statement.span).length
+  )
+    return false;
   if (BRINGING.test(rest) && !HANDING_IN.test(rest)) return isPaper && !/用紙$/.test(paper.text);
   if (/集め/.test(rest) && /宿題|清書/.test(rest)) return true;
   if (PAYING.test(rest) || APPLYING.test(rest) || DEBIT.test(rest)) return true;
   const isLent =
-    paper !== null && !isPaper && isThing(paper.text) && !HANDING_IN.test(rest) && !DEADLINE_WORD.test(rest);
+    !isPaper &&
+    isThing((paper ?? work)?.text ?? '') &&
+    !/カード|シート/.test((paper ?? work)?.text ?? '') &&
+    !HANDING_IN.test(rest) &&
+    !DEADLINE_WORD.test(rest);
   const isForThing = isLent || objects.some((name) => isThing(name) && !WORK.test(name));
   if (isForThing && !paperIn(statement, SURELY_PAPER, clause)) return false;
   return (
     HANDING_IN.test(rest) ||
     DEADLINE_WORD.test(rest) ||
+    paperIn(statement, SURELY_PAPER, clause) !== null ||
     (!CLOSURE.test(rest) && (paper !== null || work !== null || ASKS_BY_THEN.test(rest)))
   );
 }
@@ -99,6 +110,14 @@ function ownName(statement: Statement, clause: Clause, notice: Notice): Span {
   // 参加費は500円です。申込書を添えて…
   if (sure && before && /添えて|とともに|と一緒に/.test(text) && PAYMENT.test(before.text) !== PAYMENT.test(sure.text))
     return join([sure, before], '・');
+  // 食券申込書に代金を添えて
+  const form =
+    /添えて|入れ/.test(text) && sure && PAYMENT.test(sure.text)
+      ? within(clause, statement.phrases).find(
+          (each) => each.particle === 'に' && /申込|注文/.test(wordsAt(statement, each)),
+        )
+      : undefined;
+  if (sure && form && !BARE_NAME.test(wordsAt(statement, form))) return join([nameAt(statement, form), sure], '・');
   const likely = sure ?? (/封筒/.test(text) ? before : null) ?? paperIn(statement, LIKELY_PAPER, clause);
   if (likely || wishIn(statement) || before || statement.label?.field === 'fee') return likely ?? NO_SPAN;
   const [occasion] = isEnglish(text) ? eventsIn(statement, clause) : [];
@@ -162,7 +181,7 @@ export function readUndatedDeadlines(notice: Notice, occasions: Occasions): Find
       statement.isSentence &&
       !statement.days.length &&
       DATED_BY_EVENT.test(text) &&
-      (HANDING_IN.test(text) || ASKS_BY_THEN.test(text)) &&
+      (HANDING_IN.test(text) || ASKS_BY_THEN.test(text) || /集めます/.test(text)) &&
       !/連絡|お知らせ/.test(text);
     const name = isAsked && !PAST.test(text) ? paperIn(statement, LIKELY_PAPER) : null;
     const occasion = name && occasions.of(statement, text.replace(name.text, ''));

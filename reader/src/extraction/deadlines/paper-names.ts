@@ -16,7 +16,7 @@ const DUE_WORDS = anyOf([
   ORNAMENT,
 ]);
 /** The verb of a deadline, which names it where nothing else does. */
-const ACTION = pattern`${words('申込 申請 応募 エントリー 予約 注文 回答 出欠 引落 口座振替 振込 集金 支払 納入 提出 連絡 申し出 届け出 受付 募集')}|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
+const ACTION = pattern`${words('申込 申請 応募 エントリー 予約 注文 回答 返信 出欠 引落 口座振替 振込 集金 支払 納入 提出 連絡 申し出 届け出 受付 募集')}|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
 const NO_PAPER = pattern`^${words('下記 上記 以下 別紙 担任 事務 事務室 職員室 窓口 期限 締切 締切日 期日 現金 釣り銭 釣銭 手数料 振込手数料 残高 都合 ご都合 必要事項 連絡帳 結果 詳細 無料 提出 お願い 人数 旨 有無')}$`;
 /** お申込ください is a verb, though 申込 may be a noun. */
 const ALSO_A_VERB = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登録|予約|申請|注文)$/;
@@ -38,17 +38,12 @@ function weigh(statement: Statement, phrase: Phrase): number {
   if (NO_PAPER.test(name) || (NO_THING.test(name) && !isPaperwork(name)) || name.length < 2 || phrase.particle === '-')
     return 0;
   // 積立金を除く残金, 証書を受け取ったお子さま
-  const modifies = /^〼*を(?:除く|含む|受け取った|入れる|書いた)/.test(statement.skeleton.slice(phrase.end));
+  if (/^〼*を(?:除く|含む|受け取った|入れる|書いた)/.test(statement.skeleton.slice(phrase.end))) return 0;
   if (isPaperwork(name) && (isObject || !ALSO_A_VERB.test(name))) {
-    return (
-      SURELY_PAPER -
-      (modifies ? 2 : 0) +
-      (isObject ? 1.5 : phrase.particle === 'の' ? 0 : 0.5) +
-      (BARE_NAME.test(name) ? 0 : 0.75)
-    );
+    return SURELY_PAPER + (isObject ? 1.5 : phrase.particle === 'の' ? 0 : 0.5) + (BARE_NAME.test(name) ? 0 : 0.75);
   }
   return WORK.test(name.replace(/[\d一二三四五][首点枚部]$/, ''))
-    ? LIKELY_PAPER + (isObject ? 0.5 : 0)
+    ? LIKELY_PAPER + (isObject ? 0.5 : 0) + (phrase.particle === 'は' ? 0.25 : 0)
     : isObject
       ? ANY_OBJECT
       : 0;

@@ -38,6 +38,12 @@ export function hoursOf({ span, label, times, isSentence: isProse }: Statement):
   return times.filter((time) => (time.role === 'plain' ? startsThen(time) : time.role !== 'limit'));
 }
 
+/** Under a heading about something that is no event, such as 学校生活. */
+function isElsewhere({ section, span }: Statement, occasions: Occasions): boolean {
+  const subject = subjectOf(section.heading);
+  return subject !== null && !CORRECTION.test(span.text) && !occasions.named(`${subject.text} ${span.text}`);
+}
+
 function addTo(event: Finding, statement: Statement, hours: TimeMention[]): void {
   const { line, span } = statement;
   const field = statement.label?.field;
@@ -69,7 +75,7 @@ export function addDetails(findings: readonly Finding[], notice: Notice, occasio
     const event =
       occasion?.guessed &&
       statement.isSentence &&
-      subjectOf(section.heading) &&
+      isElsewhere(statement, occasions) &&
       occasion.event?.statement.section !== section
         ? undefined
         : occasion?.event;

@@ -25,7 +25,7 @@ export interface NamedEvent {
 /** The verb right after a phrase that makes it what takes place: 遠足を行います, 給食が始まります, 公園へ行きます. */
 const TAKES_PLACE = anyOf([
   /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|やり|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
-  /^〼*[がも][^が、。]{0,6}?(?:あり(?!ません)|ござい(?!ません)|始ま|行われ|開かれ|開催|実施|スタート|再開|終[了わ])/,
+  /^〼*[がも][^が、。]{0,6}?(?:あり(?!ません)|ござい(?!ません)|始ま|やって[き来]|来園|来校|行われ|開かれ|開催|実施|スタート|再開|終[了わ])/,
   /^〼*(?:[へに](?:行き|出かけ|でかけ|参加|出場)|します|いたします)/,
 ]);
 const GOES_THERE = /^〼*へ(?:行き|出かけ|でかけ)/;
@@ -35,7 +35,7 @@ const IS_THE_DAY = /^〼*(?:です|で[、す]|と(?:なり|し|いたし)|に�
 const DATED_PREDICATE =
   /^[〓〼 の]*(?:(?:[\d二三]日間)?。?$|(?:から|より)?、|(?:から|より|に|を|で|と)?[^を。]{0,12}?(?:です|予定|行[いわ]|実施|開催|やり|始ま|開始|スタート|再開|なり|決まり|変更|変わ|延期|いたし|します))/;
 const ENGLISH_PREDICATE =
-  /^,? (?:itself )?(?:which )?(?:runs|will (?:be held|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
+  /^,? (?:itself )?(?:which )?(?:runs|will (?:be held|be given|be celebrated|take place|begin|start)|takes place|begins|starts|is on|is scheduled|has (?:been )?moved|(?:will )?(?:resume|end|reopen|finish)(?:e?s)?)\b/i;
 /** 準備のため, 本番に向けて: the reason, not the event. */
 const AS_REASON = /^〼*(?:の|が?ある)?ため|^に(?:向け|伴|備え)|^の(?:練習|準備|様子|代)/;
 /** Words that fit those frames and name no event. */
@@ -62,7 +62,10 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
       (TAKES_PLACE.test(after) && phrases[phrases.indexOf(phrase) - 1]?.particle !== 'の'));
   const isPredicate = IS_THE_DAY.test(after) && (isKnown || phrase.start - (day?.end ?? 0) <= 2);
   const announced =
-    isTopic || (inEnglish ? isKnown && HAPPENING.test(span.text) : TAKES_PLACE.test(after) || isPredicate);
+    isTopic ||
+    (inEnglish
+      ? (isKnown || /^celebrat\w+ ./.test(noun)) && HAPPENING.test(span.text)
+      : TAKES_PLACE.test(after) || isPredicate);
   const isPaperOrThing = FORM.test(noun) || PAYMENT.test(noun) || endsInThing(noun) || ENGLISH_PAPERWORK.test(noun);
   const isPossible =
     announced &&

@@ -70,7 +70,8 @@ function namingOf(
     CANCELLED.test(predicate)
   )
     return null;
-  if (best && /^〼*を[^、]{0,8}(?:ため|ので)/.test(statement.skeleton.slice(best.phrase.end))) return null;
+  if (best && !best.announced && /^〼*を[^、]{0,8}(?:ため|ので)/.test(statement.skeleton.slice(best.phrase.end)))
+    return null;
   if (!best?.announced && !/予約|申込/.test(predicate) && (RULED_OUT.test(predicate) || /ありません/.test(predicate)))
     return null;
   if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);

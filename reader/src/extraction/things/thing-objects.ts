@@ -27,7 +27,7 @@ const TOPIC_ENDS = /ので|ため[、に]|ますが|ですが|ません|不要|�
 const THING_WITH_NI = /^〼*には?(?:必ず|大きく|すべて)?(?:名前|なまえ|記名)/;
 const REASON_TO_BRING = /(?:使[いう]|使用|必要|配|持ち帰|お渡し|確認)[^、]{0,5}(?:ので|ため)/;
 /** Weak requests that may still leave their thing unsaid, since it has just been named. */
-const RETURNING = /^(?:ご?提示|お?戻し|返却|お越し)/;
+const RETURNING = /^(?:ご?提示|お?戻し|返却|お越し|ご来)/;
 const BAG_FILLED = /^(?:.*リュック.*|.*バッグ)に(?:入れ|まとめ)/;
 
 export const bareWords = (statement: Statement, phrase: Phrase): string =>
@@ -69,7 +69,9 @@ function isObjectOf(statement: Statement, phrase: Phrase, request: ThingRequest)
     case 'で':
       return isDirect && gap.length <= 1 && !HANDING_IN.test(span.text.slice(request.start, request.end));
     case 'の':
-      return isDirect && gap.length <= 1;
+      return (isDirect && gap.length <= 1) || /^\d[点つ][がを]$/.test(gap);
+    case 'には':
+      return /^には[^、]{1,8}を$/.test(between) && span.text.startsWith('入れて', request.start);
     default:
       return /^[をも 、]?$/.test(phrase.particle) && onlyPrepares;
   }

@@ -18,7 +18,7 @@ import { type AskedThing, askedThings, asksWithoutNaming, hintedThings, thingsSp
 
 /** 持ち物は水筒と帽子です */
 const LIST_IN_SENTENCE =
-  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装)(?:は|として)、?(.{2,}?)(?:です|になります|となります|を|$)/d;
+  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)する(?:もの|物))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を|$)/d;
 /** What stands over a list of things that are not to be brought. */
 const OTHER_LIST = /回収|販売|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|かしだし|用意します/;
 /** Advice for every day, which is no item. */
@@ -32,7 +32,7 @@ function labelledThings({ span, skeleton, line }: Statement, next?: Statement): 
   // 手荷物, over a row of tick boxes
   if (!line.bullet && !line.label && /^[□☐☑]/.test(next?.line.bullet ?? '') && !/[、 □]/.test(span.text)) return [];
   const members = skeleton.replace(/^([^はをが]*[、 ☑□])[^、☑□]*$/, '$1');
-  const isRuledOut = !line.label && /[はも][^、]{0,6}$/.test(skeleton) && RULED_OUT.test(skeleton);
+  const isRuledOut = !line.label && /[はも][^、]{0,9}$/.test(skeleton) && RULED_OUT.test(skeleton);
   if (isRuledOut || VERB.test(members) || CONTACT.test(span.text.replace('携帯電話', ''))) return [];
   const things = listedThings(span).map((thing) => ({ ...thing, notes: [...thing.notes, line.remark ?? NO_SPAN] }));
   const isFarOn = !line.label && !line.hanging && !line.bullet;
@@ -101,7 +101,9 @@ function occasionOf(
   );
   const day = clause?.day ?? findDays(statement.label?.qualifier.text ?? '', calendar)[0];
   const occasion = day ? { day, event: occasions.on(day, words) } : occasions.of(statement, words, names.join(' '));
-  return occasion && { ...occasion, day: dayMeant(occasion.day, words) };
+  return (
+    occasion && { ...occasion, day: dayMeant(occasion.day, clause ? statement.span.text.slice(clause.day.end) : words) }
+  );
 }
 
 /** Things to bring or wear, from lists and from prose, each on the day of the event that it belongs to. */
@@ -112,9 +114,8 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
     const isHandedIn = ({ name }: AskedThing): boolean =>
       isForPaper
         ? isPaperwork(name.text) || WORK.test(name.text) || statement.days.length === 1
-        : (isPaperwork(name.text) ||
-            (WORK.test(name.text) && /提出/.test(statement.span.text) && !statement.days.length)) &&
-          HANDING_IN.test(statement.span.text);
+        : (isPaperwork(name.text) && (HANDING_IN.test(statement.span.text) || /までに/.test(statement.span.text))) ||
+          (WORK.test(name.text) && /提出|日に.*集めます/.test(statement.span.text) && !statement.days.length);
     const things = thingsOf(statement, notice).filter((thing) => !isHandedIn(thing));
     return things.flatMap(({ name, notes, at, isHinted }): Finding[] => {
       const occasion = occasionOf(lead ?? statement, things, lead ? Infinity : at, occasions, calendar);
