@@ -7,6 +7,7 @@ import { listen } from './listen';
 import { openMetrics } from './observability/metrics';
 import { createPushSender } from './push/push-sender';
 import { resumeReadings } from './reading/resume';
+import { withWorkersEngine } from './reading/workers-engine';
 import type { Services } from './services';
 import { loadSecrets } from './settings/secrets';
 import { openStorage } from './storage/open-storage';
@@ -34,7 +35,7 @@ export async function startServer({ database, ...parts }: Parts): Promise<Runnin
   const storage = parts.storage ?? (await openStorage(settings));
   const secrets = await loadSecrets(db);
   const base = { ...parts, db, pool, signals, metrics, jobs, storage, secrets, stopping: stopping.signal };
-  const services = { ...base, push: parts.push ?? createPushSender(base) };
+  const services = { ...base, pageReader: withWorkersEngine(base), push: parts.push ?? createPushSender(base) };
 
   try {
     await claimStorage(services);

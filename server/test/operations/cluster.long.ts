@@ -49,6 +49,14 @@ test('two API and two worker processes share jobs and signals, and lose nothing 
   await evenings.endAndCheck();
 });
 
+test('an API process names the engine of the workers, not its own', async () => {
+  const [api] = await startAll(['api'], { OTAYORI_OCR: 'ppocr' });
+
+  await (await newServer({ ...api.settings, OTAYORI_ROLE: 'worker', OTAYORI_OCR: 'tesseract' })).start();
+
+  await expect.poll(async () => (await call(api, 'GET /health')).body.engine, patiently).toBe('tesseract');
+});
+
 test('two API processes count one rate limit', async () => {
   const servers = await startAll(['api', 'api'], { OTAYORI_RATE_LIMITS: 'on' });
   const signIn = async (server) => (await call(server, 'POST /auth/signin', { sub: newCredential() })).code;

@@ -20,6 +20,9 @@ export async function surviveKills(
       await server.end();
     }
     await server.start();
+    // On a slow machine every kill would otherwise cut short the same few readings.
+    if (working % 3 === 0)
+      await expect.poll(() => evenings.count, { timeout: 240_000 }).toBeGreaterThan(evenings.count);
     await sleep(working);
     await server.end();
   }
