@@ -44,6 +44,18 @@ test('a device whose clock was set back can still edit', () => {
   expect(merged([before, after])).toEqual({ title: 'new' });
 });
 
+test('a clock that is seconds off loses no edit beside one that carries no times', () => {
+  const titleAfter = (first, second) =>
+    merged([
+      { patch: { title: 'old' }, stamp: stampOf(first, 'a', NOW) },
+      { patch: { title: 'new' }, stamp: stampOf(second, 'a', NOW + 100) },
+    ]).title;
+  const [fast, slow] = [iso(NOW + 20_000), iso(NOW - 20_000)];
+  expect(titleAfter({ editedAt: fast }, {})).toBe('new');
+  expect(titleAfter({ editedAt: fast, sentAt: fast }, {})).toBe('new');
+  expect(titleAfter({}, { editedAt: slow, sentAt: slow })).toBe('new');
+});
+
 test("two parents' tags add up, and only the contested one is decided by time", () => {
   const first = mergePatch({}, { tags: { piano: true } }, stampOf({}, 'a', NOW));
   const older = mergePatch(first.stamps, { tags: { piano: false, swim: true } }, stampOf({}, 'b', NOW - 1));

@@ -4,7 +4,8 @@ import type { EditTimes } from './wire/edits';
 export interface Stamp {
   at: number;
   device: string;
-  deviceAt: number;
+  /** Null where the request did not say both when it was edited and when it was sent. */
+  deviceAt: number | null;
 }
 
 /** By field name; a member of a set has its own, as `tags.<id>`. */
@@ -15,9 +16,8 @@ const TRANSIT_MS = 30_000;
 
 /** Only the edit's age is taken from the device, so a wrong clock gains nothing, and no time lies in the future. */
 export function stampOf({ editedAt, sentAt }: EditTimes, device: string, now: number): Stamp {
-  const deviceAt = editedAt ? Date.parse(editedAt) : now;
-  const age = editedAt ? (sentAt ? Date.parse(sentAt) : now) - deviceAt : 0;
-  return { at: now - Math.max(0, age), device, deviceAt };
+  const age = editedAt ? (sentAt ? Date.parse(sentAt) : now) - Date.parse(editedAt) : 0;
+  return { at: now - Math.max(0, age), device, deviceAt: editedAt && sentAt ? Date.parse(editedAt) : null };
 }
 
 /**
@@ -26,10 +26,11 @@ export function stampOf({ editedAt, sentAt }: EditTimes, device: string, now: nu
  */
 function supersedes(next: Stamp, last: Stamp | undefined): boolean {
   if (!last) return true;
-  const drift = next.at - next.deviceAt - (last.at - last.deviceAt);
-  return next.device === last.device && Math.abs(drift) < TRANSIT_MS
-    ? next.deviceAt >= last.deviceAt
-    : next.at >= last.at;
+  if (next.device === last.device && next.deviceAt !== null && last.deviceAt !== null) {
+    const drift = next.at - next.deviceAt - (last.at - last.deviceAt);
+    if (Math.abs(drift) < TRANSIT_MS) return next.deviceAt >= last.deviceAt;
+  }
+  return next.at >= last.at;
 }
 
 const isSwitches = (value: unknown): value is Record<string, boolean> =>
