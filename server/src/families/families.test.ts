@@ -15,6 +15,12 @@ async function storedFiles({ family }) {
   return keys;
 }
 
+test('a double tap on “Create family” makes one family, and both calls get it', async () => {
+  const owner = await newcomer();
+  const answers = await Promise.all([1, 2, 3].map(() => owner.ok('POST /families', { name: 'Tanaka-ke' })));
+  expect(answers).toEqual(Array(3).fill((await owner.pull()).family));
+});
+
 describe('invites', () => {
   test('a code is good for seven days, and only the owner can make a new one', async () => {
     const owner = await newFamily(server);

@@ -6,7 +6,7 @@ import type { EditTimes } from '@otayori/core/wire/edits';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Tx } from '../database/database';
 import type { Caller } from '../devices/caller';
-import { Failure } from '../http/failure';
+import { Failure, inserted } from '../http/failure';
 import { replanReminders } from '../push/targets';
 import { users } from '../schema/accounts';
 import { instantAt } from '../schema/columns';
@@ -28,37 +28,29 @@ async function enter({ services, userId }: Caller, tx: Tx, family: FamilyRow, di
   await replanReminders(services, tx, [userId]);
 }
 
-export async function createFamily(
+export function createFamily(
   caller: Caller,
   { name, timeZone = DEFAULT_TIME_ZONE, displayName }: { name: string; timeZone?: string; displayName?: string },
 ): Promise<FamilyRow> {
-  const { db, clock, settings } = caller.services;
-  const fields = { name, timeZone: checkedTimeZone(timeZone), ownerId: caller.userId };
-  if (caller.familyId) {
-    // The same call again, from a device that lost the answer.
-    const [own] = await db.select().from(families).where(eq(families.id, caller.familyId));
-    if (own?.ownerId === caller.userId && own.name === name) return own;
-    throw alreadyInFamily();
-  }
-  if (!settings.signUpOpen)
-    throw new Failure('SIGN_UP_CLOSED', 'This server takes no new families. Join one with its code.');
-  const at = instantAt(clock.now());
-  const family = {
-    id: randomUUID(),
-    ...fields,
-    ...newInvite(at),
-    createdAt: at,
-    cursor: 1,
-    seq: 1,
-    purgedSeq: 0,
-    epoch: randomUUID(),
-    stamps: {},
-  };
-  await db.transaction(async (tx) => {
-    await tx.insert(families).values(family);
+  const { services, userId } = caller;
+  const fields = { name, timeZone: checkedTimeZone(timeZone), ownerId: userId };
+  return services.db.transaction(async (tx) => {
+    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+    if (user?.familyId) {
+      // The same call again, after a double tap or a lost answer.
+      const [own] = await tx.select().from(families).where(eq(families.id, user.familyId));
+      if (own?.ownerId === userId && own.name === name) return own;
+      throw alreadyInFamily();
+    }
+    if (!services.settings.signUpOpen) {
+      throw new Failure('SIGN_UP_CLOSED', 'This server takes no new families. Join one with its code.');
+    }
+    const at = instantAt(services.clock.now());
+    const row = { id: randomUUID(), ...fields, ...newInvite(at), createdAt: at, seq: 1 };
+    const family = inserted(await tx.insert(families).values(row).returning());
     await enter(caller, tx, family, displayName);
+    return family;
   });
-  return family;
 }
 
 export async function joinFamily(caller: Caller, typed: string, displayName?: string): Promise<FamilyRow> {
