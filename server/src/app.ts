@@ -18,6 +18,7 @@ import { searchRoutes } from './search/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { tagRoutes } from './tags/routes';
+import { trashRoutes } from './trash/routes';
 import { uploadRoutes } from './uploads/routes';
 
 /** Whatever a member uploaded can run nothing, even opened as a page, and no cache keeps a family's data. */
@@ -48,6 +49,7 @@ export function createApp(services: Services): Hono {
     ...syncRoutes(),
     ...uploadRoutes(),
     ...noticeRoutes,
+    ...trashRoutes,
     ...itemRoutes,
     ...tagRoutes,
     ...childRoutes,

@@ -58,6 +58,36 @@ describe('the gate', () => {
     expect((await allowance(mother)).freeLeft).toBe(2);
   });
 
+  test('returns the allowance of a notice that could not be read, once, however it is discarded', async () => {
+    const mother = await newFamily(server);
+    const blank = await mother.addNotice(badFile('NO_TEXT'));
+    const dropped = await mother.addNotice(badFile('NO_TEXT'));
+    const damaged = await mother.register([badFile('FILE_UNREADABLE'), server.paper()]);
+    await mother.call(`PUT ${damaged.urls[0]}`, badFile('FILE_UNREADABLE'));
+    expect((await allowance(mother)).freeLeft).toBe(0);
+    await Promise.all([1, 2].map(() => mother.ok(`DELETE /notices/${blank.id}`)));
+    await mother.ok(`POST /notices/${blank.id}/erase`);
+    expect((await allowance(mother)).freeLeft).toBe(1);
+    await mother.ok(`DELETE /notices/${dropped.id}/files/0`);
+    await mother.ok(`DELETE /notices/${damaged.id}`);
+    expect((await allowance(mother)).freeLeft).toBe(3);
+  });
+
+  test('charges whoever restores a refunded notice, and refunds them in turn', async () => {
+    const mother = await newFamily(server);
+    const father = await mother.invite();
+    const freeLeft = async () => [(await allowance(mother)).freeLeft, (await allowance(father)).freeLeft];
+    const { id } = await mother.addNotice(badFile('NO_TEXT'));
+    await father.ok(`DELETE /notices/${id}`);
+    expect(await freeLeft()).toEqual([3, 3]);
+    for (let count = 0; count < 3; count++) await mother.ok('POST /notices', notice());
+    expect(await mother.refusal(`POST /notices/${id}/restore`)).toBe('AD_REQUIRED');
+    await Promise.all([1, 2].map(() => father.ok(`POST /notices/${id}/restore`)));
+    expect(await freeLeft()).toEqual([0, 2]);
+    await mother.ok(`DELETE /notices/${id}`);
+    expect(await freeLeft()).toEqual([0, 3]);
+  });
+
   test('is not reopened by deleting a notice or by starting a new family', async () => {
     const mother = await afterThreeNotices();
     await mother.ok(`DELETE /notices/${(await mother.pull()).notices[0].id}`);

@@ -60,7 +60,7 @@ export async function chargeRegistration(change: MemberChange): Promise<NoticeRo
 export async function refundRegistration({ db }: Change, { charge, createdBy }: NoticeRow): Promise<void> {
   if (!charge || !createdBy) return;
   if ('credit' in charge) await holdGrant(db, createdBy, 1);
-  else {
+  if ('freeOn' in charge) {
     await db
       .update(adGrants)
       .set({ freeUsed: sql`${adGrants.freeUsed} - 1` })

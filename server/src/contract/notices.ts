@@ -5,7 +5,7 @@ import { TextRun } from '@otayori/core/wire/reading';
 import { ActionItem, Notice, NoticeFile, Page } from '@otayori/core/wire/rows';
 import { Day, Id, text } from '@otayori/core/wire/values';
 import * as z from 'zod';
-import { ById, type Endpoints } from './endpoint';
+import { ById, Done, type Endpoints } from './endpoint';
 
 export const NoticeWithUploads = z.object({
   notice: Notice,
@@ -107,7 +107,13 @@ export const noticeEndpoints = {
   },
   'POST /notices/:id/seen': { ...onNotice, summary: 'Note that the member has seen a notice' },
   'DELETE /notices/:id': { ...onNotice, summary: 'Move a notice to the trash' },
-  'POST /notices/:id/restore': { ...onNotice, summary: 'Take a notice out of the trash' },
+  'POST /notices/:id/restore': { ...onNotice, summary: 'Take a notice out of the trash', errors: ['AD_REQUIRED'] },
+  'POST /notices/:id/erase': {
+    ...onNotice,
+    summary: 'Delete a notice in the trash for ever, with its files',
+    answer: Done,
+    errors: ['WRONG_STATE'],
+  },
   'GET /pages/:id/image': {
     summary: 'A clean page',
     access: 'member',

@@ -118,6 +118,19 @@ describe('the trash', () => {
     });
   });
 
+  test('a notice is deleted for ever only from the trash, with its files, for every member', async () => {
+    const mother = await newFamily(server);
+    const father = await mother.invite();
+    const { id, items } = await mother.addNotice(server.paper());
+    const { cursor } = await father.pull();
+    expect(await mother.refusal(`POST /notices/${id}/erase`)).toBe('WRONG_STATE');
+    await mother.ok(`DELETE /notices/${id}`);
+    await Promise.all([mother, father].map((member) => member.ok(`POST /notices/${id}/erase`)));
+    expect((await father.pull(cursor)).gone.sort()).toEqual([id, items[0].id].sort());
+    expect(await server.services.storage.get(originalKey(mother.family.id, id, 0))).toBeNull();
+    expect(await father.refusal(`POST /notices/${id}/restore`)).toBe('NOT_FOUND');
+  });
+
   test('after 30 days a notice goes with its files, an old cursor resyncs, and a purged item stays away', async () => {
     const mother = await newFamily(server);
     const [doomed, kept] = [await mother.addNotice(server.paper()), await mother.addNotice(server.paper())];

@@ -71,13 +71,3 @@ export async function readAgain(change: Change, id: string): Promise<WholeNotice
   await queueReading(change.services, change.db, id);
   return rereading;
 }
-
-export async function trashNotice(change: Change, id: string): Promise<WholeNotice> {
-  const notice = await findNotice(change, id);
-  return notice.deletedAt ? notice : saveNotice(change, id, { deletedAt: change.at });
-}
-
-export async function restoreNotice(change: Change, id: string): Promise<WholeNotice> {
-  const notice = await findNotice(change, id);
-  return notice.deletedAt ? saveNotice(change, id, { deletedAt: null }) : notice;
-}

@@ -7,9 +7,9 @@ import { streamed } from '../http/streamed';
 import { changeAs, type MemberChange } from '../sync/family-scope';
 import { type Download, noticeDetail, originalFile, pageImage, textRunsOf } from './detail';
 import type { WholeNotice } from './notice-rows';
-import { confirmNotice, editNotice, markSeen, readAgain, restoreNotice, trashNotice } from './notices';
+import { confirmNotice, editNotice, markSeen, readAgain } from './notices';
 
-function onNotice(act: (change: MemberChange, id: string) => Promise<WholeNotice>): Routes['DELETE /notices/:id'] {
+function onNotice(act: (change: MemberChange, id: string) => Promise<WholeNotice>): Routes['POST /notices/:id/seen'] {
   return (member, { params }) => changeAs(member, (change) => act(change, params.id));
 }
 
@@ -35,8 +35,6 @@ export const noticeRoutes = {
     await limitRate(member.services, 'freeReading', member.userId);
     return onNotice(readAgain)(member, request);
   },
-  'DELETE /notices/:id': onNotice(trashNotice),
-  'POST /notices/:id/restore': onNotice(restoreNotice),
   'GET /pages/:id/image': async (member, { params, query, http }) =>
     send(member, http, await pageImage(member, params.id, query.size)),
   'GET /links/pages/:id/:size': async (member, { params, http }) =>

@@ -48,7 +48,7 @@ export const notices = pgTable(
     /** Read items that were deleted and have since been purged. A later reading leaves them out. */
     dismissed: jsonb('dismissed').$type<ReadAs[]>().notNull().default([]),
     /** What the ad gate took for it, to give back if it is refused: a day's free registration, or a credit. */
-    charge: jsonb('charge').$type<{ freeOn: string } | { credit: true }>(),
+    charge: jsonb('charge').$type<{ freeOn: string } | { credit: true } | { refunded: true }>(),
     createdAt: instant('created_at').notNull(),
     updatedAt: instant('updated_at').notNull(),
     deletedAt: instant('deleted_at'),

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { FamilyScope } from '../sync/family-scope';
-import { noticeIdsInBatches } from '../sync/pull';
+import { goneAfter, noticeIdsInBatches } from '../sync/pull';
 import { type FoldedNotice, folded, textsOf } from './notice-texts';
 
 // No index serves two characters of Japanese, and a scan in memory is many times quicker than one in the database.
@@ -24,6 +24,10 @@ const bytesOf = (notice: FoldedNotice | undefined): number => (notice ? 2 * noti
 async function catchUp(family: FoldedFamily, scope: FamilyScope, cursor: number, mostBytes: number): Promise<void> {
   const { notices } = family;
   if (!notices || family.cursor >= cursor) return;
+  for (const id of await goneAfter(scope, family.cursor)) {
+    family.bytes -= bytesOf(notices.get(id));
+    notices.delete(id);
+  }
   for await (const ids of noticeIdsInBatches(scope, family.cursor)) {
     const fresh = new Map((await textsOf(scope, ids)).map((texts) => [texts.id, folded(texts)]));
     for (const id of ids) {

@@ -35,6 +35,16 @@ test('search follows edits, deletions and restores at once', async () => {
   expect(await search(mother, '遠足')).toMatchObject([{ noticeId: id, snippet: '遠足のお知らせ' }]);
 });
 
+test('a notice that was deleted for ever takes no place among the best results', async () => {
+  const mother = await newFamily(server);
+  await addManyNotices(server.services, mother.family.id, { count: 100, textOf: () => '雑巾' });
+  const { id } = await mother.addNotice(server.paper({ fullText: '雑巾と雑巾' }));
+  expect((await search(mother, '雑巾'))[0].noticeId).toBe(id);
+  await mother.ok(`DELETE /notices/${id}`);
+  await mother.ok(`POST /notices/${id}/erase`);
+  expect(await search(mother, '雑巾')).toHaveLength(100);
+});
+
 test('a query is plain text of at least two characters', async () => {
   const mother = await newFamily(server);
   await mother.addNotice(server.paper({ fullText: '果汁100%の(ジュース' }));

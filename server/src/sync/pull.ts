@@ -46,12 +46,22 @@ export async function* noticeIdsInBatches(scope: FamilyScope, from: number): Asy
   }
 }
 
+/** Whoever starts from nothing holds no row that could be gone. */
+export async function goneAfter(scope: FamilyScope, from: number): Promise<string[]> {
+  if (!from) return [];
+  const rows = await scope.db
+    .select({ id: goneRows.id })
+    .from(goneRows)
+    .where(owned(scope, goneRows, gt(goneRows.seq, from)));
+  return rows.map(({ id }) => id);
+}
+
 type SmallRows = Pick<Changes, 'family' | 'members' | 'items' | 'tags' | 'children' | 'gone'>;
 
 /** All that hangs on no notice. It comes on a sweep's first page, since the notices refer to it. */
 async function smallRowsAfter(scope: FamilyScope, from: number): Promise<SmallRows> {
   const { db, familyId } = scope;
-  const changed = (table: typeof tags | typeof children | typeof goneRows | typeof items): SQL =>
+  const changed = (table: typeof tags | typeof children | typeof items): SQL =>
     owned(scope, table, gt(table.seq, from));
   const [[family], paperless, tagRows, childRows, gone] = await Promise.all([
     db
@@ -64,10 +74,10 @@ async function smallRowsAfter(scope: FamilyScope, from: number): Promise<SmallRo
       .where(and(changed(items), isNull(items.noticeId))),
     db.select().from(tags).where(changed(tags)),
     db.select().from(children).where(changed(children)),
-    from ? db.select({ id: goneRows.id }).from(goneRows).where(changed(goneRows)) : [],
+    goneAfter(scope, from),
   ]);
   const whole = family && { family, members: await membersOf(scope) };
-  return { ...whole, items: paperless, tags: tagRows, children: childRows, gone: gone.map(({ id }) => id) };
+  return { ...whole, items: paperless, tags: tagRows, children: childRows, gone };
 }
 
 /**

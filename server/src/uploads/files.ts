@@ -108,7 +108,7 @@ export async function dropFile(change: Change, id: string, index: number): Promi
   const file = notice.files.find((file) => file.index === index);
   if (!file) return notice;
   if (notice.files.length === 1) {
-    if (file.state !== 'refused' || notice.shared)
+    if (file.state !== 'refused')
       throw new Failure('WRONG_STATE', 'This is the notice’s only file. Replace it, or delete the notice.');
     await withdraw(change, notice);
     return { ...notice, deletedAt: change.at };

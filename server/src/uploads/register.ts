@@ -28,7 +28,7 @@ export async function planFiles(
   files: (PlannedFile & { index: number })[],
 ): Promise<void> {
   const { db, familyId, services } = change;
-  const planned = files.map((file) => ({ ...file, mime: file.mime.toLowerCase().split(';')[0] ?? '' }));
+  const planned = files.map((file) => ({ ...file, mime: file.mime.toLowerCase().split(';')[0]?.trim() ?? '' }));
   const tooLarge = planned.find(({ mime, bytes }) => bytes > byteLimitOf(mime));
   if (tooLarge) throw fileTooLarge(tooLarge.mime);
   await db.insert(noticeFiles).values(planned.map((file) => ({ ...file, id: randomUUID(), noticeId, familyId })));
@@ -38,7 +38,10 @@ export async function planFiles(
     .where(owned(change, noticeFiles));
   const { quotaBytes } = services.settings;
   if (Number(used?.bytes) > quotaBytes) {
-    throw new Failure('QUOTA_EXCEEDED', `The family’s ${megabytes(quotaBytes)} of storage are full.`);
+    throw new Failure(
+      'QUOTA_EXCEEDED',
+      `The family’s ${megabytes(quotaBytes)} of storage are full. Delete notices for ever from the trash to make room.`,
+    );
   }
 }
 

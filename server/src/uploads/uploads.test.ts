@@ -138,6 +138,15 @@ describe('uploading', () => {
     expect((await mother.read(id)).status).toBe('ready');
   });
 
+  test('a full family makes room by deleting a notice for ever', async () => {
+    const mother = await newFamily(server);
+    const { notice } = await mother.ok('POST /notices', planned('image/jpeg', 25 * MB));
+    await mother.ok(`DELETE /notices/${notice.id}`);
+    expect(await mother.refusal('POST /notices', planned('image/jpeg', 25 * MB))).toBe('QUOTA_EXCEEDED');
+    await mother.ok(`POST /notices/${notice.id}/erase`);
+    expect(await mother.refusal('POST /notices', planned('image/jpeg', 25 * MB))).toBeUndefined();
+  });
+
   test('notices registered at once cannot together exceed the quota', async () => {
     const mother = await newFamily(server);
     const refusals = await Promise.all(
