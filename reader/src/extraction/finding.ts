@@ -23,6 +23,8 @@ export interface Finding {
   role?: ItemRole;
   /** The name comes from a heading or the title, not from the words at the date. */
   borrowedName?: boolean;
+  /** A sentence names it in passing, so a list may name the same event otherwise. */
+  isMention?: boolean;
   /** What 対象 says beside it. */
   audience?: string;
   doubt?: DoubtReason;
@@ -38,4 +40,4 @@ export interface Notice extends Outline {
 }
 
 /** The part of a finding that says what it is called. */
-export type EventNaming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'doubt'>;
+export type EventNaming = Pick<Finding, 'name' | 'subject' | 'borrowedName' | 'isMention' | 'doubt'>;

@@ -36,6 +36,7 @@ const WEIGHT = {
   unlikelyKind: -2.5,
 };
 const LEAST_TIE = 2;
+const CLEAR_LEAD = 2.5;
 /** More days than this in a row are a schedule, to whose last or first day the next line has no tie. */
 const LONGEST_PROGRAMME = 4;
 
@@ -180,7 +181,7 @@ export class Occasions {
       day: best.day,
       event: best.event,
       otherDates: rival && rival.tie >= LEAST_TIE ? [rival.day.date] : [],
-      guessed: best.tie - (rival?.tie ?? 0) < LEAST_TIE + 0.5,
+      guessed: best.tie - (rival?.tie ?? 0) < CLEAR_LEAD,
     };
   }
 }

@@ -1,6 +1,6 @@
 import type { Place } from '@otayori/core/wire/reading';
 import { cleanText } from '../language/clean';
-import { everywhere, type Stretch, stretchOf } from '../language/pattern';
+import { matchesOf, type Stretch, stretchOf } from '../language/pattern';
 import { OTHER_SPELLING, respelled } from '../language/spelling';
 import type { Paragraph } from '../layout/blocks';
 import { placeOf } from '../layout/place';
@@ -22,13 +22,15 @@ export const NO_SPAN: Span = { text: '', letters: [] };
 
 /** Rewrites the text and keeps what is printed, which stays with the first new letter or else the one before. */
 export function respell(span: Span, found: RegExp, usual: (match: string) => string): Span {
+  const matches = matchesOf(span.text, found);
+  if (!matches.length) return span;
   const letters: Letter[] = [];
   let [text, from] = ['', 0];
   const keep = (to: number): void => {
     text += span.text.slice(from, to);
     for (const letter of span.letters.slice(from, to)) letters.push(letter);
   };
-  for (const match of span.text.matchAll(found)) {
+  for (const match of matches) {
     const { start, end } = stretchOf(match);
     keep(start);
     const [old, word] = [span.letters.slice(start, end), usual(match[0])];
@@ -73,13 +75,11 @@ export function slice(span: Span, start: number, end?: number): Span {
 }
 
 export function join(spans: readonly Span[], separator = ' '): Span {
-  const filled = spans.filter((span) => span.text);
-  const between = (span: Span): Letter[] =>
-    separator.split('').map((char) => ({ ...(span.letters[0] as Letter), printed: char }));
-  return {
-    text: filled.map((span) => span.text).join(separator),
-    letters: filled.flatMap((span, at) => (at ? [...between(span), ...span.letters] : span.letters)),
-  };
+  const [first = NO_SPAN, ...rest] = spans.filter((span) => span.text);
+  return rest.reduce((whole, { text, letters }) => {
+    const between = separator.split('').map((char) => ({ ...(letters[0] as Letter), printed: char }));
+    return { text: whole.text + separator + text, letters: whole.letters.concat(between, letters) };
+  }, first);
 }
 
 /** What lies before, between and after some stretches, which must be in order. */
@@ -90,11 +90,12 @@ export function around(span: Span, stretches: readonly Stretch[]): Span[] {
 }
 
 export function stretchesOf(text: string, found: RegExp): Stretch[] {
-  return [...text.matchAll(everywhere(found))].map(stretchOf);
+  return matchesOf(text, found).map(stretchOf);
 }
 
 export function without(span: Span, unwanted: RegExp, filler = ''): Span {
-  return join(around(span, stretchesOf(span.text, unwanted)), filler);
+  const stretches = stretchesOf(span.text, unwanted);
+  return stretches.length ? join(around(span, stretches), filler) : span;
 }
 
 /** Cuts where a pattern matches `guide`, a text of the same length such as the span's skeleton. */

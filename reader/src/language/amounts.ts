@@ -1,6 +1,6 @@
 import { LIMITS } from '@otayori/core/limits';
 import { numberOf } from './numerals';
-import { type Stretch, stretchOf } from './pattern';
+import { matchesOf, type Stretch, stretchOf } from './pattern';
 
 export interface Amount extends Stretch {
   yen: number;
@@ -15,7 +15,7 @@ const AMOUNT = new RegExp(
 
 /** Every sum of yen in a text from `cleanText`, in order. */
 export function findAmounts(text: string): Amount[] {
-  return [...text.matchAll(AMOUNT)]
+  return matchesOf(text, AMOUNT)
     .map((match) => ({ ...stretchOf(match), yen: numberOf(match[1] ?? match[2] ?? '') }))
     .filter(({ yen }) => yen <= LIMITS.amountYen);
 }

@@ -1,7 +1,7 @@
 import { type CalendarDate, partsOf, schoolYearOf } from '@otayori/core/dates';
 import type { Audience } from '@otayori/core/wire/reading';
 import { numberOf } from './numerals';
-import { everywhere, pattern } from './pattern';
+import { everywhere, matchesOf, pattern } from './pattern';
 
 export interface AudienceContext {
   /** The grade before the school's own first: 0 at a primary school, 6 at a junior high, 9 at a high school. */
@@ -56,9 +56,9 @@ const EVERYONE = /全学年|全校|全園児|全クラス/;
 
 /** The grades and classes that a text from `cleanText` names; null where it names none, or everyone. */
 export function findAudience(text: string, { firstGradeOffset = 0, today }: AudienceContext = {}): Audience | null {
-  if (EVERYONE.test(text)) return null;
+  if (!text || EVERYONE.test(text)) return null;
   const named = FORMS.flatMap(([form, grades]) =>
-    [...text.matchAll(form)].flatMap((match) => grades(match.groups ?? {}, firstGradeOffset)),
+    matchesOf(text, form).flatMap((match) => grades(match.groups ?? {}, firstGradeOffset)),
   ).filter((grade) => grade <= 12);
   const [lowest, highest] = [Math.min(...named), Math.max(...named)];
   const between =
@@ -67,7 +67,7 @@ export function findAudience(text: string, { firstGradeOffset = 0, today }: Audi
       : [];
   const grades = [...new Set([...named, ...between])].sort((a, b) => a - b);
   const classes = [
-    ...new Set([...text.matchAll(CLASS_NAME)].map(([, name = '']) => `${name.replace(/^[はのとや](?=.{3})/, '')}組`)),
+    ...new Set(matchesOf(text, CLASS_NAME).map(([, name = '']) => `${name.replace(/^[はのとや](?=.{3})/, '')}組`)),
   ];
   if (!grades.length && !classes.length) return null;
   // From April to June, 新1年生 are those who have just started.

@@ -1,6 +1,6 @@
 import { DATE_FORMS, FURTHER_DAY, MONTH_NAME, monthOf, TRAILING_WEEKDAY, YEAR, yearOf } from './date-forms';
 import { numberOf, SMALL_NUMBER } from './numerals';
-import { everywhere, pattern, type Stretch } from './pattern';
+import { everywhere, matchesOf, pattern, type Stretch } from './pattern';
 import { weekdayIn } from './weekdays';
 
 /** A day as the paper writes it, with only the parts that it gives. `weekday` 0 is Sunday. */
@@ -63,7 +63,7 @@ function singleDays(text: string, style: DateStyle): Map<number, Found> {
   const byStart = new Map<number, Found>();
   const taken = new Uint8Array(text.length);
   for (const form of FORMS) {
-    for (const match of text.matchAll(form)) {
+    for (const match of matchesOf(text, form)) {
       const found = dayOf(match, match.index, text, style);
       if (!found || taken.subarray(found.start, found.end).includes(1)) continue;
       taken.fill(1, found.start, found.end);

@@ -10,7 +10,7 @@ export const HOUR_WORDS = anyOf([
 export const NO_NAME = madeOf(
   anyOf([
     /^(?:p|step)\.? ?\d|[1-6・~]{1,9}(?:校時|時間目|時限目?)|\d泊\d日|全\d+回|の?[\d二三四五]日間|第\d+週/,
-    pattern`${words('終了予定 あさ 朝 午前中 午前 午後 予定 までに までの まで から より です くらい 雨天決行 雨天中止 小雨決行 少雨決行 厳守 先着順 開催 翌 通常どおり 通常通り 平常どおり start')}`,
+    pattern`${words('終了予定 あさ 朝 午前中 午前 午後 予定 までに までの まで から より です くらい 雨天決行 雨天中止 小雨決行 少雨決行 厳守 先着順 要申込 申込不要 終日 開催 翌 通常どおり 通常通り 平常どおり start')}`,
     /[^\p{L}]|^[ぁ-んァ-ヺ]$|^[a-z]{1,3}$/u,
   ]),
 );
@@ -20,11 +20,12 @@ export const SIDE_REMARK =
   /雨|荒天|延期|順延|予備|まで|~$|^~|にて|ください|ます|ません|場合|希望者|のみ|予定|詳細|別紙|^\d泊|^\d+(?:名|人|分|日間)/;
 
 /** 弁当持参, 体操服を忘れずに, bring a hat. */
-export const BROUGHT = /持参|持って|持たせ|着用|(?<=本|図書)の?返却|due back|を?忘れず|\b(?:bring|wear)\b/i;
+export const BROUGHT =
+  /持参|持って|持たせ|着用|(?<=[服着]|ジャージ)で登[校園]|(?<=本|図書)の?返却|due back|を?忘れず|\b(?:bring|wear)\b/i;
 
 /** 集金日, 児童票提出, 検尿回収; never 資源回収 or 集金袋配付. */
 export const HANDED_IN =
-  /^(?!.*(?:資源回収|廃品回収|配[布付]|開始|説明会|始まり)).*(?:提出|集金|納入|支払|振込|回収日?$|申込)/;
+  /^(?!.*(?:資源回収|廃品回収|配[布付]|開始|説明会|始まり|要申込|申込(?:不要|制))).*(?:提出|集金|納入|支払|振込|回収日?$|申込)/;
 
 /** A word that only makes a deadline of the words before it: 諸費袋 締切. */
 export const ONLY_DUE = /^(?:提出|申込)?(?:締切|期限|提出)日?$/;
@@ -50,7 +51,7 @@ export const IF_IT_RAINS = /^[もが]?(?:雨|荒)天の(?:場合|時|とき)$/;
 
 /** A place, and no closure of it: 市営第二球場, 多目的ホール, 市民プラザ 3F. */
 export const PLACE =
-  /^(?!.*(?:休|閉|開[館室])).*(?:(?<!教)室|各教室|館|ホール|[校園]庭|公園|グラウンド|センター|プラザ|駅前?|門|[動球会広技車]場|コート|スタジオ|\b(?:hall|gym|room|library)) ?(?:\d(?:F|階))?$/i;
+  /^(?!.*(?:休|閉|開[館室])).*(?:(?<!教)室前?|各教室|館|ホール|[校園]庭|公園|グラウンド|センター|プラザ|駅前?|門|[動球会広技車]場|コート|スタジオ|\b(?:hall|gym|room|library)) ?(?:\d(?:F|階))?$/i;
 
 /** What fills the ordinary hours of a day at a nursery or an after-school club. */
 export const FREE_PLAY = madeOf(

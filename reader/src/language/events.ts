@@ -42,7 +42,7 @@ export const ENGLISH_EVENT_WORD = pattern`\b${words(ENGLISH_OCCASIONS)}s?\b`;
 
 /** Endings that make a phrase an event's name: お楽しみ会, 離任式, 創立記念日. */
 const EVENT_ENDING =
-  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|始め|はじめ|デー|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|(?<!\d)週間|タイム|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談|拾い|の ?かい|の会)$/;
+  /(?:(?<!機|社|自治|父母の|協議|教育委員|学習の機)会|(?<![形方様正公一書算])式|祭|展|戦|杯|狩り|掘り|開き|納め|(?<!使い)始め|(?<!使い)はじめ|デー|スクール|ツアー|教育|指導|作業|練習|保育|授業|学習|レッスン|研修|(?<!\d)週間|タイム|記念日|ラリー|カフェ|シアター|合わせ|づくり|作り|遊び|あそび|つり|釣り|ショー|ライブ|フェア|ウォーク|リレー|講義|相談|拾い|の ?かい|の会)$/;
 
 export function isEventName(name: string): boolean {
   return [EVENT_WORD, EVENT_ENDING, CLOSURE, EARLY_DISMISSAL, ENGLISH_EVENT_WORD].some((sign) => sign.test(name));

@@ -1,4 +1,4 @@
-import { pattern, words } from './pattern';
+import { anyOf, pattern, words } from './pattern';
 import { BRINGING } from './requests';
 
 /** What a label, or a column's heading, says of the text beside or under it. */
@@ -22,7 +22,7 @@ export type Field =
 const LABELS: [Field, RegExp][] = [
   [
     'leaveAtHome',
-    /持って ?(?:きて ?は ?いけない|来てはいけない|こない|来ない|こなくてよい) ?(?:もの|物)|持たせない(?:もの|物)|不要な(?:もの|物)|禁止(?:物|品|事項)|(?:園|学校|こちら|教室)で(?:用意|準備|購入)する(?:もの|物)|持ち帰(?:る|り) ?(?:もの|物|品)|配[布付]物|(?:what )?not to bring|do not (?:bring|send)/,
+    /持って ?(?:きて ?は ?いけない|来てはいけない|こない|来ない|こなくてよい) ?(?:もの|物)|持たせない(?:もの|物)|不要な(?:もの|物)|禁止(?:物|品|事項)|(?:園|学校|こちら|教室)で(?:一括|まとめて)?(?:用意|準備|購入|配[布付])する(?:もの|物)|持ち帰(?:る|り) ?(?:もの|物|品)|配[布付]物|(?:what )?not to bring|do not (?:bring|send)/,
   ],
   [
     'bring',
@@ -60,6 +60,7 @@ const LABELS: [Field, RegExp][] = [
   ],
   ['remark', /備考|その他|注意(?:事項|点)?|留意(?:事項|点)|お願い|連絡(?:事項)?|notes?|details/],
 ];
+const ENDS_LIKE_A_LABEL = pattern`${anyOf(LABELS.map(([, label]) => label))}$`;
 const WHOLE_LABELS = LABELS.map(
   ([field, label]) => [field, pattern`^(?<qualifier>[^。、:]{0,16}?) ?[おご]?(?<word>${label})$`] as const,
 );
@@ -79,7 +80,7 @@ export interface Label {
 
 /** What a text is the label of, if it is a label and nothing else. */
 export function labelOf(text: string): Label | null {
-  if (text.length > 32) return null;
+  if (text.length > 32 || !ENDS_LIKE_A_LABEL.test(text)) return null;
   for (const [field, label] of WHOLE_LABELS) {
     const { qualifier, word = '' } = label.exec(text)?.groups ?? {};
     if (qualifier === undefined) continue;

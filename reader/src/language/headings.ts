@@ -8,7 +8,7 @@ export const BULLET =
 export const ORNAMENT = /[●○◯◎◇◆■□▲△▼▽▶▷►★☆※*♪♫♦♡♥✿❀✂|_＿━─═]|\p{Extended_Pictographic}|\uFE0F|\u200D/gu;
 
 /** What a title adds to its subject: 遠足(のお知らせ), 引き渡し訓練(の実施について). */
-export const TITLE_FRAME = pattern`^(?:【[^】]{1,6}】 ?|(?:令和|平成|R)? ?[\d元]{1,4} ?年度 ?|(?:re|fwd?|subject|件名): ?)+|(?: ?\((?:お願い|お知らせ|ご?案内|ご?依頼|通知|重要|再)\)|(?:について|に関する|に向けて|にあたって|に伴う|のしおり|だより)の?|[のと]? ?(?:お知らせ|ご?案内|お願い|お誘い|ご?連絡|要項|詳細)|[のと]?(?:実施|開催(?:決定)?|日程変更|日程|延期|変更|持ち物|参加者?募集)|[がを](?:始まります|募集します|ひらきます|開きます|行います|開催します|実施します|あります)|[!。 ]|\b(?:information|reminders?|letter|notice|update))+$`;
+export const TITLE_FRAME = pattern`^(?:【[^】]{1,6}】 ?|(?:令和|平成|R)? ?[\d元]{1,4} ?年度 ?|(?:re|fwd?|subject|件名): ?)+|(?: ?\((?:お願い|お知らせ|(?:最終|ご)?案内|ご?依頼|通知|重要|再)\)|(?:について|に関する|に向けて|にあたって|に伴う|のしおり|だより)の?|[のと]? ?(?:お知らせ|ご?案内|お願い|お誘い|ご?連絡|要項|詳細)|[のと]?(?:実施|開催(?:決定)?|日程変更|日程|延期|変更|持ち物|参加者?募集)|[がを](?:始まります|募集します|ひらきます|開きます|行います|開催します|実施します|あります)|[!。 ]|\b(?:information|reminders?|letter|notice|update))+$`;
 
 /** Headings that could stand over anything. */
 export const EMPTY_HEADING = madeOf(
@@ -45,7 +45,7 @@ const SCHOOLS = words(`
 const NAME_PART = '[^ 、。:;/|()「」【】<>]';
 
 /** An organisation's name, with its owner before it and its parents' association after. */
-export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{2,6}(?:教室|塾) ${NAME_PART}{2,8}[堂館舎園会]|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父?母の会|父母会|保護者会))?(?![だ通生]|活動)|(?<![a-z])(?!(?:summer|winter|no|after|to|at|the|our|dear) )(?:[a-z'’.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
+export const ORGANISATION = pattern`(?:${NAME_PART}{1,12}(?:法人${NAME_PART}{0,10}|学園|[市区町村県都府]立) )?(?:${NAME_PART}{0,6}(?:こども園|保育園|スイミング|スクール|クラブ|FC)(?!長|だより|通信|生|の|保護者|活動|PTA)${NAME_PART}{2,10}|${NAME_PART}{2,6}(?:教室|塾) ${NAME_PART}{2,8}[堂館舎園会]|${NAME_PART}{1,24}${SCHOOLS})(?: ?(?:PTA|父?母の会|父母会|保護者会))?(?![だ通生]|活動)|(?<![a-z])(?!(?:summer|winter|welcome|no|after|to|at|the|our|dear) )(?:[a-z'’.&]+ ){1,5}(?:school|academy|preschool|kindergarten|nursery|college|club|centre|center|studio|elementary|primary|montessori)(?: (?:school|pta))?\b|\b[FS]C${NAME_PART}{2,10}(?: U-?\d+)?|${NAME_PART}{2,10}[FS]C\b`;
 
 /** A post, before or after a name: 校長, 養護教諭. */
 export const OFFICE_HOLDER =

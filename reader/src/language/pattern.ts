@@ -46,3 +46,8 @@ export function madeOf(parts: RegExp): { test(text: string): boolean } {
   const part = everywhere(parts);
   return { test: (text) => text.replace(part, '') === '' };
 }
+
+/** Every match of a pattern. Most texts have none, and `matchAll` would copy the pattern before finding that out. */
+export function matchesOf(text: string, found: RegExp): RegExpExecArray[] {
+  return text.search(found) < 0 ? [] : [...text.matchAll(everywhere(found))];
+}

@@ -1,7 +1,7 @@
 import { addDays, addMonths, type CalendarDate, calendarDate, partsOf, weekdayOf } from '@otayori/core/dates';
 import { MONTH_NAME, monthOf } from './date-forms';
 import { numberOf, SMALL_NUMBER } from './numerals';
-import { everywhere, pattern, type Stretch, stretchOf } from './pattern';
+import { everywhere, matchesOf, pattern, type Stretch, stretchOf } from './pattern';
 import { ENGLISH_WEEKDAY, WEEKDAY, weekdayIn, YOUBI } from './weekdays';
 
 export interface RelativeDate extends Stretch {
@@ -93,17 +93,19 @@ const FOLLOWING: [RegExp, Reckon][] = [
   ],
   [/(?<=^|[、は])翌日(?=[はに]|から)|\bthe (?:following|next) day\b/gi, (day) => addDays(day, 1)],
 ];
+const MAY_HOLD_ONE = /[週月曜明今本翌期締]|日まで|日に|あ[さしす]|きょう|しゅう|よう|それ|[a-z]{3}/i;
 const FORMS = RELATIVE_FORMS.map(([form, reckon]) => [everywhere(form), reckon] as const);
 
 /** Days such as 明日, 来週の金曜 and 今月末, reckoned from the day of writing; 翌日 from the day last named. */
 export function findRelativeDates(text: string, today: CalendarDate, lastNamed?: CalendarDate): RelativeDate[] {
+  if (!MAY_HOLD_ONE.test(text)) return [];
   const found: RelativeDate[] = [];
   const forms = [
     ...(lastNamed ? FOLLOWING : []).map(([form, reckon]) => [form, reckon, lastNamed ?? today] as const),
     ...FORMS.map(([form, reckon]) => [form, reckon, today] as const),
   ];
   for (const [form, reckon, from] of forms) {
-    for (const match of text.matchAll(form)) {
+    for (const match of matchesOf(text, form)) {
       const { start, end } = stretchOf(match);
       const date = reckon(from, match.groups ?? {});
       // "by" and "on" stay outside the date, where they say what kind of day it is.

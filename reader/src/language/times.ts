@@ -1,6 +1,6 @@
 import { type WallTime, wallTime } from '@otayori/core/dates';
 import { numberOf, SMALL_NUMBER } from './numerals';
-import { anyOf, everywhere, pattern, type Stretch, stretchOf } from './pattern';
+import { anyOf, everywhere, matchesOf, pattern, type Stretch, stretchOf } from './pattern';
 
 /** What happens at an hour. `plain` is an hour with no word beside it. */
 export type TimeRole = 'meeting' | 'start' | 'plain' | 'reception' | 'departure' | 'limit' | 'end';
@@ -94,7 +94,7 @@ function timeOf({ hour, minute, afternoon }: Clock, carried: boolean): WallTime 
 
 /** Every hour and range of hours in a text from `cleanText`, in order. */
 export function findTimes(text: string): TimeMention[] {
-  const clocks = [...text.matchAll(TIME)]
+  const clocks = matchesOf(text, TIME)
     .map(clockOf)
     .filter(({ hour, minute, end }) => hour <= 24 && minute < 60 && !SUPERSEDED.test(text.slice(end, end + 20)));
   const ranges: Omit<TimeMention, 'role'>[] = [];

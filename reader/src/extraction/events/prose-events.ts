@@ -1,5 +1,5 @@
 import { AS_USUAL, CANCELLED, CONTACT, GIVING, HAPPENING, RULED_OUT } from '../../language/cues';
-import { EVENT_WORD, isClosure, isEventName } from '../../language/events';
+import { EVENT_WORD, endsInEvent, isClosure, isEventName } from '../../language/events';
 import type { Stretch } from '../../language/pattern';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { BRINGING } from '../../language/requests';
@@ -93,10 +93,13 @@ function namingOf(
     isFirstDay &&
     (isVague || (!best.isTopic && isEventName(heading.text))) &&
     !sharedWord(heading.text, best.name.text);
-  const isSure = isEventName(best.name.text) && (best.announced || within(clause, statement.times).length > 0);
+  const isThatDays = best.phrase.start === clause.day.end + 1 && endsInEvent(best.name.text);
+  const isSure =
+    isEventName(best.name.text) && (best.announced || isThatDays || within(clause, statement.times).length > 0);
   return {
     name: withVerb(best.name, predicate, text),
     subject: isPart ? heading : undefined,
+    isMention: !best.announced && !within(clause, statement.times).length,
     doubt: isSure ? undefined : 'maybeNotAnItem',
   };
 }

@@ -1,13 +1,15 @@
 import type { Doubt } from '@otayori/core/wire/reading';
 import { isEventName, isRoutine } from '../../language/events';
 import { BARE_NAME, WORK } from '../../language/paperwork';
-import { isThing } from '../../language/things';
+import { endsInThing, isThing } from '../../language/things';
 import { isPaperwork } from '../deadlines/paper-names';
 import type { Finding } from '../finding';
 import { confidenceOf, join, NO_SPAN, slice, without } from '../span';
 
 /** Below these a letter is often misread. A word that the vocabulary knows is right however faint it was. */
 const UNCLEAR_BELOW = { unknownWord: 0.9, date: 0.6 };
+
+const SCRAP = /ます|です|ください|について|[、。「」『』=]|[をがも]$|^[^\p{L}\d(]|\([^)]*$|^[ぁ-んァ-ヺ]$/u;
 
 function isKnown({ kind, name: { text } }: Finding): boolean {
   if (kind === 'bring') return isThing(text);
@@ -30,16 +32,18 @@ function isUnclear(finding: Finding): boolean {
 
 /** A name that reads like a scrap of a sentence, or that no rule could tell from one. */
 function isScrap(finding: Finding): boolean {
-  const { name, kind, statement } = finding;
+  const { name, kind, statement, borrowedName } = finding;
+  if (SCRAP.test(name.text) || (kind === 'submit' && /^(?:|提出|連絡)$/.test(name.text))) return true;
+  if (kind === 'bring')
+    return (
+      !endsInThing(name.text) &&
+      (statement.label?.field !== 'bring' || isEventName(name.text) || !/[^ぁ-ん]/.test(name.text))
+    );
+  if (isKnown(finding)) return false;
+  if (kind === 'submit') return statement.row === null;
   const entries = statement.section.statements.filter(({ row }) => row);
-  const isAmongEvents =
-    statement.row !== null &&
-    !finding.borrowedName &&
-    2 * entries.filter(({ span }) => isEventName(span.text)).length >= new Set(entries.map(({ row }) => row)).size;
-  const isListed = kind === 'event' ? isAmongEvents : statement.row !== null || statement.label?.field === 'bring';
-  return /ます|です|ください|[、。「」『』]|^.$/.test(name.text)
-    ? kind !== 'bring' || !isKnown(finding)
-    : !isListed && !isKnown(finding);
+  const events = entries.filter(({ span }) => isEventName(span.text));
+  return !statement.row || Boolean(borrowedName) || 2 * events.length < new Set(entries.map(({ row }) => row)).size;
 }
 
 /** Why a parent should look at the paper before trusting an item, with the other days that it may mean. */

@@ -27,7 +27,7 @@ function isSameEvent(kept: Finding, later: Finding): boolean {
   );
   if (first && second && first !== second && kept.name.text !== later.name.text && later.statement.row) return false;
   const bothAre = (sign: RegExp): boolean => sign.test(kept.name.text) && sign.test(later.name.text);
-  const isVague = !later.statement.row && (later.borrowedName || later.doubt !== undefined);
+  const isVague = !later.statement.row && (later.borrowedName || later.doubt !== undefined || later.isMention);
   return (
     Boolean(isVague) || sharedWord(fullName(later), fullName(kept)) > 0 || bothAre(CLOSURE) || bothAre(EARLY_DISMISSAL)
   );
@@ -53,7 +53,8 @@ function isSameDeadline(kept: Finding, later: Finding): boolean {
 }
 
 function isSame(kept: Finding, later: Finding): boolean {
-  const isMention = later.kind === 'event' && later.doubt === 'maybeNotAnItem' && !later.statement.row;
+  const isMention =
+    later.kind === 'event' && (later.doubt === 'maybeNotAnItem' || later.isMention === true) && !later.statement.row;
   if (kept.kind !== later.kind)
     return isMention && kept.kind === 'submit' && kept.day?.date === later.day?.date && Boolean(kept.statement.row);
   const [from, to, date] = [kept.day?.date ?? '', kept.day?.endDate ?? '', later.day?.date ?? ''];

@@ -17,7 +17,7 @@ it("gives an event the hour, place, grade, things and deadline of its row's othe
   expect(summary(items)).toEqual([
     'event 11-04 13:30 授業参観',
     'bring 11-04 上履き',
-    'submit 11-05 参加票',
+    'submit 11-05 遠足の参加票',
     'event 11-10 遠足',
     'bring 11-10 弁当',
     'bring 11-10 水筒',

@@ -28,6 +28,7 @@ const THING_WITH_NI = /^〼*には?(?:必ず|大きく|すべて)?(?:名前|な�
 const REASON_TO_BRING = /(?:使[いう]|使用|必要|配|持ち帰|お渡し|確認)[^、]{0,5}(?:ので|ため)/;
 /** Weak requests that may still leave their thing unsaid, since it has just been named. */
 const RETURNING = /^(?:ご?提示|お?戻し|返却|お越し|ご来)/;
+const PREPARING_VERBS = everywhere(PREPARING);
 const BAG_FILLED = /^(?:.*リュック.*|.*バッグ)に(?:入れ|まとめ)/;
 
 export const bareWords = (statement: Statement, phrase: Phrase): string =>
@@ -48,7 +49,7 @@ function isObjectOf(statement: Statement, phrase: Phrase, request: ThingRequest)
     span.text
       .slice(request.start - gap.length, request.start)
       .replace(ASIDE, '')
-      .replace(everywhere(PREPARING), ''),
+      .replace(PREPARING_VERBS, ''),
   );
   if (!isDirect && MODIFIES_NEXT.test(between)) return false;
   if (!isKnownThing(name))
@@ -61,7 +62,7 @@ function isObjectOf(statement: Statement, phrase: Phrase, request: ThingRequest)
   switch (phrase.particle) {
     case 'は':
     case 'について':
-      return !TOPIC_ENDS.test(gap) && (!request.isWeak || !/を/.test(gap.replace(everywhere(PREPARING), '')));
+      return !TOPIC_ENDS.test(gap) && (!request.isWeak || !/を/.test(gap.replace(PREPARING_VERBS, '')));
     case 'が':
       return isDirect || /^(?:あり|あれ|ござい|ない|足り)/.test(gap);
     case 'に':

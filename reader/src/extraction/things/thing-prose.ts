@@ -16,9 +16,11 @@ export interface AskedThing extends Thing {
   isHinted?: boolean;
 }
 
+const REQUEST = anyOf([BRINGING, MAYBE_BRINGING]);
+
 function requestsIn(statement: Statement): ThingRequest[] {
   const { span, skeleton } = statement;
-  const all = stretchesOf(span.text, anyOf([BRINGING, MAYBE_BRINGING, /(?<=に)まとめ/]))
+  const all = stretchesOf(span.text, REQUEST)
     .filter(({ start }) => skeleton[start] !== '〼')
     .map((stretch) => ({ ...stretch, isWeak: span.text.slice(stretch.start).search(BRINGING) !== 0 }));
   // 寄贈品は30日までに玄関の箱へ。

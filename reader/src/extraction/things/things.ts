@@ -130,7 +130,7 @@ export function readThings(notice: Notice, occasions: Occasions, calendar: Calen
           day,
           times: [],
           parent,
-          doubt: guessed ? 'guessedDate' : undefined,
+          doubt: guessed ? 'guessedDate' : isHinted ? 'maybeNotAnItem' : undefined,
           otherDates,
         },
       ];
