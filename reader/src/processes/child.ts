@@ -5,17 +5,24 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Refusal } from '../refusal';
 import { OUT_OF_MEMORY, type Reply, type Request } from './messages';
 
+/** glibc's allocator is to reuse a page's bitmaps for the next page, in one heap, instead of mapping fresh memory. */
+const MALLOC = {
+  MALLOC_ARENA_MAX: '1',
+  MALLOC_MMAP_THRESHOLD_: String(32 << 20),
+  MALLOC_TRIM_THRESHOLD_: String(128 << 20),
+};
+
 function start(memoryMb: number): ChildProcess {
   const extension = extname(fileURLToPath(import.meta.url));
   const loader =
     extension === '.ts' ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
   return fork(new URL(`./reader-process${extension}`, import.meta.url), [String(memoryMb)], {
-    execArgv: loader,
+    // Every core has a process of its own, so a collector's helper threads would only take time from those.
+    execArgv: [...loader, '--single-threaded-gc'],
     serialization: 'advanced',
     // What decoders print may quote the file, and must reach neither the logs nor the command's output.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    // One malloc arena: with one for each of libvips's threads, freed pages are never reused and memory creeps up.
-    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1', VIPS_CONCURRENCY: '1', MALLOC_ARENA_MAX: '1' },
+    env: { ...process.env, ...MALLOC, ORT_DISABLE_TELEMETRY: '1', VIPS_CONCURRENCY: '1' },
   });
 }
 

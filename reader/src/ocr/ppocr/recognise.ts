@@ -20,7 +20,7 @@ export interface Sighting {
 
 export type Recognise = (strip: Bitmap, look: Look) => Promise<Sighting>;
 
-const DOUBT = 0.9;
+const DOUBT = 0.8;
 
 export async function recognise(
   session: InferenceSession,
