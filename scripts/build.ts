@@ -14,7 +14,17 @@ await unlessFresh('bundle', [...LIBRARIES, 'reader/src', 'server/src'], join(DIS
   buildBundle(DIST),
 );
 if (wantsWeb) {
-  const app = ['src', 'assets', 'public', 'scripts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+  const app = [
+    'src',
+    'assets',
+    'public',
+    'scripts',
+    'service-worker',
+    'index.ts',
+    'app.config.ts',
+    'babel.config.js',
+    'metro.config.js',
+  ];
   const inputs = [...LIBRARIES, ...app.map((path) => `app/${path}`)];
   await unlessFresh('web', inputs, join(DIST, 'web/index.html'), () => buildWeb(join(DIST, 'web')));
 }
