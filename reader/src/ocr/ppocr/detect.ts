@@ -14,8 +14,8 @@ export interface DetectorSettings {
   unclipRatio: number;
 }
 
-/** The pixels that the detector sees of a page; an A4 sheet becomes about 860 by 608. */
-const AREA = 860 * 608;
+/** The pixels that the detector sees of a page; an A4 sheet becomes about 960 by 680. Fewer merge furigana into their lines. */
+const AREA = 960 * 680;
 /** The network halves its input five times. */
 const GRID = 32;
 
