@@ -58,8 +58,8 @@ export function phoneOf(page, server) {
     api,
     signIn,
     addNotice,
-    createFamily: (displayName = 'Mother') =>
-      enterFamily('/families', { name: 'Tanaka-ke', timeZone: 'Asia/Tokyo', displayName }),
+    createFamily: (displayName = 'Mother', name = 'Tanaka-ke') =>
+      enterFamily('/families', { name, timeZone: 'Asia/Tokyo', displayName }),
     joinFamily: ({ inviteCode }, displayName = 'Father') =>
       enterFamily('/families/join', { code: inviteCode, displayName }),
     addChild: (name, fields = {}) =>

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import browserTests from '../playwright.config';
+
+export default defineConfig(browserTests, {
+  testMatch: 'screenshots.ts',
+  outputDir: process.env.E2E_RESULTS ?? '../../test-results',
+  workers: 1,
+  timeout: 600_000,
+});
