@@ -114,8 +114,8 @@ const PROBLEMS: Record<WordedCode, { en: string; ja: string }> = {
     ja: '内容が長すぎて送れません。短くしてください。',
   },
   QUOTA_EXCEEDED: {
-    en: 'Your family’s storage is full. Delete notices that you no longer need.',
-    ja: '家族の保存容量がいっぱいです。不要なおたよりを削除してください。',
+    en: 'Your family’s storage is full. Delete notices that you no longer need, then empty Trash.',
+    ja: '家族の保存容量がいっぱいです。不要なおたよりを削除し、ごみ箱を空にしてください。',
   },
   TOO_MANY_PAGES: {
     en: `Too many pages. A notice can have up to ${LIMITS.pdfPages} PDF pages or ${LIMITS.photoPages} photos.`,

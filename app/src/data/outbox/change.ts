@@ -13,7 +13,7 @@ type ItemChange = { table: 'items'; id: string } & (
 );
 type NoticeChange = { table: 'notices'; id: string } & (
   | { action: 'patch'; fields: NoticePatch }
-  | { action: 'delete' | 'restore' | 'confirm' | 'seen' }
+  | { action: 'delete' | 'restore' | 'erase' | 'confirm' | 'seen' }
 );
 type TagChange = { table: 'tags'; id: string } & (
   | { action: 'create'; fields: NewTag }
@@ -72,6 +72,7 @@ export function overlayOf(change: RowEdit, author: Author): Overlay {
     id: change.id,
     apply(row) {
       if (change.action === 'restore') return row && { ...row, deletedAt: null };
+      if (change.action === 'erase') return row?.deletedAt ? undefined : row;
       if (row?.deletedAt) return row;
       if (change.action === 'delete') return row && { ...row, deletedAt: author.at };
       if (change.table === 'items') return itemAfter(change, row as ActionItem | undefined, author);

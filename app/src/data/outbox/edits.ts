@@ -17,6 +17,8 @@ export interface Edits {
   markSeen(id: string): void;
   deleteNotice(id: string): void;
   restoreNotice(id: string): void;
+  /** For ever, and only from the trash. */
+  eraseNotice(id: string): void;
   /** Gives the existing tag where the name is taken. */
   addTag(fields: Omit<NewTag, 'id'>): string;
   patchTag(id: string, fields: TagPatch): void;
@@ -61,6 +63,7 @@ export function createEdits(outbox: Outbox, rows: ShownRows, authorNow: () => Au
     },
     deleteNotice: (id) => make({ table: 'notices', id, action: 'delete' }),
     restoreNotice: (id) => make({ table: 'notices', id, action: 'restore' }),
+    eraseNotice: (id) => make({ table: 'notices', id, action: 'erase' }),
     addTag: (fields) =>
       rows.views.tags().find((tag) => tagKey(tag.name) === tagKey(fields.name))?.id ??
       withNewId((id) => ({ table: 'tags', id, action: 'create', fields: { ...fields, id } })),

@@ -25,7 +25,8 @@ const MOST_SERVER_FAULTS = 8;
 
 /** Nobody needs telling that a mark of "seen" was refused, or that what they deleted was gone already. */
 function isHarmless({ action }: Change, code: ProblemCode): boolean {
-  return action === 'seen' || (action === 'delete' && (code === 'NOT_FOUND' || code === 'DELETED'));
+  const removes = action === 'delete' || action === 'erase';
+  return action === 'seen' || (removes && (code === 'NOT_FOUND' || code === 'DELETED'));
 }
 
 export class Outbox {

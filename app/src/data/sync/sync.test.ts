@@ -151,6 +151,26 @@ test('a full image cache drops pictures, but never those of a pinned notice', as
   await expect(tinyCache.uriOf(pageOf(plain), 'full')).rejects.toMatchObject({ code: 'OFFLINE' });
 });
 
+test('emptying the trash offline erases its notices, but not one that another member has restored', async () => {
+  const mother = await newMember();
+  const father = await newMember(mother);
+  const [erased, restored] = [await readNotice(mother), await readNotice(mother)];
+  for (const id of [erased, restored]) mother.app.edits.deleteNotice(id);
+  await drained(mother);
+  mother.device.connected.set(false);
+  for (const id of [erased, restored]) mother.app.edits.eraseNotice(id);
+  await eventually(() => expect(mother.app.replica.rows.get('notices', restored)).toBeUndefined());
+  father.app.edits.restoreNotice(restored);
+  await drained(father);
+  mother.device.connected.set(true);
+  await eventually(() => {
+    expect(mother.app.outbox.store.getState()).toMatchObject([{ change: { id: restored }, code: 'WRONG_STATE' }]);
+    expect(mother.app.replica.rows.views.notices().map(({ id }) => id)).toEqual([restored]);
+  });
+  await father.app.refresh();
+  expect(father.app.replica.rows.get('notices', erased)).toBeUndefined();
+});
+
 test('a device that was away for longer than the purge starts afresh, and loses what was purged', async () => {
   const mother = await newMember();
   const father = await newMember(mother);

@@ -1,12 +1,14 @@
 import { daysBetween } from '@otayori/core/dates';
 import { LIMITS } from '@otayori/core/limits';
-import type { ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useReplicaStage, useTrashedNotices } from '../../data/react/row-hooks';
 import { useToday } from '../../data/react/time-hooks';
 import type { NoticeRow } from '../../data/replica/rows';
 import { common } from '../../i18n/common';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -18,7 +20,13 @@ import { useWallClock } from '../family/use-wall-clock';
 import { Thumbnail } from '../notices/Thumbnail';
 import { t } from './strings';
 
-function TrashedNotice({ notice }: { notice: NoticeRow }): ReactNode {
+/** The ids are fixed when the question is asked, so a notice that another member deletes meanwhile stays. */
+interface Erasure {
+  ids: string[];
+  question: string;
+}
+
+function TrashedNotice({ notice, onErase }: { notice: NoticeRow; onErase: (erasure: Erasure) => void }): ReactNode {
   const { edits } = useEngine();
   const toast = useToast();
   const wallClockOf = useWallClock();
@@ -37,21 +45,37 @@ function TrashedNotice({ notice }: { notice: NoticeRow }): ReactNode {
       label={title}
       detail={t('daysLeft', { count: Math.max(0, LIMITS.trashDays - age) })}
       trailing={
-        <Button variant="quiet" label={t('restore')} fullLabel={t('restoreNamed', { title })} onPress={restore} />
+        <>
+          <Button variant="quiet" label={t('restore')} fullLabel={t('restoreNamed', { title })} onPress={restore} />
+          <IconButton
+            icon={Trash}
+            tone="red"
+            label={t('eraseNamed', { title })}
+            onPress={() => onErase({ ids: [notice.id], question: t('eraseQuestion', { title }) })}
+          />
+        </>
       }
     />
   );
 }
 
 export function TrashScreen(): ReactNode {
+  const { edits } = useEngine();
   const notices = useTrashedNotices();
   const complete = useReplicaStage() === 'complete';
+  const [erasure, setErasure] = useState<Erasure | null>(null);
   const hint = t('hint', { days: LIMITS.trashDays });
+  const askToEmpty = (): void =>
+    setErasure({ ids: notices.map(({ id }) => id), question: t('emptyQuestion', { count: notices.length }) });
   return (
-    <Screen title={t('title')} scroll={false}>
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={notices.length > 1 ? <Button variant="danger" label={t('emptyTrash')} onPress={askToEmpty} /> : null}
+    >
       <List
         data={notices}
-        renderItem={({ item }) => <TrashedNotice notice={item} />}
+        renderItem={({ item }) => <TrashedNotice notice={item} onErase={setErasure} />}
         ListHeaderComponent={
           notices.length > 0 ? (
             <Text variant="caption" tone="pencil" style={{ paddingBottom: SPACE.m }}>
@@ -61,6 +85,19 @@ export function TrashScreen(): ReactNode {
         }
         ListEmptyComponent={complete ? <EmptyState title={t('empty')} message={hint} /> : <Loading />}
       />
+      {erasure && (
+        <Dialog
+          danger
+          title={erasure.question}
+          message={t('eraseMessage')}
+          confirmLabel={t('erase')}
+          onConfirm={() => {
+            for (const id of erasure.ids) edits.eraseNotice(id);
+            setErasure(null);
+          }}
+          onCancel={() => setErasure(null)}
+        />
+      )}
     </Screen>
   );
 }
