@@ -10,7 +10,7 @@ const COMMON_WORD =
   /^(?:学校|授業|保護者|保護|児童|生徒|園児|学年|学級|年生|全校|練習|教室|準備|学習|活動|保育|給食|時間|予定|行事|当日|参加|親子|大会|開始|終了|下校|家庭|体育|学期|提出|申込|確認|の日|作り|体験|講座|振替|期間|検査|健康|[\d一二三四五六]年生?|[^総納]?会)$/;
 const NOT_A_WORD = /[^\p{L}\p{N}]|^[ぁ-ん]{1,3}$|^[ァ-ヺー]{1,2}$|^[のをはがにと]|[のをはがにと]$/u;
 const ENGLISH_FILLER =
-  /^(?:the|and|for|day|school|year|grade|week|with|our|your|will|class|term|students?|parents?|child|children)$/;
+  /^(?:the|and|for|day|school|year|grade|week|with|our|your|will|class|term|students?|parents?|child|children|morning|evening|night|that|this)$/;
 
 /** The length of the longest telling word that two texts share; 0 where they share none. */
 export function sharedWord(

@@ -112,32 +112,41 @@ export class Occasions {
     return isNext && statement.label && !subjectOf(statement.section.heading) ? WEIGHT.sectionBefore : 0;
   }
 
-  /** Days and events that the sentences around a statement speak of; the nearest one before counts most. */
+  /** The day that a neighbouring sentence speaks of: its own date, or that of the event which it names. */
+  private daySpokenOf(neighbour: Statement, isOwnLine: boolean): Day | null {
+    const { text } = neighbour.span;
+    // 18日に作品を持ち帰ります。袋を持たせてください。
+    const needsSomething = isOwnLine && /持ち帰ります|回収|この日/.test(text);
+    const dated = clausesOf(neighbour).find(
+      ({ role }) => role === 'plain' || (needsSomething && role !== 'former' && role !== 'limit'),
+    )?.day;
+    if (dated) return this.on(dated) || needsSomething || !GIVING.test(text) ? dated : null;
+    return PAST.test(text) ? null : (this.named(text)?.day ?? null);
+  }
+
+  /** Days that the sentences around a statement speak of. The nearest one before counts in full, and earlier ones by half. */
   private inParagraph(statement: Statement): { day: Day; tie: number }[] {
     const { order, line, label, section } = statement;
     const lead = label && section.statements.findLast((each) => each.order < order && announcedField(each.span.text));
-    const near = this.notice.statements
-      .slice(Math.max(0, order - 4), order + 2)
-      .filter((each) => each !== statement && each.section === section && each.isSentence);
-    return [...(lead ? [lead] : []), ...near].flatMap((each) => {
-      const isOwnLine = each.line === line || each === lead;
-      if (!isOwnLine && (line.bullet || label || each.order > order)) return [];
-      const dated = clausesOf(each).find(
-        ({ role }) =>
-          role === 'plain' ||
-          each === lead ||
-          (role === 'idle' && /持ち帰ります/.test(each.span.text)) ||
-          (role === 'due' && /回収|この日/.test(each.span.text)),
-      )?.day;
-      const day = dated ?? (PAST.test(each.span.text) || each.order > order ? null : this.named(each.span.text)?.day);
-      const before =
-        each === lead
-          ? WEIGHT.namedByIt
-          : (isOwnLine ? WEIGHT.inItsParagraph : WEIGHT.inParagraphBefore) - (order - each.order) / 2;
-      const isIdle =
-        dated && !this.on(dated) && GIVING.test(each.span.text) && !(isOwnLine && /持ち帰/.test(each.span.text));
-      return day && !isIdle ? [{ day, tie: each.order > order ? WEIGHT.laterInSection : before }] : [];
-    });
+    const isNear = (each: Statement): boolean =>
+      each.section === section && each.isSentence && (each.line === line || (!line.bullet && !label));
+    const earlier = this.notice.statements
+      .slice(Math.max(0, order - 4), order)
+      .filter(isNear)
+      .reverse()
+      .flatMap((each) => {
+        const day = this.daySpokenOf(each, each.line === line);
+        return day ? [{ day, tie: each.line === line ? WEIGHT.inItsParagraph : WEIGHT.inParagraphBefore }] : [];
+      })
+      .map(({ day, tie }, at) => ({ day, tie: at ? tie / 2 : tie }));
+    const next = this.notice.statements[order + 1];
+    const later = next?.line === line && next.days.length ? this.daySpokenOf(next, true) : null;
+    const announced = lead ? (lead.days[0] ?? this.named(lead.span.text)?.day) : null;
+    return [
+      ...earlier,
+      ...(later ? [{ day: later, tie: WEIGHT.laterInSection }] : []),
+      ...(announced ? [{ day: announced, tie: WEIGHT.namedByIt }] : []),
+    ];
   }
 
   /** `words` are the statement's words that may name an event, which the `things` that it asks for are not. */
@@ -161,7 +170,10 @@ export class Occasions {
         (byHeading > 0 ? WEIGHT.namedByItsHeading + byHeading / 2 : 0) +
         paragraphTie(event.day) +
         this.bySection(event, statement) +
-        (event === above ? WEIGHT.rightUnderItsRow + (this.schedules.has(section) ? WEIGHT.sameSection : 0) : 0) +
+        (event === above
+          ? WEIGHT.rightUnderItsRow +
+            (this.schedules.has(section) && (label || !statement.isSentence || !spoken.length) ? WEIGHT.sameSection : 0)
+          : 0) +
         (event === this.titled ? WEIGHT.titleOfTheNotice : event === this.first ? WEIGHT.firstOfTheLetter : 0) +
         (GOES_WITH.some(([thing, kind]) => thing.test(things) && kind.test(text))
           ? WEIGHT.usualForIt * (label ? 2 : 1)

@@ -91,12 +91,12 @@ export function labelOf(text: string): Label | null {
 }
 
 const LIST_FOLLOWS =
-  /(?:次|以下|下記|左記|つぎ)の ?(?:とおり|通り|もの|物|品|持ち物|書類|\d[点つ]|用品|教材)|(?:the following|with|bring|need|wear|pack)[^.]{0,24}:$/i;
+  /(?:次|以下|下記|左記|つぎ)の ?(?:とおり|通り|もの|物|品|持ち物|書類|\d[点つ]|用品|教材)|(?:the following|with|bring|need|wear|pack|bag)[^.]{0,24}:$/i;
 
 /** The list that a sentence announces: 持ち物は次のとおりです, 次の書類をご提出ください, please send your child with: */
 export function announcedField(sentence: string): Field | null {
   if (!LIST_FOLLOWS.test(sentence)) return null;
   if (/持たせない|持ってこない|持ち帰|禁止|\bnot\b/i.test(sentence)) return 'leaveAtHome';
   if (/書類|提出|\b(?:return|submit|forms)\b/i.test(sentence)) return 'handIn';
-  return BRINGING.test(sentence) || /持ち物|\b(?:with|bring|need|wear|pack)\b/i.test(sentence) ? 'bring' : null;
+  return BRINGING.test(sentence) || /持ち物|\b(?:with|bring|need|wear|pack|bag)\b/i.test(sentence) ? 'bring' : null;
 }

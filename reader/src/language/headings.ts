@@ -2,7 +2,7 @@ import { madeOf, pattern, words } from './pattern';
 
 /** What opens a line of a list, or a heading: ・, ■, (1), 1., 一、, an emoji. */
 export const BULLET =
-  /^(?:(?:[・•·●○◯◎◇◆■□☐☑✓✔▲△▼▽▶▷►★☆※*＊♪♫♦♢♡♥✿❀❖➤>〇✂×◉①-⑳❶-❿]|\p{Extended_Pictographic}\uFE0F?|[-–—~](?!\d)|\(\d{1,2}\)|\d{1,2}\)|\d{1,2}[.、](?!\d)|[一二三四五六七八九]、|[ロ口](?= )|口(?=[ぁ-んァ-ヺ])|\d (?=[^\d月火水木金土日年時(a-z]|日[時程に ]|[月火水木金土年時][^ 曜がの\d(])) ?)+/iu;
+  /^(?:(?:[・•·●○◯◎◇◆■□☐☑✓✔√▲△▼▽▶▷►★☆※*＊♪♫♦♢♡♥✿❀❖➤>〇✂×◉①-⑳❶-❿]|\p{Extended_Pictographic}\uFE0F?|[-–—~](?!\d)|\(\d{1,2}\)|\d{1,2}\)|\d{1,2}[.、](?!\d)|[一二三四五六七八九]、|[ロ口](?= )|口(?=[ぁ-んァ-ヺ])|\d (?=[^\d月火水木金土日年時(a-z]|日[時程に ]|[月火水木金土年時][^ 曜がの\d(])) ?)+/iu;
 
 /** Marks that only decorate a heading or a name. */
 export const ORNAMENT = /[●○◯◎◇◆■□▲△▼▽▶▷►★☆※*♪♫♦♡♥✿❀✂|_＿━─═]|\p{Extended_Pictographic}|\uFE0F|\u200D/gu;

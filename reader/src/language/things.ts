@@ -52,7 +52,7 @@ export const THINGS = [CLOTHES, MEALS, SCHOOL_THINGS, BAGS, HOUSEHOLD].join(' ')
 export const THING_WORD = pattern`${inEitherKana(words(THINGS))}|\b${words(ENGLISH)}(?:e?s)?\b`;
 
 /** Short words and endings that name a thing only at the end of a phrase: ごみ袋, 保護者証, のり. */
-const THING_ENDING = pattern`(?:[袋靴帽服着傘筆箱鉢皿椀箸薬券証帳紙布巾芯缶瓶具本鈴縄鏡米笛](?<![配分]布|[見日基]本|[到必先帰]着|[検保認]証|風鈴|[沖]縄|汽笛|鼓笛|手紙|欧米)|セット|グッズ|用品|一式|ペン|ゴム|ピン|板|入れ|${words('のり かさ くつ はし くし ふで ひも はち あみ ふく びん ほん しん お金')})$`;
+const THING_ENDING = pattern`(?:[袋靴帽服着傘筆箱鉢皿椀箸薬券証帳紙布巾芯缶瓶具本鈴縄鏡米笛](?<![配分]布|[見日基]本|[到必先帰]着|[検保認]証|風鈴|[沖]縄|汽笛|鼓笛|手紙|欧米)|セット|グッズ|用品|一式|ペン|(?:学習|勉強)する(?:もの|物)|ゴム|ピン|板|入れ|${words('のり かさ くつ はし くし ふで ひも はち あみ ふく びん ほん しん お金')})$`;
 
 export function isThing(name: string): boolean {
   return THING_WORD.test(name) || THING_ENDING.test(name);

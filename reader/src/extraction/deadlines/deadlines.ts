@@ -48,12 +48,17 @@ const DATED_BY_EVENT = /の(?:日|当日|前日|際|朝)(?:の朝)?(?:まで)?[�
 /** 調査票に記入し、13日に持たせてください: a paper is handed in, even where the verb is 持たせて. */
 function comesBackFilledIn(statement: Statement, clause: Clause, notice: Notice): boolean {
   const { text } = statement.span;
-  if (!/^(?:の朝)?に(?!は)/.test(text.slice(clause.day.end)) || !BRINGING.test(text.slice(clause.day.end, clause.end)))
+  if (
+    !/^(?:の朝[、に]|に(?!は))/.test(text.slice(clause.day.end)) ||
+    !BRINGING.test(text.slice(clause.day.end, clause.end))
+  )
     return false;
-  const paper = (paperIn(statement, LIKELY_PAPER, clause) ?? paperBefore(statement, notice))?.text ?? '';
+  const own = paperIn(statement, LIKELY_PAPER, clause);
+  const paper = ((own?.text === '封筒' ? null : own) ?? paperBefore(statement, notice) ?? own)?.text ?? '';
   const isForm =
-    FORM.test(paper) &&
+    isPaperwork(paper) &&
     !isThing(paper) &&
+    !/当日/.test(text) &&
     !askedThings(statement).some(({ name }) => !FORM.test(name.text) && !/封筒/.test(name.text));
   return isForm || (/カード|シート|封筒/.test(paper) && FILLED_IN.test(text));
 }

@@ -55,7 +55,7 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     ? ENGLISH_PREDICATE.test(span.text.slice(phrase.end))
     : isThatDays || (isSubject && DATED_PREDICATE.test(skeleton.slice(day.end)));
   const isKnown =
-    isEventName(noun) &&
+    (isEventName(noun) || (isTopic && noun === '給食')) &&
     (!EVERYDAY_ACTIVITY.test(noun) ||
       isTopic ||
       /^します/.test(after) ||

@@ -79,7 +79,6 @@ function namingOf(
   if (
     heading &&
     isEnglish(text) &&
-    isFirstDay &&
     isEventName(heading.text) &&
     sharedWord(heading.text, best.name.text) &&
     heading.text.length >= best.name.text.length

@@ -112,6 +112,14 @@ function impliedObjects(statement: Statement, request: ThingRequest, phrases: Ph
   const used = skeleton.slice(0, request.start).search(REASON_TO_BRING);
   const inReason = used > from ? objectsOf(statement, { start: used, end: used, isWeak: true }, from) : [];
   if (inReason.length) return inReason;
+  // 水筒と、体をふくものを: the last member of a list may be no noun.
+  const listed = phrases.filter(
+    (phrase) =>
+      LIST_PARTICLE.test(phrase.particle) &&
+      isKnownThing(bareWords(statement, phrase)) &&
+      !OTHER_VERB.test(skeleton.slice(phrase.end, request.start)),
+  );
+  if (listed.length) return listed;
   const upToRequest = ({ end }: Phrase): string => skeleton.slice(end, request.start);
   const spoken = phrases.filter(
     (phrase) =>
