@@ -2,20 +2,21 @@ import { bottomOf, boxAround, boxBetween, overlapX, rightOf, runsOf } from './ge
 import type { GridCell } from './grid';
 import type { Atom } from './gutters';
 import { stacksOf } from './lines';
-import { BULLET, plain } from './marks';
+import { BULLET, DATE_IN_SENTENCE, DATE_LED, plain } from './marks';
 
 /** In ems. */
 const COLUMN_GAP = 0.5;
 const WIDEST_ROW_GAP = 4;
 
 /** 行事, 1年, 4月, 10/6(月). */
-const HEADING = /^(?:[^\d。:]{1,12}|\d年生?|\d{1,2}月|\d歳児?|(?:\d+[月/])?\d+日? ?\(.\))$/;
+const HEADING = /^(?:[^\d。:]{1,12}|[\d・~〜]+年生?|\d{1,2}月|\d歳児?|(?:\d+[月/])?\d+日? ?\(.\))$/;
 const DAY = /^\d{1,2}日?(?: ?\(?[月火水木金土日]\)?)?$/;
 
 const textOf = (atom: Atom | undefined): string => plain(atom?.piece?.text ?? '');
 const isBulleted = (atom: Atom | undefined): boolean => BULLET.test(atom?.piece?.text ?? '');
 const isDayLed = (band: Atom[] = []): boolean => DAY.test(textOf(band[0]));
 
+const isDate = (atom: Atom | undefined): boolean => DATE_LED.test(textOf(atom)) && !DATE_IN_SENTENCE.test(textOf(atom));
 const isDayRow = (band: Atom[]): boolean => isDayLed(band) && /^[月火水木金土日]$/.test(textOf(band[1]));
 
 /** The bands, from the first on, that keep to common columns, and those columns. */
@@ -39,17 +40,29 @@ function alignedRun(bands: Atom[][], em: number): { body: Atom[][]; stacks: Atom
 }
 
 /**
- * The table without rules that starts at the first of these bands, if one does. Rows of two fields, and rows that no
- * heading names, read better as lines.
+ * The table without rules that starts at the first of these bands, if one does. Rows of two fields, and rows that
+ * neither a heading names nor a date leads, read better as lines.
  */
 export function alignedTable(bands: Atom[][], em: number): { cells: GridCell[]; bandCount: number } | null {
   const [top = []] = bands;
-  const headed = top.length >= 3 && top.every((atom) => HEADING.test(textOf(atom)) && !isBulleted(atom));
-  if (!headed && !(isDayLed(top) && bands.slice(0, 3).some(isDayRow))) return null;
+  const headed = top.length >= 2 && top.every((atom) => HEADING.test(textOf(atom)) && !isBulleted(atom));
+  if (!headed && !(top.length >= 3 && isDate(top[0])) && !(isDayLed(top) && bands.slice(0, 3).some(isDayRow)))
+    return null;
   const { body, stacks } = alignedRun(bands, em);
-  const named = headed && stacks.length >= 3 && body.filter((band) => band.length >= 3).length >= 3;
-  const daily = body.filter(isDayRow).length >= 5;
-  if (!named && !daily) return null;
+  const rowsWith = (fields: number, test = (_: Atom[]): boolean => true): number =>
+    body.filter((band) => band.length >= fields && test(band)).length;
+  const holdsDate = (band: Atom[]): boolean => band.some(isDate);
+  const named =
+    headed &&
+    stacks.length >= 3 &&
+    top.length >= stacks.length - 1 &&
+    (rowsWith(3, holdsDate) >= 2 || (top.length >= 3 && rowsWith(2, holdsDate) >= 3));
+  const isSquare = headed && top.length >= 3 && stacks.length >= 3 && rowsWith(3) >= 3;
+  // A list with two entries on each line is no table.
+  const isRecord = ([first, ...others]: Atom[]): boolean =>
+    isDate(first) && !others.some((atom) => /\d日?\(.\)(?!まで)/.test(textOf(atom)));
+  const dated = rowsWith(3, isRecord) >= Math.max(3, 0.7 * body.length);
+  if (!named && !isSquare && !dated && body.filter(isDayRow).length < 5) return null;
 
   const columns = stacks.map((atoms) => ({ atoms: new Set(atoms), box: boxAround(atoms) }));
   const cells = rowsFrom(body, boxAround(stacks[0] ?? []), em).flatMap((atoms, row) => {
@@ -66,11 +79,11 @@ export function alignedTable(bands: Atom[][], em: number): { cells: GridCell[]; 
   return { cells, bandCount: body.length };
 }
 
-/** Each entry of the first column makes a row. A further line goes with the row above, unless it is nearer the next. */
+/** Each entry of the first column, and each date, makes a row. A further line goes with the row above, unless it is nearer the next. */
 function rowsFrom(bands: Atom[][], firstColumn: Atom['box'], em: number): Atom[][] {
   const lines = bands.map((atoms, index) => ({
     atoms,
-    leads: atoms.some(({ box }) => overlapX(box, firstColumn) > 0),
+    leads: atoms.some(({ box }) => overlapX(box, firstColumn) > 0) || (atoms.length > 1 && isDate(atoms[0])),
     gap: boxAround(atoms).y - bottomOf(boxAround(bands[index - 1] ?? atoms)),
   }));
   const early = new Set(

@@ -1,4 +1,5 @@
 import type { Box } from '@otayori/core/wire/reading';
+import { alignedTable } from './aligned-table';
 import { bottomOf, boxAround, centreY, overlapY, rightOf, type Stroke } from './geometry';
 import { type Atom, type Gutter, guttersOf, trimmed } from './gutters';
 import { rowsOf } from './lines';
@@ -68,6 +69,14 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
   // ② 会場　③ 講師: numbers that count across are read across.
   const before = top && /^[②-⑳]/.test(top.printed) && lefts.find(({ box }) => overlapY(box, top.box) > 0);
   if (before && Number.parseInt(before.text, 10) + 1 === Number(top.printed.charAt(0).normalize('NFKC'))) return null;
+  // The end of a word under a row of tick boxes shows that the row ran on across the gap.
+  const isTail = ({ text }: Row): boolean => /^[ぁ-んー]{1,2}\)?$/.test(text);
+  if (
+    lefts.some(isTail) &&
+    !rights.some(({ text }) => isProse(text) && text.includes('。')) &&
+    BULLET.test(top?.printed ?? '')
+  )
+    return null;
   const bulleted = ({ printed }: Row): boolean => BULLET.test(printed);
   const marker = (rows: Row[]): string | undefined => rows.findLast(bulleted)?.printed[0]?.replace(/[①-⑳\d]/, '1');
   if (both(bulleted) && (!labels || marker(lefts) === marker(rights)))
@@ -103,6 +112,14 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
     : null;
 }
 
+/** Labels over rows that each reach across the gutter. */
+function isHeadedTable(bands: Atom[][], em: number): boolean {
+  const isRow = (band: Atom[]): boolean =>
+    band.length > 1 && band.every(({ piece }) => piece && !piece.text.includes('。'));
+  const isLabelled = bands[0]?.some(({ piece }) => isLabel(plain(piece?.text ?? '')));
+  return Boolean(isLabelled) && bands.every(isRow) && alignedTable(bands, em)?.bandCount === bands.length;
+}
+
 /** The tallest stretch of bands that is set in columns, cut at one gutter. A rule across the gutter ends it. */
 export function columnsOf(bands: Atom[][], dividers: Stroke[], em: number): Columns | null {
   const heightOf = ({ first, last }: Gutter): number =>
@@ -116,7 +133,11 @@ export function columnsOf(bands: Atom[][], dividers: Stroke[], em: number): Colu
         .slice(first, last + 1)
         .flatMap((band, index) => band.filter(({ box }) => box.x < (edges.get(first + index) ?? 0) === isLeft));
     const [left, right] = [side(true), side(false)];
-    const verdict = left.length > 0 && right.length > 0 && readDown(left, right, em);
+    const verdict =
+      left.length > 0 &&
+      right.length > 0 &&
+      !isHeadedTable(bands.slice(first, last + 1), em) &&
+      readDown(left, right, em);
     if (verdict)
       return {
         above: bands.slice(0, first).flat(),

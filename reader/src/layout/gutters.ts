@@ -48,6 +48,12 @@ function jogged({ left, right }: Strip, band: Atom[], em: number): Strip | null 
   return between && strip.right - strip.left >= NARROWEST_GUTTER * em ? strip : null;
 }
 
+/** A heading at the start of each column. In a photo their underlines may run together into one rule. */
+function headsBoth(band: Atom[], { right }: Strip, em: number): boolean {
+  const areShort = band.length <= 3 && band.every(({ piece, box }) => piece && box.width < 10 * em);
+  return areShort && band.slice(1).some(({ box }) => Math.abs(box.x - right) < 1.5 * em);
+}
+
 /** The white strips between things that stand side by side, each followed up and down as far as it stays white. */
 export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutter[] {
   const boxes = bands.map(boxAround);
@@ -72,7 +78,7 @@ export function guttersOf(bands: Atom[][], dividers: Stroke[], em: number): Gutt
         const isCrossed = dividersUnder[gutter[end] + Math.min(0, step)]?.some(
           ({ from, to }) => from < strip.left - em && to > strip.right + em,
         );
-        if (isCrossed || strip.right - strip.left < 0.35 * least) break;
+        if ((isCrossed && !(step < 0 && headsBoth(next, strip, em))) || strip.right - strip.left < 0.35 * least) break;
         gutter = { ...gutter, ...strip, [end]: gutter[end] + step };
         edges.set(gutter[end], strip.left);
       }

@@ -57,8 +57,8 @@ export function stacksOf<T extends Placed>(things: readonly T[], gap: number): T
   return stacks;
 }
 
-const LONE_LETTER_END = /(?:^|[^ぁ-ヿ㐀-鿿\d０-９(（])([ぁ-ヿ㐀-鿿])$/;
-const LONE_LETTER_START = /^([ぁ-ヿ㐀-鿿])(?![ぁ-ヿ㐀-鿿])/;
+const LONE_LETTER_END = /(?:^|[^ぁ-ヿ㐀-鿿\d０-９(（、])([ぁ-ヿ㐀-鿿])$/;
+const LONE_LETTER_START = /^([ぁ-ヿ㐀-鿿])(?![ぁ-ヿ㐀-鿿。])/;
 const SHORT_WORD_END = /(?:^|\P{L})(\p{L}{1,3})$/u;
 const SHORT_WORD_START = /^(\p{L}{1,3})(?!\p{L})/u;
 /** 水筒、 帽子 and 1, 200円 and (金) までに. */

@@ -1,5 +1,8 @@
+import { EVENT_WORD, endsInEvent, isRoutine, LESSON } from '../language/events';
 import { labelOf } from '../language/fields';
+import { anyOf, everywhere, stretchOf } from '../language/pattern';
 import { respelled } from '../language/spelling';
+import { endsInThing, THING_WORD } from '../language/things';
 
 /** How lines begin and end. All of these are tried on NFKC text, in which ① is 1 and （ is (. */
 
@@ -7,7 +10,7 @@ export const plain = (text: string): string => text.normalize('NFKC').replaceAll
 
 /** ・水筒, ※雨天時, ①はじめに, 1. 日時, (2) 場所, 【持ち物】. Tried on the printed text. */
 export const BULLET =
-  /^(?:[・･·•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[一二三四五六七八九]、|[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
+  /^(?:[・･·•●○〇◎◯■□◆◇★☆※＊*▼▽▲△▶►♪✓✔√☐☑◦‣①-⑳❶-❿⑴-⒇【〈《＜]|\p{Extended_Pictographic}|[-–] |[一二三四五六七八九]、|[\d０-９]{1,2}[.．)）](?![\d０-９])|[(（][\d０-９]{1,2}[)）])/u;
 
 const NUMBER = '[\\d〇一二三四五六七八九十]{1,3}';
 const ENGLISH_DAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*[.,]? ?\\d';
@@ -51,9 +54,24 @@ export function isLabel(text: string): boolean {
   return labelOf(respelled(text))?.qualifierLength === 0;
 }
 
+const KNOWN_WORD = everywhere(anyOf([EVENT_WORD, THING_WORD]));
+
+/** Whether a word that schools use stands across the break between two lines. */
+export function cutsWord(before: string, after: string): boolean {
+  const end = before.slice(-8);
+  return [...(end + after.slice(0, 8)).matchAll(KNOWN_WORD)]
+    .map(stretchOf)
+    .some((word) => word.start < end.length && end.length < word.end);
+}
+
+/** Whether a line could be a whole entry of a list. */
+export function endsName(text: string): boolean {
+  return endsInEvent(text) || endsInThing(text) || isRoutine(text) || LESSON.test(text) || /[日員年組金]$/.test(text);
+}
+
 export function hasOpenBracket(text: string): boolean {
   return /[(「『][^)」』]{0,40}$/.test(text);
 }
 
 /** 〃 and what OCR makes of it, or an arrow: the same as the cell before. */
-export const DITTO = /^(?:[〃″"”'々↓⇓⇩→⇒|｜│]+|[―─—ー-]{2,}[→>]?|同上|同左|[〜～~nIDlクⅡ]|II|ノノ|ll)$/;
+export const DITTO = /^(?:[〃″"”'々↓⇓⇩→⇒|｜│]+|[―─—ー-]{2,}[→>]?|同上|同左|[〜～~nIDlクⅡ]|II|11|ノノ|ll)$/;

@@ -73,6 +73,8 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     ({ last, next, hanging }) =>
       isLabelled(next) && !hanging && !(last.text.endsWith('、') && marks.isProse(next.text)),
   ],
+  // 水泳／帽, 課題テ／スト
+  [true, ({ full, last, next }) => full && marks.cutsWord(last.text, next.text)],
   // Right-aligned or centred, above the body.
   [false, ({ head, next, before }) => next.box.x < head.box.x - 2.5 * head.em && !isPunctuated(before)],
   [true, ({ last }) => marks.OPEN_END.test(last.text)],
@@ -144,9 +146,10 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   [
     true,
     ({ full, measure, last, next }) =>
-      full &&
       measure.known &&
-      (isWide(last, 5.5) || next.text.length === 1) &&
+      (full
+        ? isWide(last, 5.5) || next.text.length === 1 || (isWide(last, 3.5) && !marks.endsName(last.text))
+        : /^\p{sc=Han}$/u.test(next.text) && /\d.$/.test(last.text)) &&
       !/^[(\d]/.test(next.text) &&
       !/[)\d]$/.test(last.text),
   ],

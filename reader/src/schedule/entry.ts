@@ -14,6 +14,8 @@ export interface ScheduleEntry {
   headings: Paragraph[];
   /** It stands in a further column of a table that names none, and so says more about the entry before it. */
   further?: boolean;
+  /** Its column, counted from the day's own. */
+  column?: number;
   block: Block;
 }
 

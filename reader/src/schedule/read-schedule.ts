@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '@otayori/core/dates';
 import type { DateContext } from '../language/years';
 import { type Block, type Paragraph, paragraphsOf, type Table } from '../layout/blocks';
-import { DITTO } from '../layout/marks';
+import { DATE_LED, DITTO, plain } from '../layout/marks';
 import { paragraphBetween } from '../layout/place';
 import { readDayList } from './day-list';
 import { readDayTable, readWeekTable } from './day-table';
@@ -40,7 +40,7 @@ export function readSchedule(blocks: Block[], context: DateContext): Schedule {
     for (const text of withDittos(byDay)) schedule.entries.push({ ...text, block });
     const dated = new Set(texts.flatMap(({ paragraphs }) => paragraphs.flatMap(({ glyphs }) => glyphs)));
     const isNote = ({ text, glyphs }: Paragraph): boolean =>
-      text.length > 10 && !glyphs.some((glyph) => dated.has(glyph));
+      text.length > (DATE_LED.test(plain(text)) ? 24 : 10) && !glyphs.some((glyph) => dated.has(glyph));
     schedule.used.add(block);
     schedule.notes.set(block, paragraphsOf(block).filter(isNote));
   });
@@ -78,18 +78,24 @@ function readTable(table: Table, caption: Caption, context: DateContext): DatedT
   );
 }
 
-/** A ditto on the next day lengthens the entry above it; on a later day it repeats it. */
+/** A ditto on the next day lengthens the entry above it; on a later day or for other grades, it repeats it. */
 function withDittos(texts: DatedText[]): DatedText[] {
-  const latest = new Map<Paragraph | undefined, DatedText>();
+  const latest = new Map<Paragraph | number | undefined, DatedText>();
+  const namesGrades = ({ paragraphs: [first] }: DatedText): boolean =>
+    /^[\d・~]+年生?$/.test(plain(first?.text ?? '').replace('〜', '~'));
   return texts.flatMap((text) => {
-    const above = latest.get(text.headings.at(-1));
-    const own = text.paragraphs.filter((paragraph) => !DITTO.test(paragraph.text));
+    const column = text.headings.at(-1) ?? text.column;
+    const above = latest.get(column);
+    const own = text.paragraphs.filter((paragraph) => !DITTO.test(paragraph.text.replace(/ ?[(（].*[)）]$/, '')));
     const repeats = above !== undefined && own.length < text.paragraphs.length;
-    const lengthens = repeats && addDays(above.endDate ?? above.date, 1) === text.date;
+    const lengthens =
+      repeats &&
+      addDays(above.endDate ?? above.date, 1) === text.date &&
+      !texts.some((other) => other.date === text.date && namesGrades(other));
     if (lengthens) above.endDate = text.endDate ?? text.date;
     const entry = { ...text, paragraphs: repeats && !lengthens ? [...above.paragraphs, ...own] : own };
     if (entry.paragraphs.length === 0) return [];
-    if (!lengthens) latest.set(text.headings.at(-1), entry);
+    if (!lengthens) latest.set(column, entry);
     return [entry];
   });
 }

@@ -110,7 +110,11 @@ export function textsOf(fields: Fields, strip: Strip, dated: Map<DayRow, Days>, 
         field.column !== columns[0] &&
         fields.at(field.row, columns[0] ?? 0)?.text !== '';
       if (!days.some(({ line }) => line))
-        return textOf(days, field.paragraphs, headings).map((text) => ({ ...text, further }));
+        return textOf(days, field.paragraphs, headings).map((text) => ({
+          ...text,
+          further,
+          column: field.column - strip.column,
+        }));
       const dayOf = ({ box }: Paragraph): DayRow | undefined =>
         days.findLast(({ line }) => line && line.box.y < box.y + Math.min(centreY(box) - box.y, line.box.height / 2)) ??
         days[0];

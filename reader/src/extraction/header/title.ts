@@ -61,6 +61,7 @@ function scoreOf(candidate: Candidate, candidates: Candidate[]): number {
     [(ORGANISATION.exec(text)?.[0].length ?? 0) >= text.length - 1, -2],
     [isSentence(text) && !isWorded, -1.5],
     [text.length < 4, -1],
+    [text.endsWith(':'), -2],
     [findTimes(text).length, -2],
     [confidenceOf(span) < 0.5, -1.5],
     [paragraph.page > 0, -2],
@@ -89,6 +90,8 @@ export function partsOfTitle(title: Candidate, candidates: Candidate[]): Candida
         !vertical &&
         gap < 0.7 * box.height &&
         text.length <= 24 &&
+        !findTimes(text).length &&
+        !/\d\/\d/.test(text) &&
         couldBeTitle(other) &&
         !ORGANISATION.test(text))
     );

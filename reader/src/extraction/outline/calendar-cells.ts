@@ -4,8 +4,9 @@ import { DISH, EARLY_DISMISSAL, isEventName, isRoutine, LESSON } from '../../lan
 import { findTimes } from '../../language/times';
 import { median } from '../../layout/geometry';
 import type { ScheduleEntry } from '../../schedule/entry';
-import { join, type Span, spanOf } from '../span';
+import { join, NO_SPAN, type Span, spanOf } from '../span';
 import { type LineLabel, labelIn } from './lines';
+import { type Content, contentOf, usualContent } from './tables/content';
 
 /** What a calendar's row or column is for. */
 export type Role =
@@ -55,16 +56,46 @@ function roleByHeading(heading: Span): Role | undefined {
   return ROLE_BY_HEADING.find(([, sign]) => sign.test(words))?.[0] ?? byField;
 }
 
+const ROLE_BY_CONTENT: Partial<Record<Content, Role>> = {
+  audience: 'audience',
+  place: 'place',
+  mark: 'meal',
+  dish: 'meal',
+  lesson: 'lesson',
+};
+
 /** Where the heading is missing or misread, most of a column's cells show what it is for. */
-function roleByContent(texts: string[]): Role | undefined {
-  const mostly = (sign: RegExp): boolean =>
-    texts.length >= 3 && texts.filter((text) => sign.test(text)).length > texts.length / 2;
-  if (mostly(/^\S{0,2}\d:\d\d\S{0,2}$/)) return texts.length >= 8 ? 'dismissal' : 'hour';
-  if (mostly(/^.?[○◯〇O×X].?$/)) return 'meal';
-  if (mostly(/^(?:全(?:学年|員|校|園児)?|[\d・~、]+(?:年生?|歳児)|年[少中長]|[低中高]学年|希望者|.{1,4}組)$/))
-    return 'audience';
-  if (mostly(DISH)) return 'meal';
-  return mostly(LESSON) ? 'lesson' : undefined;
+function roleByContent(texts: string[], isFirst: boolean): Role | undefined {
+  const content = usualContent(texts.map(contentOf));
+  if (content === 'hour') return texts.length >= 8 && !texts.some((text) => text.includes('~')) ? 'dismissal' : 'hour';
+  if (texts.length < 3) return undefined;
+  if (texts.filter((text) => DISH.test(text)).length > texts.length / 2 && content !== 'event') return 'meal';
+  return content === 'place' && isFirst ? undefined : ROLE_BY_CONTENT[content];
+}
+
+type Unread = Omit<Cell, 'role'>;
+/** A column goes by its heading, or else by its place. The squares of a month's grid are in none. */
+const columnOf = ({ heading, entry }: Unread): string => heading.text || (entry.further ? `${entry.column}` : '');
+
+function columnRolesOf(cells: Unread[]): Map<string, Role | undefined> {
+  const columns = [...new Set(cells.map(columnOf))].filter(Boolean).map((name, at) => {
+    const own = cells.filter((cell) => columnOf(cell) === name);
+    const [texts, heading] = [own.map(({ span }) => span.text), own[0]?.heading ?? NO_SPAN];
+    const byGrade = findAudience(heading.text) && texts.some((text) => HOURS_ONLY.test(text)) ? 'dismissal' : undefined;
+    const role = roleByHeading(heading) ?? byGrade ?? roleByContent(texts, at === 0 && heading.text !== '');
+    const eventShare = texts.filter((text) => isEventName(text) || isRoutine(text)).length / texts.length;
+    return { name, heading, role, eventShare };
+  });
+  // Of several columns without a role, those that name few events are remarks on the one that names many.
+  const hasMain = columns.some(
+    ({ heading, role = 'event', eventShare }) => heading.text && role === 'event' && eventShare >= 0.6,
+  );
+  return new Map(
+    columns.map(({ name, role, eventShare }) => [
+      name,
+      role ?? (hasMain && eventShare <= 0.25 && !findAudience(name) ? 'remark' : undefined),
+    ]),
+  );
 }
 
 export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cell[] {
@@ -77,34 +108,17 @@ export function cellsOf(entries: readonly ScheduleEntry[], isMenu: boolean): Cel
     isMenu ||
     cells.filter(({ span }) => DISH.test(span.text)).length > 0.3 * cells.length + 2 ||
     cells.some(({ heading }) => DISHES.test(heading.text));
-  const columnRoles = new Map(
-    [...new Set(cells.map(({ heading }) => heading.text))].map((name) => {
-      const column = cells.filter(({ heading }) => heading.text === name);
-      const texts = column.map(({ span }) => span.text);
-      const byGrade = findAudience(name) && texts.some((text) => HOURS_ONLY.test(text)) ? 'dismissal' : undefined;
-      return [
-        name,
-        column[0] && name !== '' ? (roleByHeading(column[0].heading) ?? byGrade ?? roleByContent(texts)) : undefined,
-      ] as const;
-    }),
-  );
-  // Of several columns without a role, those that name few events are remarks on the one that names many.
-  const open = [...columnRoles].flatMap(([name, role]) => (name !== '' && (!role || role === 'event') ? [name] : []));
-  const eventShare = (name: string): number => {
-    const column = cells.filter(({ heading }) => heading.text === name);
-    return column.filter(({ span }) => isEventName(span.text) || isRoutine(span.text)).length / column.length;
-  };
-  if (open.some((name) => eventShare(name) >= 0.6)) {
-    for (const name of open)
-      if (eventShare(name) <= 0.25 && !columnRoles.get(name) && !findAudience(name)) columnRoles.set(name, 'remark');
-  }
+  const columnRoles = columnRolesOf(cells);
   const ownRole = ({ text }: Span): Role => (listsDishes ? 'meal' : LESSON.test(text) ? 'lesson' : 'event');
   return cells.map((cell) => {
     const role =
-      columnRoles.get(cell.heading.text) ?? (cell.entry.further && !listsDishes ? 'remark' : ownRole(cell.span));
-    // A grade's column of hours names an event on the day of its trip.
+      columnRoles.get(columnOf(cell)) ?? (cell.entry.further && !listsDishes ? 'remark' : ownRole(cell.span));
+    // A column of hours names an event on the day of a trip or a match.
     const isOuting =
-      role === 'dismissal' && !listsDishes && isEventName(cell.span.text) && !EARLY_DISMISSAL.test(cell.span.text);
+      (role === 'dismissal' || role === 'hour') &&
+      !listsDishes &&
+      isEventName(cell.span.text) &&
+      !EARLY_DISMISSAL.test(cell.span.text);
     return { ...cell, role: isOuting ? 'event' : role };
   });
 }

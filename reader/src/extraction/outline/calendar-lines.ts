@@ -1,7 +1,16 @@
 import type { CalendarDate } from '@otayori/core/dates';
 import { findDates } from '../../language/dates';
-import { BROUGHT } from '../../language/entries';
-import { CLOSURE, EARLY_DISMISSAL, EVENT_WORD, isEventName, LESSON, PACKED_LUNCH } from '../../language/events';
+import { BROUGHT, FREE_PLAY } from '../../language/entries';
+import {
+  CLOSURE,
+  DISH,
+  EARLY_DISMISSAL,
+  EVENT_WORD,
+  endsInEvent,
+  isEventName,
+  LESSON,
+  PACKED_LUNCH,
+} from '../../language/events';
 import { DEADLINE_WORD } from '../../language/paperwork';
 import { findTimes } from '../../language/times';
 import type { ScheduleEntry } from '../../schedule/entry';
@@ -31,6 +40,15 @@ const wordIn = (span: Span, word: RegExp): Span =>
       .slice(0, 1)
       .map(({ start, end }) => slice(span, start, end)),
   );
+
+/** The events that a menu sets among its dishes: 【お誕生会】. */
+const occasionsIn = (dishes: Span): Span[] =>
+  stretchesOf(dishes.text, /[【(<《][^【(<《】)>》]{2,12}[】)>》]/)
+    .map(({ start, end }) => slice(dishes, start + 1, end - 1))
+    .filter(({ text }) => endsInEvent(text) && !DISH.test(text) && !CLOSURE.test(text));
+
+const saysWhenToMeet = ({ text }: Span): boolean => findTimes(text).some(({ role }) => role === 'meeting');
+
 /** The lines of one day. Each event has a `Day` of its own; the day's hours, things and remarks share the first one's. */
 function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[] {
   const having = (...roles: Role[]): Cell[] =>
@@ -100,7 +118,7 @@ function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[]
   const lunch = cells.filter(
     ({ heading, span }) => lunchIsRare && PACKED_LUNCH.test(heading.text) && TICK.test(span.text),
   );
-  const notLesson = ({ text }: Span): boolean => !LESSON.test(text);
+  const notLesson = ({ text }: Span): boolean => !LESSON.test(text) && !FREE_PLAY.test(text);
 
   return [
     ...events
@@ -112,6 +130,12 @@ function dayLines(cells: Cell[], early: Set<Cell>, lunchIsRare: boolean): Line[]
     ...having('meal', 'dismissal', 'lesson')
       .filter((cell) => !outings.includes(cell))
       .flatMap((cell) => lines(cell, shared, breaksRoutine)),
+    ...having('meal').flatMap((cell) =>
+      occasionsIn(cell.span).flatMap((span) => worded(cell, span, { day: dayOf(cell) })),
+    ),
+    ...(main ? having('lesson') : []).flatMap((cell) =>
+      lines(cell, { ...shared, label: labelled('hour') }, saysWhenToMeet),
+    ),
     ...dismissal,
     ...(main ? having('hour') : []).flatMap((cell) =>
       lines(cell, { ...shared, label: labelled('hour', cell.heading) }),

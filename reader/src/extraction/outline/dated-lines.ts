@@ -47,6 +47,13 @@ function endOfPart(text: string, day: DayMention, next: DayMention): number {
   return day.end + afterHour + Math.max(gap, 0);
 }
 
+/** In a list whose days lead, the words for a rain date or a deadline still stand before theirs: 雨天の場合は12月4日. */
+function startOfPart(text: string, { start, end }: DayMention): number {
+  const [lead = '', mark] =
+    /(?:予備日|雨天時|雨天?の(?:場合|とき|時)|締切)([ :は]、?)?$/.exec(text.slice(0, start)) ?? [];
+  return mark?.trim() || !/\p{L}/u.test(text.slice(end)) ? start - lead.length : start;
+}
+
 /** The days of a line that is an entry of a list. A sentence has none. */
 export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const { text } = span;
@@ -57,15 +64,9 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const lead = text.slice(0, first.start).replace(/[^\p{L}\d]/gu, '');
   const dayLeads = lead === '' || (days.length > 1 && EMPTY_HEADING.test(lead));
 
-  const labelBefore = (next: DayMention): number =>
-    /(?:予備日|雨天時|締切)[ :は]?$/.exec(text.slice(0, next.start))?.[0].length ?? 0;
   const cuts = days
     .slice(1)
-    .map((next, at) =>
-      dayLeads
-        ? next.start - (/\p{L}/u.test(text.slice(next.end)) ? 0 : labelBefore(next))
-        : endOfPart(text, days[at] as DayMention, next),
-    );
+    .map((next, at) => (dayLeads ? startOfPart(text, next) : endOfPart(text, days[at] as DayMention, next)));
   return days.map((day, at) => {
     const [before, after] = [
       slice(span, cuts[at - 1] ?? (dayLeads ? first.start : 0), day.start),

@@ -1,5 +1,6 @@
 import { findAmounts } from '../../language/amounts';
 import { findDates } from '../../language/dates';
+import { PLACE } from '../../language/entries';
 import { isEventName } from '../../language/events';
 import { announcedField } from '../../language/fields';
 import { EMPTY_HEADING, IDLE_HEADING, ORNAMENT, TITLE_WORD } from '../../language/headings';
@@ -107,10 +108,35 @@ export function isHeading(
   if (/お願いします|ください/.test(text)) return false;
   if (isSentence(text) && !/^[^、]{2,16}(?:ます|しょう|う!?|!)$/.test(text)) return false;
   if (awaitsValue || (rowAwaitsName && previous && follows(line, previous))) return false;
+  // A card goes name, date, place, and then its other fields.
+  const isInCard = inRow && !line.bullet && !isLarger && previous !== undefined && follows(line, previous);
+  if (
+    isInCard &&
+    ((PLACE.test(text) && !isEventName(text)) ||
+      (next?.label &&
+        next.label.field !== 'when' &&
+        !isEventName(text) &&
+        !TITLE_WORD.test(text) &&
+        !EMPTY_HEADING.test(text)))
+  )
+    return false;
   if (inThingList && isThingLine(next) && line.paragraph.size < LARGE_TYPE && !isEventName(text)) return false;
   if (next && isDayAlone(next) && follows(next, line) && !line.bullet.startsWith('・') && !isSentence(text))
     return rowIsHeaded || !(inRow && previous && follows(line, previous));
   const sameBullet = previous?.bullet.replace(/[\d①-⑳]/g, '0') === line.bullet.replace(/[\d①-⑳]/g, '0');
+  // ② 会場 ③ 講師 ④ 費用
+  if (
+    sameBullet &&
+    previous &&
+    follows(line, previous) &&
+    !isLarger &&
+    /[\d①-⑳]/.test(line.bullet) &&
+    /[\d①-⑳]/.test(next?.bullet ?? '') &&
+    !isSentence(previous.span.text) &&
+    !isSentence(next?.span.text ?? '') &&
+    !TITLE_WORD.test(text)
+  )
+    return false;
   if (inThingList && (endsInThing(text) || (sameBullet && line.bullet !== '' && !previous?.label)))
     return TITLE_WORD.test(text);
   if (

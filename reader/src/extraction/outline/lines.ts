@@ -2,7 +2,7 @@ import { SENTENCE_END } from '../../language/cues';
 import { findDates } from '../../language/dates';
 import { type Field, labelOf } from '../../language/fields';
 import { BULLET, ORNAMENT } from '../../language/headings';
-import { ASIDE } from '../../language/phrases';
+import { ASIDE, isEnglish } from '../../language/phrases';
 import { findTimes } from '../../language/times';
 import type { Paragraph } from '../../layout/blocks';
 import type { Day } from '../days';
@@ -73,7 +73,12 @@ function leadingLabel(span: Span): { label: LineLabel; value: Span } | null {
     const isMarked = /[^ ]/.test(head.slice(start, end)) || start === span.text.length;
     if (start === end && start < span.text.length && isSentence(span.text)) continue;
     // English labels are everyday words, and "Please bring a hat" is a sentence.
-    if (!isMarked && (/[a-z]$/i.test(label.span.text) || /\d/.test(label.qualifier.text.slice(0, 1)))) continue;
+    if (
+      !isMarked &&
+      ((/[a-z]$/i.test(label.span.text) && isEnglish(span.text) && /[a-z]/.test(label.span.text)) ||
+        /\d/.test(label.qualifier.text.slice(0, 1)))
+    )
+      continue;
     return { label, value: trim(slice(span, end), ' :;…‥・】]>〉》') };
   }
   return null;

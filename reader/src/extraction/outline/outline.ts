@@ -91,7 +91,11 @@ class Outliner implements Outline {
     if (previous && line.paragraph.page !== previous.paragraph.page && this.section.isSlip) this.open(null, false);
     if (CUT_LINE.test(line.bullet + line.span.text.slice(0, 60)) && !isSentence(line.span.text)) {
       this.open(null, true);
-      if (!/[書票]/.test(line.span.text)) return;
+      if (!/[書票]|まで/.test(line.span.text)) return;
+    }
+    if (/^\d{1,2}月$/.test(line.span.text) && !line.day && !line.label) {
+      [this.month, this.row] = [monthIn(line.span.text), null];
+      return;
     }
     const inThingList = this.label?.field === 'bring' || this.label?.field === 'handIn';
     if (
@@ -136,6 +140,10 @@ class Outliner implements Outline {
     const isBlank = !this.section.statements.length && !IDLE_HEADING.test(this.section.heading?.text ?? '');
     if (!previous || line.hanging || awaitsValue || isBlank) return false;
     const like = this.headingLine;
+    const leavesList =
+      line.paragraph.region !== previous.paragraph.region &&
+      this.rows.filter(({ section }) => section === this.section).length > 2;
+    if (line.label?.field === 'bring' && leavesList) return true;
     if (line.label)
       return like !== null && !line.span.text && line.bullet !== '' && bulletKind(like) === bulletKind(line);
     return (

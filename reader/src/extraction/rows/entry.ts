@@ -2,7 +2,16 @@ import type { ItemKind } from '@otayori/core/wire/reading';
 import { findAmounts } from '../../language/amounts';
 import { findAudience } from '../../language/audience';
 import { RULED_OUT } from '../../language/cues';
-import { BROUGHT, DISMISSAL_HOUR, HANDED_IN, HOUR_WORDS, NO_NAME, ONLY_DUE, SIDE_REMARK } from '../../language/entries';
+import {
+  BROUGHT,
+  DISMISSAL_HOUR,
+  HANDED_IN,
+  HOUR_WORDS,
+  NO_NAME,
+  ONLY_DUE,
+  PLACE,
+  SIDE_REMARK,
+} from '../../language/entries';
 import { EARLY_DISMISSAL, isEventName, isRoutine, PACKED_LUNCH } from '../../language/events';
 import { ORNAMENT } from '../../language/headings';
 import { BARE_NAME, DEADLINE_WORD, DEBIT, ENGLISH_PAPERWORK, FORM } from '../../language/paperwork';
@@ -129,6 +138,8 @@ export function piecesOf(spans: readonly Span[]): Piece[] {
     if (chunk.kind === 'bring') things.push(chunk);
     else if (previous?.kind === 'bring' && !standsApart(chunk, previous) && chunk.kind === 'submit')
       pieces.push(joined(things.pop() as Piece, chunk));
+    else if (last.name.text && PLACE.test(chunk.name.text) && !isEventName(chunk.name.text))
+      pieces[pieces.length - 1] = joined(last, { ...chunk, name: NO_SPAN, notes: [chunk.name, ...chunk.notes] });
     else if (standsApart(chunk, last)) pieces.push(chunk);
     else pieces[pieces.length - 1] = joined(last, chunk);
     previous = chunk;

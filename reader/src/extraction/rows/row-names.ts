@@ -1,11 +1,12 @@
-import { SESSION } from '../../language/entries';
+import { PLACE, SESSION } from '../../language/entries';
 import { EVENT_WORD, isEventName, isRoutine } from '../../language/events';
 import { ASIDE, isEnglish } from '../../language/phrases';
+import { isPaperwork } from '../deadlines/paper-names';
 import { eventsIn } from '../events/event-names';
 import type { Finding, Notice } from '../finding';
 import { eventTopicOf, sharedWord, subjectOf } from '../naming';
 import { isSentence } from '../outline/lines';
-import type { Row, Statement } from '../outline/statement';
+import type { Row, Section, Statement } from '../outline/statement';
 import { type Span, slice, stretchesOf } from '../span';
 
 type Naming = Pick<Finding, 'name'> & Partial<Finding>;
@@ -24,6 +25,17 @@ function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
 function isRota({ section }: Row, notice: Notice): boolean {
   const entries = section.statements.filter((each) => each.row?.statements[0] === each);
   return !notice.isPeriodical && !entries.some(({ span }) => isEventName(span.text) || isRoutine(span.text));
+}
+
+/** On a sheet of cards, each a heading with a date right under it, the heading is the name whatever its words. */
+function cardName({ section, statements }: Row, notice: Notice): Span | null {
+  const isCard = ({ heading, statements: [first] }: Section): boolean =>
+    subjectOf(heading) !== null &&
+    !isPaperwork(heading?.text ?? '') &&
+    first?.row?.inCalendar === false &&
+    !first.row.isLimit;
+  const opens = section.statements[0] === statements[0] && isCard(section);
+  return opens && notice.sections.filter(isCard).length > 1 ? subjectOf(section.heading) : null;
 }
 
 /** An event that a sentence or a bracket at the day names: 給食はありません(全校遠足). */
@@ -48,7 +60,7 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
     row.inCalendar && inList && !isRota(row, notice)
       ? null
       : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
-  if (own.text) {
+  if (own.text && !(topic && PLACE.test(own.text) && !isEventName(own.text))) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
     if (SESSION.test(own.text) || (inList && isRota(row, notice))) return { name: own, subject };
     const isUnder = !row.nameLeads && !inList && row.statements[0]?.span.text === '' && isEventName(topic?.text ?? '');
@@ -61,6 +73,9 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
       return { name: own };
     if (row.nameLeads || (!isLabelled && !isUnder && !statement.times.length)) return { name: own, subject };
   }
+  const card = cardName(row, notice);
+  if (card && topic && !sharedWord(topic.text, card.text) && !isEventName(card.text))
+    return { name: card, subject: topic, notes: [own] };
   const mentioned = topic ? undefined : mentionedAt(row);
   if (mentioned) return { name: mentioned };
   const isEmptyDay = !isLabelled && inList && notice.isPeriodical && !isEventName(topic?.text ?? '');

@@ -11,7 +11,7 @@ import { deadlineNamed, isPaperwork, paperIn, SURELY_PAPER } from '../deadlines/
 import { hoursOf } from '../events/details';
 import type { Finding, Notice } from '../finding';
 import type { Row, Statement } from '../outline/statement';
-import { NO_SPAN } from '../span';
+import { NO_SPAN, type Span } from '../span';
 import { listedThings } from '../things/thing-lists';
 import { type Piece, piecesOf } from './entry';
 import { eventNameAt } from './row-names';
@@ -58,6 +58,14 @@ function isDue(row: Row, name: string, notice: Notice): boolean {
   return (row.isLimit && !endsPeriod) || (!name && statements.some(({ span }) => DEADLINE_WORD.test(span.text)));
 }
 
+/** 切り取って11月13日までに提出 stands over the slip's own name. */
+function slipNamedAfter({ section, statements }: Row, words: string, notice: Notice): Span | undefined {
+  if (!section.isSlip || isPaperwork(words.replace(/ ?まで.*/, ''))) return undefined;
+  const after = [...statements, ...notice.statements.slice((statements.at(-1)?.order ?? 0) + 1).slice(0, 1)];
+  const names = after.flatMap((each) => [each.section.heading ?? NO_SPAN, each.span]);
+  return names.find(({ text }) => text.length < 24 && FORM.test(text));
+}
+
 function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice): Finding {
   const label = DEADLINE_FIELDS.includes(row.label?.field) ? (row.label?.span ?? NO_SPAN) : NO_SPAN;
   const words = piece.name.text.replace(ASIDE, '');
@@ -69,7 +77,8 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
   const [amount] = [...row.statements, statement.line].flatMap(({ span }) => findAmounts(span.text));
   // 第4回 and Aコース say which deadline it is, but not what is due.
   const isSession = SESSION.test(words.replace(/回収|提出|まで/g, ''));
-  const named = deadlineNamed(isRemark || isSession ? NO_SPAN : (inWords ?? piece.name), label, statement, notice);
+  const own = slipNamedAfter(row, words, notice) ?? (isRemark || isSession ? NO_SPAN : (inWords ?? piece.name));
+  const named = deadlineNamed(own, label, statement, notice);
   const notes = isSession ? [piece.name, ...piece.notes] : piece.notes;
   return { ...named, day: lastDayOf(row.day), times: piece.times, notes, amountYen: amount?.yen };
 }

@@ -29,6 +29,10 @@ const FIGURES: Content[] = ['day', 'hour', 'sum'];
 /** 提出先, 申込方法: these name no paper. */
 const WHERE_AND_HOW = /(?:提出|申込|支払|納入)先$|方法$/;
 
+const LESSONS = /^(?:学習|学習内容|単元名?|教科|範囲|曲目)$/;
+/** コンクール名, 検査項目; never a person's name. */
+const NAMES = /(?<![氏者童児徒師員])名$|項目$/;
+
 export const unworded = (field: Field): LineLabel => ({ field, span: NO_SPAN, qualifier: NO_SPAN });
 
 /** A row of headings is made of labels, or has words where the rows below have days, hours, sums or ticks. */
@@ -47,7 +51,8 @@ function columnOf(headings: Slot[], slots: Slot[]): Column {
   const content = usualContent(slots.map((slot) => slot.content));
   const label = headings.findLast(({ asLabel }) => asLabel)?.asLabel ?? null;
   const column = { heading: join(headings.map(({ span }) => span)), label, content };
-  if (!label) return column;
+  if (!label && LESSONS.test(column.heading.text)) return { ...column, content: 'lesson' };
+  if (!label) return NAMES.test(column.heading.text) ? { ...column, label: unworded('name') } : column;
 
   // 申込 over days gives deadlines, and 日程 over events their names.
   if (content === 'day' && label.field === 'handIn') return { ...column, label: { ...label, field: 'deadline' } };

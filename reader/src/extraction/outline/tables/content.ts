@@ -1,7 +1,7 @@
 import { findAmounts } from '../../../language/amounts';
 import { findAudience } from '../../../language/audience';
 import { findDates } from '../../../language/dates';
-import { HANDED_IN, HOUR_WORDS, STEP } from '../../../language/entries';
+import { HANDED_IN, HOUR_WORDS, PLACE, STEP } from '../../../language/entries';
 import { DISH, endsInEvent, isEventName, LESSON } from '../../../language/events';
 import { DEADLINE_WORD, DEBIT } from '../../../language/paperwork';
 import { blotted, everywhere, madeOf } from '../../../language/pattern';
@@ -23,8 +23,6 @@ const IS_STEP = madeOf(STEP);
 const AUDIENCE = madeOf(
   /全(?:学年|員|校|園児|児童|クラス)?|新?[小中]?[\d・~、,]+(?:年生?|歳児?|組)(?:以上|以下)?|年[少中長]組?|[低中高]学年|(?:希望|該当)者|保護者|[小中]学生|[男女]子|[^ ・、]{1,5}(?:組|ぐみ)|のみ|だれでも|\ball\b|(?:years?|grades?) [\d-]+|[ ・、()]/iu,
 );
-const PLACE =
-  /(?:(?<!教)室|各教室|館|ホール|[校園]庭|公園|グラウンド|センター|プラザ|駅前?|門|[動球会広技車]場|コート|スタジオ|\b(?:hall|gym|room|library))$/i;
 
 const QUANTITY = /[\d一二三]+[^\d]{0,3}$/;
 
@@ -38,7 +36,7 @@ export const wordsIn = (text: string): string[] =>
 /** 水筒・帽子・せんたくばさみ1こ: a cell that names things and says nothing of them. */
 export function listsThings(text: string): boolean {
   const words = wordsIn(text);
-  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ/.test(text);
+  const isBare = !isSentence(text) && !/持参|持って|なし|あり|不要|配[布付]|返却|わすれ|忘れ|別紙/.test(text);
   return (
     isBare &&
     words.filter((word) => endsInThing(word.replace(QUANTITY, '')) && !endsInEvent(word)).length > 0.45 * words.length
@@ -69,7 +67,7 @@ const SIGNS = [
       (isPaperwork(bare(text)) && !endsInEvent(bare(text))) ||
       [HANDED_IN, DEADLINE_WORD, DEBIT].some((sign) => sign.test(text)),
   ],
-  ['place', (text) => PLACE.test(bare(text)) && !/休|閉|開[館室]/.test(text)],
+  ['place', (text) => PLACE.test(bare(text))],
   ['event', isEventName],
   ['things', listsThings],
   ['dish', (text) => DISH.test(text)],

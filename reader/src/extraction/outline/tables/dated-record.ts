@@ -1,6 +1,6 @@
 import { findAudience } from '../../../language/audience';
 import { findDates } from '../../../language/dates';
-import { BROUGHT } from '../../../language/entries';
+import { BROUGHT, PLACE } from '../../../language/entries';
 import type { Field } from '../../../language/fields';
 import { findTimes } from '../../../language/times';
 import { join, NO_SPAN, type Span, slice } from '../../span';
@@ -127,14 +127,21 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
     rest.filter((value) => !told.includes(value)),
     plain.length === 0,
   );
-  return days.flatMap((day) => {
+  // A lesson's things are wanted on a day that has no event.
+  const isForLesson =
+    !name.text &&
+    worded.some(({ column }) => column.content === 'lesson') &&
+    details.some(({ label }) => label?.field === 'bring');
+  const asked = days.filter(({ column }) => days.length === 1 || !/配[布付]日?$/.test(column.heading.text));
+  return asked.flatMap((day) => {
     const label = labelOf(day);
     const isMain = day === (plain[0] ?? days[0]);
     const date = join([writtenDay(day, values), ...(isMain || !label ? spansOf(hours) : [])]);
     const words = join([name, addedBy(day.column, plain.length > 1 && !label)]);
-    const leadsWithDay = findDates(day.span.text)[0]?.start === 0 && !/まで|に/.test(day.span.text);
+    const leadsWithDay =
+      findDates(day.span.text)[0]?.start === 0 && !/まで|に/.test(day.span.text) && !PLACE.test(day.span.text);
     const lines = lineAt(day, join(leadsWithDay ? [date, words] : [words, date]), {
-      label,
+      label: label ?? (isForLesson ? unworded('bring') : null),
       hanging: false,
       audience: [...whom.map(({ span }) => span.text), day.whom].join(' '),
       remark: isMain ? join(spansOf(notes)) : undefined,

@@ -17,7 +17,12 @@ export type Grid = Slot[][];
 
 function slotOf(paragraphs: Paragraph[]): Slot {
   const span = join(paragraphs.map(spanOf));
-  return { paragraphs, span, content: contentOf(span.text), asLabel: labelIn(span) };
+  return {
+    paragraphs,
+    span,
+    content: contentOf(span.text),
+    asLabel: labelIn(span) ?? labelIn(join(paragraphs.map(spanOf), '')),
+  };
 }
 
 /** 〃 stands for the cell above. Rows without any text are left out. */
