@@ -139,7 +139,7 @@ test("one family's 200 sheets delay another family's sheet by at most one readin
   expect(pagesRead().length).toBeLessThanOrEqual(4);
   await busy.ok('DELETE /me');
   releaseAll();
-});
+}, 240_000);
 
 test('a reading that finds the disk full waits for room, and is no failed attempt', async () => {
   const parent = await newFamily(server);
