@@ -1,5 +1,6 @@
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { Refusal } from '@otayori/reader/refusal';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startMockService } from '../../test/mock-service';
 import { call, newFamily } from '../../test/people';
 import { badFile, useServer } from '../../test/scripted-reader';
@@ -70,6 +71,22 @@ describe('the gate', () => {
     expect((await allowance(mother)).freeLeft).toBe(1);
     await mother.ok(`DELETE /notices/${dropped.id}/files/0`);
     await mother.ok(`DELETE /notices/${damaged.id}`);
+    expect((await allowance(mother)).freeLeft).toBe(3);
+  });
+
+  test('returns it too for a notice discarded during its retake, or before its reading failed', async () => {
+    const mother = await newFamily(server);
+    const retaken = await mother.addNotice(badFile('NO_TEXT'));
+    await mother.ok(`PUT /notices/${retaken.id}/files/0`, { mime: 'image/jpeg', bytes: 10 });
+    await mother.ok(`DELETE /notices/${retaken.id}`);
+    expect((await allowance(mother)).freeLeft).toBe(3);
+
+    const id = randomUUID();
+    vi.spyOn(server.services.pageReader, 'readPage').mockImplementationOnce(async () => {
+      await mother.ok(`DELETE /notices/${id}`);
+      throw new Refusal('NO_TEXT', 'The page has no text.');
+    });
+    expect(await mother.addNotice(server.paper(), { id })).toMatchObject({ errorCode: 'NO_TEXT' });
     expect((await allowance(mother)).freeLeft).toBe(3);
   });
 

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { items, noticeFiles, notices, type PageRow, pages, textRuns } from '../schema/notices';
 import type { Services } from '../services';
 import { type Change, changeFamily, markGone } from '../sync/family-scope';
+import { refundIfGivenUp } from '../trash/trash';
 import { proposalsFor } from './first-reading';
 import { saveNotice, selectNotices, type WholeNotice } from './notice-rows';
 import { setTags } from './notices';
@@ -106,6 +107,6 @@ export function failReading(
         .set({ state: 'refused', errorCode: code })
         .where(and(eq(noticeFiles.noticeId, id), eq(noticeFiles.index, fileIndex)));
     }
-    return saveNotice(change, id, { status: 'failed', errorCode: code });
+    return refundIfGivenUp(change, await saveNotice(change, id, { status: 'failed', errorCode: code }));
   });
 }

@@ -7,17 +7,20 @@ import { notices } from '../schema/notices';
 import { type Change, type MemberChange, owned } from '../sync/family-scope';
 import { removeNotices } from './remove-notices';
 
-/** Neither can be true of a notice that was ever read, and nothing more is read while it lies in the trash. */
-const cameToNothing = ({ status, files }: WholeNotice): boolean =>
-  status === 'failed' || files.some(({ state }) => state === 'refused');
+/** It failed, or waits for a page in place of a bad one. None of this is true of a notice that was ever read. */
+const cameToNothing = ({ status, shared, files }: WholeNotice): boolean =>
+  status === 'failed' || (status === 'uploading' && (shared || files.some(({ state }) => state === 'refused')));
 
-/** Giving up on a notice that could not be read returns its allowance. */
+/** A notice that could not be read and lies in the trash costs nothing, whichever of the two happened first. */
+export async function refundIfGivenUp(change: Change, notice: WholeNotice): Promise<WholeNotice> {
+  if (!notice.deletedAt || !notice.charge || !cameToNothing(notice)) return notice;
+  await refundRegistration(change, notice);
+  return saveNotice(change, notice.id, { charge: { refunded: true } });
+}
+
 export async function trashNotice(change: Change, id: string): Promise<WholeNotice> {
   const notice = await findNotice(change, id);
-  if (notice.deletedAt) return notice;
-  if (!notice.charge || !cameToNothing(notice)) return saveNotice(change, id, { deletedAt: change.at });
-  await refundRegistration(change, notice);
-  return saveNotice(change, id, { deletedAt: change.at, charge: { refunded: true } });
+  return notice.deletedAt ? notice : refundIfGivenUp(change, await saveNotice(change, id, { deletedAt: change.at }));
 }
 
 /** A refunded notice could still be given new pages, so whoever brings it back registers it anew, as their own. */
