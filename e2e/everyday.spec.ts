@@ -196,6 +196,26 @@ test('notices are filtered by tags and child, found by any spelling, restored, a
   });
 });
 
+test('Trash deletes one notice for ever, or all of them, after asking', async ({ mother }) => {
+  const { page } = mother;
+  const notices = [];
+  for (const title of ['遠足', '運動会', '参観日']) {
+    const notice = await mother.addNotice(`${title}のお知らせ\n水筒を持たせてください。`);
+    await mother.api('DELETE', `/notices/${notice.id}`);
+    notices.push(notice);
+  }
+  const onServer = async () => (await mother.api('GET', '/notices')).notices.length;
+  await page.goto('/trash');
+  await button(page, `Delete ${notices[0].title} for ever`).click();
+  await button(page, 'Delete for ever').click();
+  await expect.poll(onServer).toBe(2);
+  await button(page, 'Empty Trash').click();
+  await expect(page.getByText('Delete 2 notices for ever?')).toBeVisible();
+  await button(page, 'Delete for ever').click();
+  await expect(page.getByText('Trash is empty')).toBeVisible();
+  await expect.poll(onServer).toBe(0);
+});
+
 test('Settings makes and revokes a child’s calendar feed, and exports everything', async ({ mother }) => {
   const { page, context } = mother;
   await addSchoolMonth(mother);
