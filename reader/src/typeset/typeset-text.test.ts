@@ -41,6 +41,11 @@ it('sets a long text on several pages, none too tall, and loses no line', () => 
   expect(layOut(pages.map(({ text }) => text)).fullText).toBe(lines.join('\n'));
 });
 
+it('takes the quote marks off a forwarded mail', () => {
+  const forwarded = '転送します\n> 遠足のお知らせ\n>\n> > 持ち物 > 水筒\n>>雨具';
+  expect(linesOfText(forwarded)).toEqual(['転送します', '遠足のお知らせ', '', '持ち物 > 水筒', '雨具']);
+});
+
 it('refuses a text that is blank or has too many lines', () => {
   expect(() => linesOfText(' \n\0\u200b')).toThrow(expect.objectContaining({ code: 'NO_TEXT' }));
   expect(() => linesOfText('あ\n'.repeat(LIMITS.textLines + 1))).toThrow(/2001 lines/);

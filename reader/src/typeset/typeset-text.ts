@@ -16,6 +16,8 @@ const WIDTH = MEASURE * SIZE + 2 * MARGIN;
 const LINES_A_PAGE = Math.floor((LIMITS.cleanPageSide - 2 * MARGIN) / LEADING);
 const FEWEST_LINES = 12;
 const INK: Colour = [28, 28, 30];
+/** A forwarded mail has these before each line, once for each time that it was passed on. */
+const QUOTE_MARKS = /^(?:> ?)+/gm;
 
 interface Row {
   text: string;
@@ -30,6 +32,7 @@ export function linesOfText(pasted: string): string[] {
     .replaceAll('\t', '　')
     .replaceAll('\u00a0', ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}]/gu, '')
+    .replace(QUOTE_MARKS, '')
     .trim()
     .split('\n')
     .map((line) => line.trimEnd())
