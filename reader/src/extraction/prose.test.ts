@@ -291,3 +291,14 @@ describe('nothing is asked of the family', () => {
     '寒くなりますが、フード付きの上着は避けてください。',
   ])('%s', (text) => expect(itemsIn(text)).toEqual([]));
 });
+
+describe('a sentence may leave its subject unsaid', () => {
+  test.each([
+    [
+      '第3回運営委員会は9月12日に行われました。次回は11月7日(土)10時から図書室で行います。',
+      ['event 11-07 10:00 運営委員会'],
+    ],
+    ['今月のお弁当の日は14日(水)です。', ['bring 10-14 お弁当']],
+    ['商品は11月10日頃お渡しします。', []],
+  ])('%s', (text, items) => expect(itemsIn(text)).toEqual(items));
+});

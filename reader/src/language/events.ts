@@ -20,7 +20,7 @@ const ENGLISH_OCCASIONS = `
 
 /** Days without school or lessons: 振替休業日, 学級閉鎖, レッスンはお休み. */
 export const CLOSURE = anyOf([
-  pattern`${words('休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|(?<![分昼中業間])休み(?!時間|明け|中|前|帳)`,
+  pattern`${words('運休 休園 休校 休業 休所 休館 休講 休室 休会 閉庁 閉園 閉所 閉館 閉鎖 代休 振休 お休み 夏休み 冬休み 春休み 秋休み 盆休み 自由登園 家庭保育')}|(?<![分昼中業間])休み(?!時間|明け|中|前|帳)`,
   /(?:練習|レッスン|稽古|授業|保育|部活動?|教室)(?:[はが]ありません|は?なし|[はを]?(?:停止|休止))/,
   /\bno (?:after-school )?(?:school|class(?:es)?|lessons?|practice|clubs?)|pupil-free|\bclos(?:ed|ure)|half[- ]term|\b(?:holidays?|break|vacation|recess|inset|in-service)\b/,
 ]);

@@ -57,7 +57,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`(?:(?<next>来月)|今月)の? ?(?<day>${SMALL_NUMBER})日(?:\(${WEEKDAY}\))?`, dayOfMonth], // 来月3日
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|集金|納入|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe (?:end|last day) of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],

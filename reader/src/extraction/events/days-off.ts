@@ -23,7 +23,7 @@ export function dayOffIn(statement: Statement, clause: Clause, best: NamedEvent 
   const off = eventsIn(statement, clause).find(
     (each) =>
       isDayOff(each.name) &&
-      each.phrase.particle !== 'の' &&
+      (each.phrase.particle !== 'の' || each.isReason) &&
       (each.phrase === best?.phrase || (each.announced && each.phrase.start >= clause.day.end)),
   );
   const name = off

@@ -27,6 +27,9 @@ export function hoursOf({ span, label, times, isSentence: isProse }: Statement):
     return [];
   // A chat's time stamp, or a step of a programme whose words stand elsewhere.
   if (!label && /^\d{1,2}:\d\d$/.test(span.text)) return [];
+  // 出発 8:30 → 見学 10:00 → 学校着 15:00 begins with its first step.
+  if (times.length > 2 && span.text.includes('→'))
+    return times.filter(({ role }, at) => at === 0 || role === 'meeting');
   if (label && ['hour', 'when', 'place'].includes(label.field)) {
     const role = HOUR_LABELS.find(([, word]) => word.test(label.span.text))?.[0];
     return times.map((time) => (role && (time.role === 'plain' || time.role === 'limit') ? { ...time, role } : time));

@@ -8,10 +8,11 @@ import { asksForPaperwork } from '../deadlines/deadlines';
 import type { EventNaming, Finding, Notice } from '../finding';
 import { eventTopicOf, sharedWord, subjectOf } from '../naming';
 import type { Statement } from '../outline/statement';
-import { NO_SPAN, type Span, slice, stretchesOf, withWord } from '../span';
+import { NO_SPAN, type Span, slice, stretchesOf, without, withWord } from '../span';
 import { dayOffIn } from './days-off';
 import { eventsIn, type NamedEvent } from './event-names';
 
+const HANDING_OVER = /(?:お渡し|配[布付]|発送|お届け)(?:いた)?します/;
 const ASKS = /ください|お願い|ましょう|\bplease\b/i;
 
 /** 給食 alone is no event; 給食開始 is. */
@@ -49,6 +50,14 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
     : null;
 }
 
+/** 次回は11月7日です: the event that the sentence before told of takes place again. */
+function nextTime(statement: Statement, text: string, notice: Notice): EventNaming | null {
+  const before = notice.statements[statement.order - 1];
+  if (!/^次回(?:は|の予定は)/.test(text) || before?.section !== statement.section) return null;
+  const last = eventsIn(before).find(({ name, phrase }) => isEventName(name.text) && /^[はを]$/.test(phrase.particle));
+  return last ? { name: without(last.name, /第\d+回 ?/), borrowedName: true } : null;
+}
+
 function namingOf(
   statement: Statement,
   clause: Clause,
@@ -74,7 +83,10 @@ function namingOf(
     return null;
   if (!best?.announced && !/予約|申込/.test(predicate) && (RULED_OUT.test(predicate) || /ありません/.test(predicate)))
     return null;
-  if (!best || !(isEventName(best.name.text) || best.announced)) return borrowed(statement, text, predicate, notice);
+  if (!best || !(isEventName(best.name.text) || best.announced))
+    return nextTime(statement, text, notice) ?? borrowed(statement, text, predicate, notice);
+  if (!isEventName(best.name.text) && !within(clause, statement.times).length && HANDING_OVER.test(predicate))
+    return null;
 
   if (
     heading &&

@@ -1,6 +1,6 @@
 import { addDays } from '@otayori/core/dates';
 import { findAudience } from '../../language/audience';
-import { CLOSURE, EARLY_DISMISSAL } from '../../language/events';
+import { ALSO_CALLED, CLOSURE, EARLY_DISMISSAL } from '../../language/events';
 import { BARE_NAME, DEBIT, PAYMENT } from '../../language/paperwork';
 import { ASIDE } from '../../language/phrases';
 import type { Finding } from '../finding';
@@ -28,8 +28,15 @@ function isSameEvent(kept: Finding, later: Finding): boolean {
   if (first && second && first !== second && kept.name.text !== later.name.text && later.statement.row) return false;
   const bothAre = (sign: RegExp): boolean => sign.test(kept.name.text) && sign.test(later.name.text);
   const isVague = !later.statement.row && (later.borrowedName || later.doubt !== undefined || later.isMention);
+  const isOtherName = ALSO_CALLED.some(
+    ([said, event]) => said.exec(later.name.text)?.[0] === later.name.text && event.test(kept.name.text),
+  );
   return (
-    Boolean(isVague) || sharedWord(fullName(later), fullName(kept)) > 0 || bothAre(CLOSURE) || bothAre(EARLY_DISMISSAL)
+    Boolean(isVague) ||
+    isOtherName ||
+    sharedWord(fullName(later), fullName(kept)) > 0 ||
+    bothAre(CLOSURE) ||
+    bothAre(EARLY_DISMISSAL)
   );
 }
 

@@ -16,6 +16,8 @@ export interface AskedThing extends Thing {
   isHinted?: boolean;
 }
 
+/** 14日はお弁当の日です asks for a packed lunch without a verb of bringing. */
+const LUNCH_DAY = /お?弁当(?=の日(?:です|[はと]|にな)|です|[とに]なります)/;
 const REQUEST = anyOf([BRINGING, MAYBE_BRINGING]);
 
 function requestsIn(statement: Statement): ThingRequest[] {
@@ -96,7 +98,14 @@ export function thingsSpokenOf(statement: Statement): AskedThing[] {
 export function askedThings(statement: Statement): AskedThing[] {
   const { text } = statement.span;
   if (PAST.test(text) || QUESTION.test(text)) return [];
-  return isEnglish(text) ? englishThings(statement.span) : namedThings(statement, requestsIn(statement));
+  if (isEnglish(text)) return englishThings(statement.span);
+  const named = namedThings(statement, requestsIn(statement));
+  if (named.length || !statement.isSentence || !statement.days.length || /ありません|中止/.test(text)) return named;
+  return stretchesOf(text, LUNCH_DAY).map(({ start, end }) => ({
+    name: slice(statement.span, start, end),
+    notes: [],
+    at: start,
+  }));
 }
 
 /** Things that a sentence may be asking for, with a verb that no table knows. They count only on a sure day. */
