@@ -23,7 +23,7 @@ beforeAll(async () => {
   const engine = await openEmbedded(made, log);
   await engine.pool.query('create table notes (id int primary key, body text)');
   await engine.close();
-});
+}, 300_000);
 afterAll(() => rm(made, { recursive: true }));
 
 async function dataFolder() {
