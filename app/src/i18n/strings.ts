@@ -30,7 +30,9 @@ export function defineStrings<const Phrases extends Record<string, Phrase>>(
     if (language === 'en' && phrase.one) i18n.addResource(language, feature, `${key}_one`, phrase.one);
   }
   return (key, ...[values]) => {
-    const count = (values as { count?: number } | undefined)?.count;
+    // Most phrases have no blanks, and asking i18next for each is a good part of drawing a row.
+    if (!values) return (phrases[key] as Phrase)[language];
+    const count = (values as { count?: number }).count;
     return i18n.t(key as string, { ns: feature, count, replace: values });
   };
 }

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { leaveForLater } from '../data/problem';
 
 // Expo Router's own lazy routes would fetch three layouts and Home one after another, and React holds each of them
 // back by up to 300 ms. So the way to Home is in the first bundle, and the other screens load without suspending.
@@ -9,17 +10,29 @@ import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 const atOnce = require.context('../app', true, /(_layout|\(tabs\)\/index)\.tsx$/);
 const onDemand = require.context('../app', true, /^(?!.*(_layout|\(tabs\)\/index)\.tsx$).*\.tsx$/, 'lazy');
 
-function screenOnDemand(key: string): { default: ComponentType } {
+/** A screen that moves on by itself has the next one loaded while the user waits. */
+const LEADS_TO: Record<string, string> = {
+  './(family)/add.tsx': './(family)/notice/[id]/processing.tsx',
+  './(family)/camera.tsx': './(family)/notice/[id]/processing.tsx',
+  './(family)/notice/[id]/processing.tsx': './(family)/notice/[id]/review.tsx',
+};
+
+function screenOnDemand(key: string): { default: ComponentType; load(): Promise<void> } {
   let loaded: ComponentType | undefined;
+  async function load(): Promise<void> {
+    loaded = (await onDemand<Promise<{ default: ComponentType }>>(key)).default;
+  }
   return {
+    load,
     default(): ReactNode {
       const [Screen, setScreen] = useState(() => loaded);
       useEffect(() => {
-        onDemand<Promise<{ default: ComponentType }>>(key).then(
-          (route) => {
-            loaded = route.default;
-            setScreen(() => loaded);
-          },
+        screens
+          .get(LEADS_TO[key] ?? '')
+          ?.load()
+          .catch(leaveForLater);
+        load().then(
+          () => setScreen(() => loaded),
           // Thrown while drawing, so that the error boundary offers a retry.
           (error) =>
             setScreen(() => {
@@ -39,4 +52,5 @@ const routes = Object.assign((key: string) => screens.get(key) ?? atOnce(key), {
   keys: () => [...atOnce.keys(), ...screens.keys()],
 });
 
-registerRootComponent(() => <ExpoRoot context={routes} />);
+// Libraries make errors as they load. With the bundle's top level on their stack, V8 may parse all of it again.
+queueMicrotask(() => registerRootComponent(() => <ExpoRoot context={routes} />));

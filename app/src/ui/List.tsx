@@ -21,7 +21,7 @@ export function List<Item>({ onRefresh, ...rest }: ListProps<Item>): ReactNode {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={7}
       contentContainerStyle={[frame.margins, { flexGrow: 1, paddingBottom: bottom + SPACE.xl }]}

@@ -50,10 +50,13 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Makes the light and the dark sheet once, and gives a hook that picks between them. */
+/** Gives a hook that picks between the light and the dark sheet. Each is made when it is first needed. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(stylesOf: (colours: Colours) => T): () => T {
-  const [light, dark] = [StyleSheet.create(stylesOf(LIGHT)), StyleSheet.create(stylesOf(DARK))];
+  const sheets = new Map<Colours, T>();
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const { colours } = useTheme();
+    const sheet = sheets.get(colours) ?? StyleSheet.create(stylesOf(colours));
+    sheets.set(colours, sheet);
+    return sheet;
   };
 }

@@ -1,5 +1,5 @@
 import type { Entry } from '@otayori/core/agenda/entries';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { kindName, yen } from '../../i18n/wording';
 import { Mark } from '../../ui/Slip';
@@ -8,10 +8,11 @@ import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 import { CORNER, SPACE, TARGET } from '../../ui/theme';
+import { sameEntry } from './lines';
 import { t } from './strings';
 import { useMemberName, useTick } from './use-tick';
 
-function Thing({ entry }: { entry: Entry }): ReactNode {
+function Tickable({ entry }: { entry: Entry }): ReactNode {
   const styles = useStyles();
   const { label, checked, stampedBy, onChange } = useTick(entry);
   const [wasChecked] = useState(checked);
@@ -41,6 +42,8 @@ function Thing({ entry }: { entry: Entry }): ReactNode {
     </Touchable>
   );
 }
+
+const Thing = memo(Tickable, (before, after) => sameEntry(before.entry, after.entry));
 
 /** Things to tick off, as many to a line as fit. */
 export function Checklist({ entries }: { entries: Entry[] }): ReactNode {

@@ -11,6 +11,7 @@ import { SPACE } from '../../ui/theme';
 import { DateMargin } from './DateMargin';
 import { EntryFacts } from './EntryFacts';
 import { EventThings } from './EventThings';
+import { sameEntry } from './lines';
 import { editEntry } from './open-entry';
 import { t } from './strings';
 import { useTick } from './use-tick';
@@ -82,14 +83,6 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
   );
 }
 
-const sameEntry = (a: Entry, b: Entry | undefined): boolean =>
-  a.key === b?.key &&
-  a.item === b.item &&
-  a.notice === b.notice &&
-  a.child === b.child &&
-  a.siblings.length === b.siblings.length;
-
-/** Entries are made afresh at every change, but the rows that they are made of keep their identity. */
 export const EntryRow = memo(
   Row,
   ({ entry, things, ...before }, after) =>

@@ -14,3 +14,11 @@ export function datedLines(entries: Entry[]): DatedLine[] {
     endsDay: rows[index + 1]?.entry.date !== row.entry.date,
   }));
 }
+
+/** Entries are made afresh at every change, but the rows that they are made of keep their identity. */
+export const sameEntry = (a: Entry, b: Entry | undefined): boolean =>
+  a.key === b?.key &&
+  a.item === b.item &&
+  a.notice === b.notice &&
+  a.child === b.child &&
+  a.siblings.length === b.siblings.length;

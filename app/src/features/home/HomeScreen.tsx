@@ -1,3 +1,4 @@
+import type { Bag } from '@otayori/core/agenda/day';
 import type { Entry } from '@otayori/core/agenda/entries';
 import { router, useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -31,6 +32,12 @@ import { t } from './strings';
 import { type HomeLine, useHome } from './use-home';
 import { useScrollToDay } from './use-scroll-to-day';
 
+/** How many lines fill a phone's screen below the bag memo, where four things are about as high as one line. */
+function screenfulUnder(bags: Bag[] = []): number {
+  const things = bags.reduce((sum, { checklist }) => sum + checklist.length, 0);
+  return Math.max(2, 8 - bags.length - Math.ceil(things / 4));
+}
+
 function NothingListed(): ReactNode {
   const stage = useReplicaStage();
   const hasNotices = useHasNotices();
@@ -47,7 +54,7 @@ export function HomeScreen(): ReactNode {
   const { today, lines, bag } = useHome(filter.passes);
   const pane = useNoticePane();
   const open = useCallback((entry: Entry) => openEntry(entry, pane.open), [pane.open]);
-  const scrolling = useScrollToDay(lines, remindedOf === bag?.day ? undefined : remindedOf);
+  const scrolling = useScrollToDay(lines, remindedOf === bag?.day ? undefined : remindedOf, screenfulUnder(bag?.bags));
 
   const lineOf = ({ item: { group, row } }: { item: HomeLine }) =>
     row ? (

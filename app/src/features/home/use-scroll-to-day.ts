@@ -3,15 +3,14 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import type { HomeLine } from './use-home';
 
-const FIRST_SCREENFUL = 8;
 const AFTER_LAYOUT_MS = 50;
 
 type ListProps = Pick<FlatListProps<HomeLine>, 'initialNumToRender' | 'onScrollToIndexFailed'> & {
   ref: RefObject<FlatList<HomeLine> | null>;
 };
 
-/** Brings the day that a reminder named into view, once. */
-export function useScrollToDay(lines: HomeLine[], day: CalendarDate | undefined): ListProps {
+/** Brings the day that a reminder named into view, once. `screenful` lines are drawn at once in any case. */
+export function useScrollToDay(lines: HomeLine[], day: CalendarDate | undefined, screenful: number): ListProps {
   const ref = useRef<FlatList<HomeLine>>(null);
   const reached = useRef<CalendarDate | undefined>(undefined);
   const index = day ? lines.findIndex(({ row }) => row?.entry.date === day) : -1;
@@ -27,5 +26,5 @@ export function useScrollToDay(lines: HomeLine[], day: CalendarDate | undefined)
     else if (index >= 0 && reached.current !== day) later();
   });
   // Rows differ in height, so one can be scrolled to only after all before it were drawn and measured.
-  return { ref, initialNumToRender: FIRST_SCREENFUL + Math.max(0, index), onScrollToIndexFailed: later };
+  return { ref, initialNumToRender: screenful + Math.max(0, index), onScrollToIndexFailed: later };
 }

@@ -1,6 +1,6 @@
 import { findMatches } from '@otayori/core/search/matches';
 import type { Query } from '@otayori/core/search/query';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSnippet } from '../../data/react/text-hooks';
 import type { SearchResult } from '../../data/replica/search-index';
 import { Highlighted } from '../../ui/Highlighted';
@@ -16,17 +16,17 @@ interface ResultRowProps extends SearchResult {
   query: Query;
   /** It is open beside the list. */
   current: boolean;
-  onPress: () => void;
+  onOpen: (noticeId: string) => void;
 }
 
-export function ResultRow({ notice, hits, query, current, onPress }: ResultRowProps): ReactNode {
+export const ResultRow = memo(function ResultRow({ notice, hits, query, current, onOpen }: ResultRowProps): ReactNode {
   const styles = useStyles();
   const { snippet, highlights } = useSnippet(notice, query);
   return (
     <Touchable
       testID="search-result"
       aria-current={current}
-      onPress={onPress}
+      onPress={() => onOpen(notice.id)}
       style={[styles.row, current && styles.current]}
     >
       <Highlighted variant="strong" text={notice.title} ranges={findMatches(notice.title, query)} />
@@ -37,7 +37,7 @@ export function ResultRow({ notice, hits, query, current, onPress }: ResultRowPr
       </Inline>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   row: { gap: SPACE.xs, paddingVertical: SPACE.m, borderBottomWidth: 1, borderColor: colours.rule },
