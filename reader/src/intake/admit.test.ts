@@ -113,6 +113,21 @@ describe('where a picture was taken is erased, and its pixels and way up are kep
     expect(Buffer.compare(after.data, before.data)).toBe(0);
   });
 
+  test('the town that a photo editor wrote into a JPEG', async () => {
+    const jpeg = await located('jpeg');
+    const iptc = Buffer.from('Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0\x10\x1c\x02\x5a\0\x0bSECRET-TOWN', 'latin1');
+    const file = Buffer.concat([
+      jpeg.subarray(0, 2),
+      Buffer.of(0xff, 0xed, 0, iptc.length + 2),
+      iptc,
+      jpeg.subarray(2),
+    ]);
+    expect((await sharp(file).metadata()).iptc?.toString()).toContain('SECRET-TOWN');
+    const { bytes } = await admit(file);
+    expect(Buffer.from(bytes).toString('latin1')).not.toContain('SECRET');
+    expect((await decodePicture(bytes)).data).toEqual((await decodePicture(file)).data);
+  });
+
   test('the film of a motion photo', async () => {
     const film = Buffer.from('\0\0\0\x1e\xa9xyz\0\x12\x15\xc7+35.6812+139.7671/', 'latin1');
     const { bytes } = await admit(Buffer.concat([await located('jpeg'), film]));

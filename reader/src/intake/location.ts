@@ -14,6 +14,8 @@ const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
 /** The coordinates of the film that a motion photo carries, as in +35.6812+139.7671/ */
 const FILM_PLACE = /[+-]\d\d\.\d+[+-]\d{3}\.\d+(?:[+-][\d.]+)?\//;
 const XMP_PLACE = /GPS|Location|City|Latitude/;
+/** Opens the JPEG segment (APP13) in which photo editors write the names of the town and the spot, as IPTC. */
+const IPTC_MARK = 'Photoshop 3.0\0';
 const PNG_TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
 
 function* occurrences(file: Buffer, mark: string): Generator<number> {
@@ -42,6 +44,9 @@ function eraseGps(tiff: Buffer): void {
 /** Overwrites in place, so that every offset in any container stays right and no pixel is touched. */
 function erasePlaces(file: Buffer): Buffer {
   for (const [mark, skip] of EXIF_MARKS) for (const at of occurrences(file, mark)) eraseGps(file.subarray(at + skip));
+  for (const at of occurrences(file, IPTC_MARK)) {
+    if (file[at - 4] === 0xff && file[at - 3] === 0xed) file.subarray(at, at - 2 + file.readUInt16BE(at - 2)).fill(0);
+  }
   let searched = 0;
   for (const end of occurrences(file, '</rdf:RDF>')) {
     const packet = file.subarray(Math.max(searched, end - (1 << 16)), end);
