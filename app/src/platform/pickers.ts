@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PickedFile } from '../data/ports';
+import { systemDialog } from './system-dialog';
 
 /** The size and type are the copy's: a picker may describe the original that it converted. */
 function copyAt(uri: string, name: string | null | undefined, mime: string | undefined): PickedFile {
@@ -11,19 +12,23 @@ function copyAt(uri: string, name: string | null | undefined, mime: string | und
 
 /** The system's picker needs no permission. Empty where the user backs out. */
 export async function pickImages(most: number): Promise<PickedFile[]> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: most > 1,
-    selectionLimit: most,
-    orderedSelection: true,
-    // Anything less makes the picker encode the picture again.
-    quality: 1,
-  });
+  const { assets } = await systemDialog(() =>
+    launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+      orderedSelection: true,
+      // Anything less makes the picker encode the picture again.
+      quality: 1,
+    }),
+  );
   return (assets ?? []).map(({ uri, fileName, mimeType }) => copyAt(uri, fileName, mimeType));
 }
 
 export async function pickPdfs(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type: 'application/pdf', multiple: true, copyToCacheDirectory: true });
+  const { assets } = await systemDialog(() =>
+    getDocumentAsync({ type: 'application/pdf', multiple: true, copyToCacheDirectory: true }),
+  );
   return (assets ?? []).map(({ uri, name, mimeType }) => copyAt(uri, name, mimeType));
 }
 

@@ -10,7 +10,7 @@ const sdk = vi.hoisted(() => ({
   destroyed: 0,
 }));
 
-vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' }, DeviceEventEmitter: { emit() {} } }));
 vi.mock('react-native-google-mobile-ads', () => ({
   AdEventType: { CLOSED: 'closed', ERROR: 'error' },
   RewardedAdEventType: { LOADED: 'rewarded_loaded', EARNED_REWARD: 'rewarded_earned_reward' },

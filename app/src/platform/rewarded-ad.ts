@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { AdView } from '../data/session/account';
+import { systemDialog } from './system-dialog';
 
 /** Shows one AdMob ad. True once it was watched to the end; rejects where none can be loaded. */
 export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSignal): Promise<boolean> {
@@ -9,7 +10,8 @@ export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSig
   const { AdEventType, AdsConsent, MobileAds, RewardedAd, RewardedAdEventType } = await import(
     'react-native-google-mobile-ads'
   );
-  if (!(await AdsConsent.gatherConsent()).canRequestAds) throw new Error('No consent to request ads');
+  const consent = await systemDialog(() => AdsConsent.gatherConsent());
+  if (!consent.canRequestAds) throw new Error('No consent to request ads');
   await MobileAds().initialize();
 
   const ad = RewardedAd.createForAdRequest(unitId, {
@@ -18,9 +20,9 @@ export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSig
     serverSideVerificationOptions: { customData: id },
   });
   let earned = false;
-  return new Promise<boolean>((resolve, reject) => {
+  const ended: Promise<boolean> = new Promise<boolean>((resolve, reject) => {
     ad.addAdEventListener(RewardedAdEventType.LOADED, () =>
-      signal.aborted ? resolve(false) : ad.show().catch(reject),
+      signal.aborted ? resolve(false) : systemDialog(() => ad.show().then(() => ended)).catch(reject),
     );
     ad.addAdEventListener(RewardedAdEventType.EARNED_REWARD, () => {
       earned = true;
@@ -28,5 +30,6 @@ export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSig
     ad.addAdEventListener(AdEventType.CLOSED, () => resolve(earned));
     ad.addAdEventListener(AdEventType.ERROR, reject);
     ad.load();
-  }).finally(() => ad.destroy());
+  });
+  return ended.finally(() => ad.destroy());
 }

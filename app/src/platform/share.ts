@@ -3,9 +3,10 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { Problem } from '../data/problem';
 import { OUTGOING_FOLDER, type OutgoingFile, safeFileName } from './outgoing-file';
+import { systemDialog } from './system-dialog';
 
 export async function shareText(text: string): Promise<'shared' | 'copied'> {
-  await Share.share({ message: text });
+  await systemDialog(() => Share.share({ message: text }));
   return 'shared';
 }
 
@@ -17,7 +18,7 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
   const file = new File(folder, safeFileName(outgoing.name));
   if ('text' in outgoing) file.write(outgoing.text);
   else await File.downloadFileAsync(outgoing.url, file).catch((cause) => Promise.reject(new Problem('OFFLINE', cause)));
-  await shareAsync(file.uri, { mimeType: outgoing.mime });
+  await systemDialog(() => shareAsync(file.uri, { mimeType: outgoing.mime }));
 }
 
 /** A phone saves to Files or Drive through the share sheet. */

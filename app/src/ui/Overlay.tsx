@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { Modal } from 'react-native';
 import { useBrowserBack } from '../platform/browser-leaving';
+import { Layer } from '../platform/layer';
 
 const CoverContext = createContext<((by: 1 | -1) => void) | null>(null);
 
@@ -21,15 +21,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     return () => coverParent?.(-1);
   }, [coverParent]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={covers > 0}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} covered={covers > 0} onBack={onClose}>
       <CoverContext value={cover}>{children}</CoverContext>
-    </Modal>
+    </Layer>
   );
 }
