@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, type Ref, useRef } from 'react';
-import { KeyboardAvoidingView, type Text as NativeText, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { KeyboardAvoidingView, type Text as NativeText, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../i18n/common';
 import { ActionBar } from './ActionBar';
@@ -37,14 +37,21 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const heading = useRef<NativeText>(null);
   useArrival(embedded ? null : title, heading);
+  // The keyboard's place is known in the window and the screen's in its parent, which a banner pushes down.
+  const header = useRef<View>(null);
+  const [pushedDown, setPushedDown] = useState(0);
+  const measure = (): void =>
+    header.current?.measure((_x, y, _width, _height, _pageX, pageY) => setPushedDown(pageY - y || 0));
   const column = !fullWidth && frame.column;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={pushedDown}
+      onLayout={Platform.OS === 'web' ? undefined : measure}
       {...(embedded ? { role: 'region', 'aria-label': title } : { role: 'main' })}
       style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[styles.header, column, back && styles.headerWithBack]}>
+      <View ref={header} collapsable={false} style={[styles.header, column, back && styles.headerWithBack]}>
         {back && <IconButton icon={ArrowLeft} label={common('back')} onPress={back === true ? goBack : back} />}
         <Text
           ref={heading}

@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../i18n/common';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './Button';
@@ -22,8 +21,7 @@ interface SheetProps {
 /** Open for as long as it is rendered. It rises from the bottom, or stands in the middle of a wide window. */
 export function Sheet({ title, onClose, children, actions }: SheetProps): ReactNode {
   const styles = useStyles();
-  const { wide, largeText } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { wide, largeText, windowInsets: insets } = useTheme();
   const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
   const heading = (
     <Text variant="heading" level={2} style={styles.title}>

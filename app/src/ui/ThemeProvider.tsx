@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Colours, DARK, LIGHT } from './theme';
 import { useFontScale } from './typography';
 
@@ -12,6 +13,8 @@ export interface Theme {
   /** There is room for a list and a notice side by side. */
   wide: boolean;
   reducedMotion: boolean;
+  /** For what covers the whole window. A screen's own insets leave out the edges that the tab bar or a banner takes. */
+  windowInsets: EdgeInsets;
 }
 
 const ThemeContext = createContext<Theme>({
@@ -21,6 +24,7 @@ const ThemeContext = createContext<Theme>({
   largeText: false,
   wide: false,
   reducedMotion: true,
+  windowInsets: { top: 0, right: 0, bottom: 0, left: 0 },
 });
 
 function useReducedMotion(): boolean {
@@ -39,9 +43,10 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const largeText = fontScale >= 1.4;
   const wide = useWindowDimensions().width >= (largeText ? 1400 : 900);
   const reducedMotion = useReducedMotion();
+  const windowInsets = useSafeAreaInsets();
   const theme = useMemo(
-    () => ({ colours: dark ? DARK : LIGHT, dark, fontScale, largeText, wide, reducedMotion }),
-    [dark, fontScale, largeText, wide, reducedMotion],
+    () => ({ colours: dark ? DARK : LIGHT, dark, fontScale, largeText, wide, reducedMotion, windowInsets }),
+    [dark, fontScale, largeText, wide, reducedMotion, windowInsets],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -7,7 +7,6 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageImage } from '../../data/react/image-hooks';
 import { common } from '../../i18n/common';
 import { Zoomable } from '../../platform/zoomable';
@@ -18,7 +17,7 @@ import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Overlay } from '../../ui/Overlay';
 import { Text } from '../../ui/Text';
-import { themedStyles } from '../../ui/ThemeProvider';
+import { themedStyles, useTheme } from '../../ui/ThemeProvider';
 import { SPACE } from '../../ui/theme';
 import { fittedIn, focusOn } from './framing';
 import { PageImage, type PageMark } from './PageImage';
@@ -36,7 +35,7 @@ interface PageViewerProps {
 
 export function PageViewer({ pages, marks, start, onClose }: PageViewerProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useTheme().windowInsets;
   const zoom = useRef<Zoom>(null);
   const [index, setIndex] = useState(start.page);
   const [room, setRoom] = useState<Size | null>(null);
