@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import type { AdView } from '../data/session/account';
 import { systemDialog } from './system-dialog';
 
@@ -6,7 +6,8 @@ import { systemDialog } from './system-dialog';
 export async function showRewardedAd({ id, adUnitIds }: AdView, signal: AbortSignal): Promise<boolean> {
   const unitId = Platform.OS === 'ios' ? adUnitIds?.ios : adUnitIds?.android;
   if (!unitId) throw new Error('The server names no ad unit for this platform');
-  // The SDK is linked only into builds that have an AdMob id; in any other the import throws.
+  // The SDK is linked only into builds that have an AdMob id; in any other, importing it would end the app.
+  if (!TurboModuleRegistry.get('RNGoogleMobileAdsModule')) throw new Error('This build has no AdMob');
   const { AdEventType, AdsConsent, MobileAds, RewardedAd, RewardedAdEventType } = await import(
     'react-native-google-mobile-ads'
   );
