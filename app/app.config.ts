@@ -100,7 +100,7 @@ export default {
         },
       },
     ],
-    // Android cannot allow plain HTTP for private addresses alone, so the app draws that line: see data/server-address.
+    // Android cannot allow plain HTTP for private addresses alone, so the app draws that line: see src/data/server/address.ts.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     'expo-background-task',
     'expo-sqlite',
