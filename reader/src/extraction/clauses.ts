@@ -41,7 +41,7 @@ const ONLY_MENTIONED_AFTER =
   /^[^、。]{0,8}?(?:行った|行われた|実施した|実施された|開催した|開催された|あった|ありました|行いました|配[布付]した|お配りした)|^[もが]?(?:雨|荒天)|^以[降後前]の|^の[^、。]{2,8}から(?:早くも|はや)?\d+(?:日|週間|[かヶ]月)/;
 /** 今月の集金は、 before the day. */
 const DUE_TOPIC = /(?:集金|納入|提出|支払|回収|申込)(?:日|予定日?)?は、?$/;
-const MONEY_OBJECT = /集金袋|月謝袋|[費代料金円謝](?:\([^()]*\))?[をは]/;
+const MONEY_OBJECT = /集金袋|月謝袋|[費代料金円謝](?:\([^()]*\))?[をは]|\d円、/;
 /** 11月14日の発表会の座席希望調査を…: the day is only part of a name, as it is not in 10日の練習の際に. */
 const MODIFIES = /^の(?![^、をはが]{0,8}(?:際|時|とき|朝|間|日)に|朝)/;
 const FROM_THEN_ON = /^[^、]{0,8}(?:から|より)/;
@@ -57,7 +57,7 @@ function asksOnTheDay(before: string, request: string, { label }: Statement): bo
   const pays =
     (isMoney || /宿題|清書|作品|プリント/.test(before)) &&
     (isMoney || /集め/.test(request)) &&
-    (BRINGING.test(request) || /集め|お願い/.test(request)) &&
+    (BRINGING.test(request) || /集め|お願い|いただきます|申し受け/.test(request)) &&
     !/当日/.test(before + request);
   const applies =
     APPLYING.test(request) && !FROM_THEN_ON.test(request) && (/ください/.test(request) || label?.field === 'handIn');

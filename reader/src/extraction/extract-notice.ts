@@ -107,7 +107,7 @@ export function extractNotice(pages: PageText[], capturedOn: CalendarDate): Read
     wholeYear: /年間/.test(title),
     month: isPeriodical ? monthIn(title) : null,
   };
-  const outline = outlineOf(bodyLines(blocks, header, calendar), calendar);
+  const outline = outlineOf(bodyLines(blocks, header, calendar), calendar, title);
   const { sections, rows, statements } = outline;
   const notice = { sections, rows, statements, isPeriodical, subject: isPeriodical ? null : subjectOf(header.title) };
   const issuer = printed(header.issuer ?? NO_SPAN);

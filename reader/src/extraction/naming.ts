@@ -94,7 +94,10 @@ export function eventTopicOf(statement: Statement, notice: Notice): Span | null 
   const earlier = notice.sections.slice(0, notice.sections.indexOf(statement.section)).reverse();
   const own = withMainHeading(subjectOf(statement.section.heading), earlier[0]);
   const open = earlier
-    .slice(0, earlier.findIndex(({ statements }) => statements.some(({ row }) => row)) >>> 0)
+    .slice(
+      0,
+      earlier.findIndex(({ statements }) => statements.some(({ row, days }) => row || (own && days.length))) >>> 0,
+    )
     .slice(0, 3);
   const above = open.map(({ heading }) => subjectOf(heading)).filter((subject) => subject !== null);
   const announced = notice.statements

@@ -12,7 +12,7 @@ export const IF_NEEDED =
 
 /** A sentence that reports, or thanks. 決まりました and 変更になりました announce what is to come. */
 export const PAST =
-  /(?:(?<!決まり|(?:こと|変更|延期|開催|[日)])[にと]なり|決定(?:いた)?し|(?:変更|延期|計画|企画|予定|設定)(?:いた)?し|近づいて(?:き|まいり))ました|でした|ましたね|でしたね|かった(?:です)?)[ね。!♪ ]*$|\b(?:was|were|enjoyed|thank you for (?:join|com|attend))\b/i;
+  /(?:(?<!決まり|(?:こと|変更|延期|開催|[日)])[にと]なり|決定(?:いた)?し|(?:変更|延期|計画|企画|予定|設定)(?:いた)?し|近づいて(?:き|まいり))ました|でした|たところです|ましたね|でしたね|かった(?:です)?)[ね。!♪ ]*$|\b(?:was|were|enjoyed|thank you for (?:join|com|attend))\b/i;
 
 /** An event that will not take place. 雨天中止 is only a condition. */
 export const CANCELLED =

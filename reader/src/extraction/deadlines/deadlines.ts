@@ -39,7 +39,7 @@ import {
 } from './paper-names';
 
 /** 10日までにお願いします, 10日までに顧問へ。 */
-const ASKS_BY_THEN = /までに[^。]*(?:お願い|ください|[へに]。?$|から。?$)/;
+const ASKS_BY_THEN = /までに[^。]*(?:お願い|願います|ください|[へに]。?$|から。?$)/;
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 const PAID_ON_THE_DAY = /当日[^。]{0,8}(?:集め|集金|徴収|お?支払)/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */

@@ -35,6 +35,11 @@ export function isPaperwork(name: string): boolean {
 function weigh(statement: Statement, phrase: Phrase): number {
   const name = wordsAt(statement, phrase);
   const isObject = /^(?:[をはがも]|について)$/.test(phrase.particle);
+  if (/人数$/.test(name) && /^を[^、]*(?:お知らせ|ご連絡|ご回答)/.test(statement.skeleton.slice(phrase.end)))
+    return SURELY_PAPER;
+  // スポーツ保険の800円
+  if (!isPaperwork(name) && !NO_PAPER.test(name) && /^の[\d,]+円[をは、]/.test(statement.span.text.slice(phrase.end)))
+    return LIKELY_PAPER;
   if (NO_PAPER.test(name) || (NO_THING.test(name) && !isPaperwork(name)) || name.length < 2 || phrase.particle === '-')
     return 0;
   // 積立金を除く残金, 証書を受け取ったお子さま

@@ -24,7 +24,7 @@ export interface NamedEvent {
 
 /** The verb right after a phrase that makes it what takes place: 遠足を行います, 給食が始まります, 公園へ行きます. */
 const TAKES_PLACE = anyOf([
-  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|やり|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
+  /^〼*を(?:(?!して)[^を、。]){0,14}?(?:行[いうっ]|おこな|実施|開催|催し|やり|撮り|開き|ひらき|予定(?:し|で)|計画|します|いたし|開始|再開|始め)/,
   /^〼*[がも][^が、。]{0,6}?(?:あり(?!ません)|ござい(?!ません)|始ま|やって[き来]|来園|来校|行われ|開かれ|開催|実施|スタート|再開|終[了わ])/,
   /^〼*(?:[へに](?:行き|出かけ|でかけ|参加|出場)|します|いたします)/,
 ]);
@@ -39,7 +39,7 @@ const ENGLISH_PREDICATE =
 /** 準備のため, 本番に向けて: the reason, not the event. */
 const AS_REASON = /^〼*(?:の|が?ある)?ため|^に(?:向け|伴|備え)|^の(?:練習|準備|様子|代)/;
 /** Words that fit those frames and name no event. */
-const NO_EVENT_NAME = pattern`^(?:${words('変更 小雨決行 雨天決行 会 祝日 当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始')}|.*(?:[館室場園校中後前用号]|期間|\d週間))$`;
+const NO_EVENT_NAME = pattern`^(?:${words('変更 小雨決行 雨天決行 会 祝日 当日 今年 今年度 本年 来年 年明け 来週 今週 週明け 翌日 今回 次回 期間 日程 日時 日にち 時間 場所 予定 詳細 内容 方 人 場合 際 学校 お子さん お子様 子ども 児童 生徒 保護者 皆様 協力 ご協力 お願い ご確認 ご連絡 準備 日 配付 配布 持ち物 集合 開始 実施 開催 決行 様子 まとめ')}|.*(?:[館室場園校中後前用号]|期間|\d週間))$`;
 /** These name an event only as the sentence's topic: 次回の練習は. */
 const EVERYDAY_ACTIVITY = /^(?:練習|授業|学習|保育|指導|教室|レッスン|遊び)$/;
 
@@ -66,7 +66,11 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     (inEnglish
       ? (isKnown || /^celebrat\w+ ./.test(noun)) && HAPPENING.test(span.text)
       : TAKES_PLACE.test(after) || isPredicate);
-  const isPaperOrThing = FORM.test(noun) || PAYMENT.test(noun) || endsInThing(noun) || ENGLISH_PAPERWORK.test(noun);
+  const isPaperOrThing =
+    FORM.test(noun) ||
+    PAYMENT.test(noun) ||
+    (endsInThing(noun) && !/^を撮り/.test(after)) ||
+    ENGLISH_PAPERWORK.test(noun);
   const isPossible =
     announced &&
     noun.length >= 2 &&
@@ -85,7 +89,10 @@ function weigh(statement: Statement, phrase: Phrase, day?: Stretch): NamedEvent 
     (isTopic && (inEnglish || (phrase.particle === 'は' && phrase.end + 2 >= (day?.start ?? 0))) ? 2.5 : 0) +
     ((CLOSURE.test(noun) || EARLY_DISMISSAL.test(noun)) && phrase.particle !== 'の' ? 1 : 0) +
     (span.text[phrase.start] === '「' && announced ? 2 : 0) +
-    (phrase.end + 1 === day?.start && phrase.particle === 'の' ? 3 : 0);
+    (phrase.end + 1 === day?.start && phrase.particle === 'の' ? 3 : 0) +
+    (isKnown && day && /^(?:から)?の$/.test(span.text.slice(day.end, phrase.start)) && phrase.particle === 'で'
+      ? 4
+      : 0);
   const against = (AS_REASON.test(after) ? 2 : 0) + (phrase.particle === 'の' ? 2.5 : 0) + Math.min(distance, 60) / 61;
   return {
     name: fullName(statement, phrase),
@@ -104,6 +111,9 @@ function fullName(statement: Statement, phrase: Phrase): Span {
   const isBare = /^お?休み$/.test(wordsAt(statement, phrase));
   if (isBare && before && phrase.start - before.end <= 1 && /^[はをがも]$/.test(before.particle))
     return slice(span, before.start, phrase.end);
+  // 1年生を迎える会
+  const party = /(?:\d年生|[^、はにので ]{2,4})を(?:迎える|送る|祝う|囲む)$/.exec(span.text.slice(0, phrase.start));
+  if (party && wordsAt(statement, phrase) === '会') return slice(span, party.index, phrase.end);
   const isPlace = GOES_THERE.test(skeleton.slice(phrase.end)) && !isEventName(wordsAt(statement, phrase));
   if (isPlace) return withWord(nameAt(statement, phrase), 'へ行く');
   // visit the fire station

@@ -15,6 +15,19 @@ import { eventsIn, type NamedEvent } from './event-names';
 const HANDING_OVER = /(?:お渡し|配[布付]|発送|お届け)(?:いた)?します/;
 const ASKS = /ください|お願い|ましょう|\bplease\b/i;
 
+/** A slip's own lines repeat the letter. A full announcement there is more of the letter, under a paper's name. */
+const isReply = ({ section, isSentence, span }: Statement): boolean =>
+  section.isSlip && !(isSentence && /(?:行い|あり|実施し|開催し|来[校園]し)ます。$/.test(span.text));
+
+/** The first day of a letter about one event is that event's, whatever the verb. */
+function opensTheLetter(statement: Statement, notice: Notice): boolean {
+  const first = notice.statements.find(
+    (each) => each.row || clausesOf(each).some(({ role, day }) => role === 'plain' && day.surelyAhead),
+  );
+  const isDatedElsewhere = notice.statements.some((each) => each !== statement && each.label?.field === 'when');
+  return !notice.isPeriodical && first === statement && !isDatedElsewhere && isEventName(notice.subject?.text ?? '');
+}
+
 /** 給食 alone is no event; 給食開始 is. */
 function withVerb(name: Span, predicate: string, sentence: string): Span {
   const verb = isEnglish(name.text)
@@ -39,6 +52,8 @@ function borrowed(statement: Statement, text: string, predicate: string, notice:
     isEventName(topic.text) || statement.times.length > 0 || (isOwnHeading && sharedWord(topic.text, text) > 0);
   const opensItsSection = isOwnHeading && isFirstDay && isEventName(topic.text) && !ASKS.test(predicate);
   if (isLabelled || opensItsSection || (isHeld && fits)) return { name: topic, borrowedName: true };
+  if (notice.subject && !ASKS.test(predicate) && !/ません/.test(predicate) && opensTheLetter(statement, notice))
+    return { name: notice.subject, borrowedName: true, doubt: 'maybeNotAnItem' };
   const tellsOfIt =
     (isOwnHeading || sharedWord(topic.text, text) > 0) &&
     isFirstDay &&
@@ -72,10 +87,11 @@ function namingOf(
   const isFirstDay = statement.section.statements.find(({ days, row }) => days.length || row) === statement;
   if (heading && isFirstDay && isClosure(heading.text) && /ません|不在/.test(predicate))
     return { name: heading, borrowedName: true };
+  const isPlainlyHeld = Boolean(clause.day.movedFrom) || (best?.announced && isEventName(best.name.text));
   if (
     AS_USUAL.test(text) ||
     /の時間割/.test(text) ||
-    CONTACT.test(text.replace('平日', '')) ||
+    (CONTACT.test(text.replace('平日', '')) && !isPlainlyHeld) ||
     CANCELLED.test(predicate)
   )
     return null;
@@ -83,7 +99,7 @@ function namingOf(
     return null;
   if (!best?.announced && !/予約|申込/.test(predicate) && (RULED_OUT.test(predicate) || /ありません/.test(predicate)))
     return null;
-  if (!best || !(isEventName(best.name.text) || best.announced))
+  if (!best || !(isEventName(best.name.text) || (best.announced && statement.label?.field !== 'when')))
     return nextTime(statement, text, notice) ?? borrowed(statement, text, predicate, notice);
   if (!isEventName(best.name.text) && !within(clause, statement.times).length && HANDING_OVER.test(predicate))
     return null;
@@ -96,6 +112,10 @@ function namingOf(
     heading.text.length >= best.name.text.length
   )
     return { name: heading };
+
+  // 実習は16日です, under 調理実習のお知らせ
+  const fuller = [heading, notice.subject].find((topic) => topic?.text.endsWith(best.name.text));
+  if (fuller && best.isTopic && best.name.text.length < 4) return { name: fuller };
 
   // 親子除草作業: 8月22日に校庭の草取りをします
   const isVague = /^(?:lessons?|sessions?|classes|day)$/i.test(best.name.text);
@@ -143,7 +163,7 @@ function withListed(best: NamedEvent, named: NamedEvent[], { span }: Statement):
 function eventsAt(statement: Statement, clause: Clause, notice: Notice): Finding[] {
   const base = { kind: 'event' as const, statement, times: within(clause, statement.times), notes: [] };
   if (clause.role === 'rain') return [{ ...base, name: NO_SPAN, day: clause.day, role: 'rainDate' }];
-  if (clause.role !== 'plain' || statement.section.isSlip || asksForPaperwork(statement, clause, notice)) return [];
+  if (clause.role !== 'plain' || isReply(statement) || asksForPaperwork(statement, clause, notice)) return [];
   const named = eventsIn(statement, clause);
   const naming = namingOf(statement, clause, named[0] && withListed(named[0], named, statement), notice);
   if (!naming) return [];

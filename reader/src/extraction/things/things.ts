@@ -3,7 +3,7 @@ import { announcedField } from '../../language/fields';
 import { HANDING_IN, WORK } from '../../language/paperwork';
 import { isEnglish } from '../../language/phrases';
 import { MAYBE_BRINGING } from '../../language/requests';
-import { isThing } from '../../language/things';
+import { isThing, OTHER_LIST } from '../../language/things';
 import { clausesOf, isDeadline } from '../clauses';
 import { type Calendar, dayMeant, findDays, lastDayOf } from '../days';
 import { asksForPaperwork } from '../deadlines/deadlines';
@@ -19,8 +19,6 @@ import { type AskedThing, askedThings, asksWithoutNaming, hintedThings, thingsSp
 /** 持ち物は水筒と帽子です */
 const LIST_IN_SENTENCE =
   /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)する(?:もの|物))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を|$)/d;
-/** What stands over a list of things that are not to be brought. */
-const OTHER_LIST = /回収|販売|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|かしだし|用意します/;
 /** Advice for every day, which is no item. */
 const EVERY_DAY = /毎日|毎朝|いつも|日頃|日ごろ|常に|普段|every day|daily|always/i;
 const VERB = /ます|ません|ください|ましょう|です/;
