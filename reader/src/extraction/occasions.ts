@@ -178,7 +178,9 @@ export class Occasions {
         (GOES_WITH.some(([thing, kind]) => thing.test(things) && kind.test(text))
           ? WEIGHT.usualForIt * (label ? 2 : 1)
           : 0) +
-        (isClosure(text) || (isRoutine(text) && !event.borrowedName) || event.doubt ? WEIGHT.unlikelyKind : 0);
+        (isClosure(text) || (isRoutine(text) && !event.borrowedName) || (event.doubt && event !== this.titled)
+          ? WEIGHT.unlikelyKind
+          : 0);
       return { day: event.day as Day, event, tie };
     });
     const eventless = spoken

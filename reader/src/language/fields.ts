@@ -22,7 +22,7 @@ export type Field =
 const LABELS: [Field, RegExp][] = [
   [
     'leaveAtHome',
-    /持って ?(?:きて ?は ?いけない|来てはいけない|こない|来ない|こなくてよい) ?(?:もの|物)|持たせない(?:もの|物)|不要な(?:もの|物)|禁止(?:物|品|事項)|(?:園|学校|こちら|教室)で(?:一括|まとめて)?(?:用意|準備|購入|配[布付])する(?:もの|物)|持ち帰(?:る|り) ?(?:もの|物|品)|配[布付]物|(?:what )?not to bring|do not (?:bring|send)/,
+    /持って ?(?:きて ?は ?いけない|来てはいけない|こない|来ない|こなくてよい) ?(?:もの|物)|持たせない(?:もの|物)|不要な(?:もの|物)|禁止(?:物|品|事項)|(?:園|学校|こちら|教室)で(?:一括|まとめて)?(?:用意|準備|購入|配[布付])する(?:もの|物)|持ち帰(?:る|り) ?(?:もの|物|品)|配[布付]物|回収(?:品目?|する(?:もの|物))|(?:集め|回収でき|回収し)ない(?:もの|物)|(?:what )?not to bring|do not (?:bring|send)/,
   ],
   [
     'bring',
@@ -46,7 +46,7 @@ const LABELS: [Field, RegExp][] = [
   ['place', /場所|^どこ[でへに]?|会場|ところ|行き?先|目的地|方面|宿舎|宿泊先|見学先|place|venue|location|where/],
   [
     'hour',
-    /時間帯?|時刻|集合|受付|開場|開演|開式|^開会式?|開始|出発|解散|登[校園]|下校|降園|帰[校着園]|times?|meet|return|depart(?:ure)?|arriv(?:e|al)|drop[- ]off|pick[- ]?up/,
+    /時間帯?|時刻|集合|受付|開場|開演|開式|^開会式?|開始|出発|解散|登[校園]|下校|降園|^(?:あつまる|集まる)時間|^お(?:むかえ|迎え)|帰[校着園]|times?|meet|return|depart(?:ure)?|arriv(?:e|al)|drop[- ]off|pick[- ]?up/,
   ],
   [
     'when',
@@ -62,7 +62,7 @@ const LABELS: [Field, RegExp][] = [
 ];
 const ENDS_LIKE_A_LABEL = pattern`${anyOf(LABELS.map(([, label]) => label))}$`;
 const WHOLE_LABELS = LABELS.map(
-  ([field, label]) => [field, pattern`^(?<qualifier>[^。、:]{0,16}?) ?[おご]?(?<word>${label})$`] as const,
+  ([field, label]) => [field, pattern`^(?<qualifier>[^。、:□☐☑]{0,16}?) ?[おご]?(?<word>${label})$`] as const,
 );
 
 /** These are everyday words too, so they are labels only alone: 内容, but not 学習の内容 or 5月の予定. */

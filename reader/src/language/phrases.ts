@@ -85,7 +85,8 @@ export function phrasesOf(skeleton: string, text: string): Phrase[] {
     start,
     end,
     particle:
-      PARTICLE.exec(skeleton.slice(end, end + 100))?.[1] ?? (/^〼* /.test(skeleton.slice(end, end + 100)) ? ' ' : '-'),
+      PARTICLE.exec(skeleton.slice(end, end + 100))?.[1] ??
+      (/^〼*[ .…:→⇒=]/.test(skeleton.slice(end, end + 100)) ? ' ' : '-'),
   }));
 }
 

@@ -17,7 +17,7 @@ const DUE_WORDS = anyOf([
 ]);
 /** The verb of a deadline, which names it where nothing else does. */
 const ACTION = pattern`${words('申込 申請 応募 エントリー 予約 注文 回答 返信 出欠 引落 口座振替 振込 集金 支払 納入 提出 連絡 申し出 届け出 受付 募集')}|\b(?:rsvp|regist(?:er|ration)|sign[- ]up|apply|pay|reply)\b`;
-const NO_PAPER = pattern`^${words('下記 上記 以下 別紙 担任 事務 事務室 職員室 窓口 期限 締切 締切日 期日 現金 釣り銭 釣銭 手数料 振込手数料 残高 都合 ご都合 必要事項 連絡帳 結果 詳細 無料 提出 お願い 人数 旨 有無')}$`;
+const NO_PAPER = pattern`^${words('毎月 今月 来月 下記 上記 以下 別紙 担任 事務 事務室 職員室 窓口 期限 締切 締切日 期日 現金 釣り銭 釣銭 手数料 振込手数料 残高 都合 ご都合 必要事項 連絡帳 結果 詳細 無料 提出 お願い 人数 旨 有無')}$`;
 /** お申込ください is a verb, though 申込 may be a noun. */
 const ALSO_A_VERB = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登録|予約|申請|注文)$/;
 /** 預かり保育を利用される方は */
@@ -35,7 +35,7 @@ export function isPaperwork(name: string): boolean {
 function weigh(statement: Statement, phrase: Phrase): number {
   const name = wordsAt(statement, phrase);
   const isObject = /^(?:[をはがも]|について)$/.test(phrase.particle);
-  if (/人数$/.test(name) && /^を[^、]*(?:お知らせ|ご連絡|ご回答)/.test(statement.skeleton.slice(phrase.end)))
+  if (/人数$/.test(name) && /^を[^、]*(?:お知らせ|ご連絡|ご回答)/.test(statement.span.text.slice(phrase.end)))
     return SURELY_PAPER;
   // スポーツ保険の800円
   if (!isPaperwork(name) && !NO_PAPER.test(name) && /^の[\d,]+円[をは、]/.test(statement.span.text.slice(phrase.end)))
