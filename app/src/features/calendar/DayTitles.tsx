@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/ThemeProvider';
+import { t as agendaWords } from '../agenda/strings';
+import { glimpseOf } from './glimpse';
 
 const LINE = 17;
 
 /** A title wraps after the last whole character that fits, and the rest is hidden: an ellipsis would cost one of four. */
 const breakable = (title: string): string => [...title].slice(0, 40).join('\u200b');
 
-/** What a window's height must also hold: the title, the filter, the month's heading, six numerals and the tab bar. */
-const ALL_ELSE = 500;
+/** What a window's height must also hold: the title, the filter, the month's heading, six numerals and a phone's tab bar. */
+const ALL_ELSE = { phone: 500, wide: 420 };
 
 /** How many titles each day shows, so that six weeks fill the window, and the room that they take. */
 export function useRoomForTitles(): { lines: number; height: number } {
-  const lines = Math.min(5, Math.max(2, Math.floor((useWindowDimensions().height - ALL_ELSE) / 6 / LINE)));
+  const room = useWindowDimensions().height - ALL_ELSE[useTheme().wide ? 'wide' : 'phone'];
+  const lines = Math.min(5, Math.max(2, Math.floor(room / 6 / LINE)));
   return { lines, height: lines * LINE };
 }
 
@@ -25,23 +28,25 @@ export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number 
   if (largeText) {
     return (
       <View aria-hidden style={styles.dots}>
-        {rows.slice(0, 3).map(({ entry }) => (
+        {glimpseOf(rows, 3).map(({ entry }) => (
           <View key={entry.key} style={[styles.dot, { backgroundColor: entry.child?.color ?? colours.edge }]} />
         ))}
       </View>
     );
   }
-  const shown = rows.slice(0, lines);
+  const shown = glimpseOf(rows, lines);
   const more = rows.length - shown.length;
   return (
     <View aria-hidden style={styles.titles}>
       {shown.map(({ entry: { key, item, child, done } }, index) => {
         const colour = child?.color ?? colours.edge;
+        // A rain date's first few characters are those of the event itself.
+        const title = item.role === 'rainDate' ? agendaWords('rainDate') : item.title;
         return (
           <View key={key} style={[styles.slip, { borderColor: colour, backgroundColor: `${colour}26` }]}>
             <View style={styles.clipped}>
               <Text variant="tiny" maxScale={1} style={[styles.title, done && styles.struck]}>
-                {breakable(item.title)}
+                {breakable(title)}
               </Text>
             </View>
             {more > 0 && index === lines - 1 && (
