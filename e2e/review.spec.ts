@@ -59,6 +59,23 @@ test.describe('at the end of May', () => {
   });
 });
 
+test('a second child added in Review gets the notice and its nursery, instead of the first', async ({ mother }) => {
+  const { page } = mother;
+  await mother.addChild('れん', { grade: 3, places: ['桜堤小学校'] });
+  const { id } = await mother.addNotice([EXCURSION], { confirm: false });
+  await page.goto(`/notice/${id}/review`);
+  await button(page, 'Add a child').click();
+  await topDialog(page).getByRole('textbox', { name: 'Child’s name' }).fill('はな');
+  await button(topDialog(page), 'Save').click();
+  await expect(checkbox(page, 'れん')).not.toBeChecked();
+  await save(page);
+  const chosen = async () => {
+    const [{ children }, { childIds }] = [await mother.api('GET', '/notices'), await noticeOf(mother, id)];
+    return children.filter((child) => childIds.includes(child.id));
+  };
+  await expect.poll(chosen).toMatchObject([{ name: 'はな', places: ['こもれびの丘保育園'] }]);
+});
+
 test('a doubtful date comes first with its line of the paper, and one tap moves it and its things', async ({
   mother,
 }) => {

@@ -21,13 +21,15 @@ import { t } from './strings';
 interface ChildEditorProps {
   /** Left out for a new one. */
   child?: Child;
+  /** The school or lesson that a new one starts with. */
+  place?: string | null;
   onSaved?: (id: string) => void;
   onClose: () => void;
 }
 
 const { name: Name, classNames: ClassNames, places: Places } = ChildFields.shape;
 
-export function ChildEditor({ child, onSaved, onClose }: ChildEditorProps): ReactNode {
+export function ChildEditor({ child, place, onSaved, onClose }: ChildEditorProps): ReactNode {
   const { edits } = useEngine();
   const children = useChildren();
   const schoolYear = schoolYearOf(useToday());
@@ -35,7 +37,7 @@ export function ChildEditor({ child, onSaved, onClose }: ChildEditorProps): Reac
   const [initial] = useState<ChildDraft>(() =>
     child
       ? draftOf(child, schoolYear)
-      : { name: '', color: unusedColour(children), grade: null, classNames: '', places: '' },
+      : { name: '', color: unusedColour(children), grade: null, classNames: '', places: place ?? '' },
   );
   const form = useForm({
     defaultValues: initial,

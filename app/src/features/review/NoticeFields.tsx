@@ -1,3 +1,4 @@
+import { sameIssuer } from '@otayori/core/family/issuers';
 import { NoticePatch } from '@otayori/core/wire/edits';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, type Ref, useState } from 'react';
@@ -55,6 +56,13 @@ export function ChildrenField({ review }: FieldsProps): ReactNode {
   const { notice, household, items } = review;
   const [adding, setAdding] = useState(false);
   const choose = switcher(review, 'children');
+  const chooseNew = (id: string): void => {
+    // An only child gets every notice for want of another, and this one has just turned out to be a sibling's.
+    const [only, ...siblings] = household.children;
+    const byDefault = only && !siblings.length && notice.status === 'ready' && !review.draft.children?.[only.id];
+    if (byDefault && !only.places.some((place) => sameIssuer(place, notice.issuer))) choose(only.id, false);
+    choose(id);
+  };
   return (
     <>
       <NameChips
@@ -66,7 +74,7 @@ export function ChildrenField({ review }: FieldsProps): ReactNode {
       >
         <Chip icon={Plus} label={t('addChild')} onPress={() => setAdding(true)} />
       </NameChips>
-      {adding && <ChildEditor onSaved={choose} onClose={() => setAdding(false)} />}
+      {adding && <ChildEditor place={notice.issuer} onSaved={chooseNew} onClose={() => setAdding(false)} />}
     </>
   );
 }
