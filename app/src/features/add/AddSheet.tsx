@@ -40,6 +40,11 @@ export function AddSheet(): ReactNode {
     if (files.length) setArrival({ files, text: null });
   });
   if (!useIsFocused()) return null;
+  const intake = arrival && (
+    <Intake arrival={arrival} onEnd={(next) => (next ? router.replace(next) : setArrival(null))} />
+  );
+  // Anything but a single file gets a sheet of its own, which takes this one's place.
+  if (arrival && arrival.files.length !== 1) return intake;
   return (
     <Sheet
       title={common('add')}
@@ -59,7 +64,7 @@ export function AddSheet(): ReactNode {
           {terms}
         </Text>
       )}
-      {arrival && <Intake arrival={arrival} onEnd={(next) => (next ? router.replace(next) : setArrival(null))} />}
+      {intake}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useToday } from '../../data/react/time-hooks';
 import { common } from '../../i18n/common';
 import { language } from '../../i18n/strings';
-import { kindName, listed, shortDate } from '../../i18n/wording';
+import { kindName, listed, shortDate, yen } from '../../i18n/wording';
 import { Mark, Slip } from '../../ui/Slip';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -15,6 +15,8 @@ import { Touchable } from '../../ui/Touchable';
 import { SPACE, TARGET } from '../../ui/theme';
 import { DateMargin } from '../agenda/DateMargin';
 import { EntryFacts } from '../agenda/EntryFacts';
+import { t as agendaWords } from '../agenda/strings';
+import { useMemberName } from '../agenda/use-tick';
 import { t } from './strings';
 
 interface ItemRowProps {
@@ -50,12 +52,15 @@ export function ItemRow({ item, household, previous, onPress, trailing, children
   const today = useToday();
   const { largeText } = useTheme();
   const { date, kind, title, note } = item;
+  const assignee = useMemberName(item.assigneeId);
   const names = entriesOfItem(item, household).flatMap(({ child }) => child?.name ?? []);
   const label = [
     kindName(kind),
     title,
     whenText(item, language) || common('noDate'),
     listed(names),
+    item.amountYen && yen(item.amountYen),
+    assignee && agendaWords('assignee', { name: assignee }),
     item.doubt && t('doubtful'),
     note,
   ];

@@ -6,8 +6,8 @@ import { usePageImage } from '../../data/react/image-hooks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
-import { CORNER, TARGET } from '../../ui/theme';
-import { cropAround, positionIn, wholePage } from './framing';
+import { CORNER, LIGHT, TARGET } from '../../ui/theme';
+import { cropAround, positionIn, stripsAround, wholePage } from './framing';
 import { PageImage, type PageMark } from './PageImage';
 import { PageViewer } from './PageViewer';
 import { t } from './strings';
@@ -42,6 +42,9 @@ export function Crop({ pages, place, marks: given }: CropProps): ReactNode {
           <View style={[styles.page, positionIn(crop, wholePage(page))]}>
             <PageImage page={page} size="full" marks={marks} />
           </View>
+          {stripsAround(place.box, crop).map((strip) => (
+            <View key={strip.y} style={[styles.veil, positionIn(crop, strip)]} />
+          ))}
         </View>
       </Touchable>
       {open && <PageViewer pages={pages} marks={marks} start={place} onClose={() => setOpen(false)} />}
@@ -60,4 +63,5 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.cover,
   },
   page: { position: 'absolute' },
+  veil: { position: 'absolute', backgroundColor: LIGHT.sheet, opacity: 0.62 },
 }));

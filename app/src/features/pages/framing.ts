@@ -24,6 +24,16 @@ export function cropAround(box: Box, page: Size): Box {
   };
 }
 
+/** The strips of a crop above and below its box, where the neighbouring lines are cut through. */
+export function stripsAround(box: Box, crop: Box): Box[] {
+  const air = crop.width / 100;
+  const below = box.y + box.height + air;
+  return [
+    { ...crop, height: box.y - air - crop.y },
+    { ...crop, y: below, height: crop.y + crop.height - below },
+  ].filter(({ height }) => height > 0);
+}
+
 /** The absolute position of a box within a frame, in percent, so that it holds at every size and zoom. */
 export function positionIn(frame: Box, box: Box): Record<'left' | 'top' | 'width' | 'height', DimensionValue> {
   return {

@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/strings';
 
 export const t = defineStrings('pages', {
   pages: { en: 'Pages', ja: 'ページ' },
-  pageOf: { en: 'Page {{number}} of {{total}}', ja: '{{number}} / {{total}}ページ' },
+  pageOf: { en: 'Page {{number}} of {{total}}', ja: '{{number}}/{{total}}ページ' },
   openPage: { en: 'Enlarge page {{number}} of {{total}}', ja: '{{number}} / {{total}}ページを拡大' },
   openLine: { en: 'Where the paper says this. Enlarge', ja: 'おたよりの該当箇所を拡大' },
   previous: { en: 'Previous page', ja: '前のページ' },
