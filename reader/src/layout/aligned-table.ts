@@ -9,7 +9,7 @@ const COLUMN_GAP = 0.5;
 const WIDEST_ROW_GAP = 4;
 
 /** 行事, 1年, 4月, 10/6(月). */
-const HEADING = /^(?:[^\d。:]{1,12}|[\d・~〜]+年生?|\d{1,2}月|\d歳児?|(?:\d+[月/])?\d+日? ?\(.\))$/;
+const HEADING = /^(?:[^\d。:]{1,12}|[\d・~〜]+年生?|\d{1,2}月|\d歳児?|[A-Z][a-z]+ \d|(?:\d+[月/])?\d+日? ?\(.\))$/;
 const DAY = /^\d{1,2}日?(?: ?\(?[月火水木金土日]\)?)?$/;
 
 const textOf = (atom: Atom | undefined): string => plain(atom?.piece?.text ?? '');
@@ -62,7 +62,8 @@ export function alignedTable(bands: Atom[][], em: number): { cells: GridCell[]; 
   const isRecord = ([first, ...others]: Atom[]): boolean =>
     isDate(first) && !others.some((atom) => /\d日?\(.\)(?!まで)/.test(textOf(atom)));
   const dated = rowsWith(3, isRecord) >= Math.max(3, 0.7 * body.length);
-  if (!named && !isSquare && !dated && body.filter(isDayRow).length < 5) return null;
+  const underDates = top.length >= 3 && top.every(isDate) && body[1]?.length === top.length && !holdsDate(body[1]);
+  if (!named && !isSquare && !dated && !underDates && body.filter(isDayRow).length < 5) return null;
 
   const columns = stacks.map((atoms) => ({ atoms: new Set(atoms), box: boxAround(atoms) }));
   const cells = rowsFrom(body, boxAround(stacks[0] ?? []), em).flatMap((atoms, row) => {

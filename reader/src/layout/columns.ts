@@ -113,7 +113,9 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
 }
 
 /** Labels over rows that each reach across the gutter. */
-function isHeadedTable(bands: Atom[][], em: number): boolean {
+function isHeadedTable(around: Atom[][], em: number): boolean {
+  const isSpread = ({ length }: Atom[]): boolean => length > 1;
+  const bands = around.slice(around.findIndex(isSpread), around.findLastIndex(isSpread) + 1);
   const isRow = (band: Atom[]): boolean =>
     band.length > 1 && band.every(({ piece }) => piece && !piece.text.includes('。'));
   const isLabelled = bands[0]?.some(({ piece }) => isLabel(plain(piece?.text ?? '')));

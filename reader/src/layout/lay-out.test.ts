@@ -19,6 +19,17 @@ describe('lines and paragraphs', () => {
     ).toEqual(['遠足の参加票は、ご記入のうえ5月22日までに担任へお出しください。', '雨の日は中止します。']);
   });
 
+  it('rejoins a word that the end of a line cuts in two', () => {
+    expect(linesOf('初日から、水着・水泳\n帽・タオルが必要です。')).toEqual([
+      '初日から、水着・水泳帽・タオルが必要です。',
+    ]);
+  });
+
+  it('ends a list of things where the next line is about something else', () => {
+    const lines = ['用意するもの：室内シューズ／飲み物／タオル', '予約は15日の正午までにどうぞ'];
+    expect(linesOf(...lines)).toEqual(lines);
+  });
+
   it('gives wrapped English its space back', () => {
     expect(linesOf('Please return the permission slip to the\noffice by Friday.')).toEqual([
       'Please return the permission slip to the office by Friday.',

@@ -21,6 +21,8 @@ export const DATE_LED = new RegExp(
 /** The date is followed by a particle, so it is part of a sentence: 12日(金)までに. */
 export const DATE_IN_SENTENCE =
   /^[\d〇一二三四五六七八九十月日/ ]+(?:\(.{1,3}\))? ?(?:まで|から|より|[にはのをでとがも、。,])/;
+/** A line of the masthead, which ends in the day of issue. */
+export const DATELINE = /^[^、。]*(?:20\d\d|令和 ?\d+) ?[年./] ?\d{1,2} ?[月./] ?\d{1,2}日?$/;
 /** 持ち物:水筒, 年少…水あそび, Time: 9 am. */
 export const LABEL_LED = /^[^\d\s、。:.]{1,8} ?(?::|\.\.\.)/;
 
@@ -67,6 +69,11 @@ export function cutsWord(before: string, after: string): boolean {
 /** Whether a line could be a whole entry of a list. */
 export function endsName(text: string): boolean {
   return endsInEvent(text) || endsInThing(text) || isRoutine(text) || LESSON.test(text) || /[日員年組金]$/.test(text);
+}
+
+/** 学校で購入するもの, over its list. */
+export function headsList(text: string): boolean {
+  return !/[をはが、]/.test(text) && ['bring', 'leaveAtHome', 'handIn'].includes(labelOf(respelled(text))?.field ?? '');
 }
 
 export function hasOpenBracket(text: string): boolean {

@@ -1,5 +1,6 @@
 import type { Box } from '@otayori/core/wire/reading';
 import { monthIn } from '../language/dates';
+import { endsInThing } from '../language/things';
 import { bottomOf, boxAround, overlapX, rightOf } from './geometry';
 import type { Line } from './lines';
 import * as marks from './marks';
@@ -35,7 +36,9 @@ const isWide = ({ box, em }: Line, ems: number): boolean => box.width > ems * em
 function isLabelled({ text, gapped, stops: [stop = Infinity], box, em }: Line): boolean {
   // Letters for the youngest put a gap after every phrase.
   return (
-    marks.LABEL_LED.test(text) || (gapped && stop - box.x < 10 * em && !/^\S*[、。]|^\S+[てでをにはが] /.test(text))
+    marks.LABEL_LED.test(text) ||
+    marks.isLabel(/^(\S{2,6}) /.exec(text)?.[1] ?? '') ||
+    (gapped && stop - box.x < 10 * em && !/^\S*[、。]|^\S+[てでをにはが] /.test(text))
   );
 }
 
@@ -61,6 +64,8 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
       /^\d/.test(next.text),
   ],
   [false, ({ next }) => isBulleted(next)],
+  // さくら保育園 2026.12.24／19日の会は…
+  [false, ({ first, last }) => first && marks.DATELINE.test(last.text)],
   [true, ({ next }) => marks.OPEN_START.test(next.text)],
   // 5月／22日
   [
@@ -90,7 +95,17 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
     false,
     ({ head, next, before, hanging }) => startsEntry(next) && (startsEntry(head) || hanging || !marks.isProse(before)),
   ],
-  [false, ({ first, last }) => first && marks.HEADING.test(last.text)],
+  [false, ({ first, last }) => first && (marks.HEADING.test(last.text) || marks.headsList(last.text))],
+  // 水筒、タオル／予約は15日まで
+  [
+    false,
+    ({ last, next, before }) =>
+      endsInThing(last.text) &&
+      /[、・/ ]/.test(last.text) &&
+      !/[をはが。]/.test(before) &&
+      !/^[ぁ-ん(・/a-z]/.test(next.text) &&
+      !endsInThing(next.text.split(/[、・/ (]/)[0] ?? ''),
+  ],
   // あおぞら幼稚園 園長／遠足のお知らせ
   [
     false,

@@ -59,7 +59,7 @@ function dayColumnAt(fields: Fields, column: number, hasMonth: boolean, dayCells
   const weekdays = isWeekdayColumn(fields, column + 1);
   const read = cells.flatMap((field) => daysIn(field, fields, weekdays));
   const [first] = read;
-  if (!first || read.length < 3) return null;
+  if (!first || read.length < (weekdays ? 2 : 3)) return null;
   const filled = cells.filter(({ text, row }) => text !== '' && row >= first.field.row);
   const mostlyNumbers = read.filter(({ mark }) => !mark.rest).length >= 0.5 * read.length;
   if (new Set(read.map(({ field }) => field)).size < 0.6 * filled.length || (!mostlyNumbers && dayCells === 'own'))

@@ -36,8 +36,8 @@ export function readHeader(
   const group = chatGroupOf(candidates);
   const title = group ?? mainTitleOf(candidates);
   const parts = !title ? [] : group ? [group] : partsOfTitle(title, candidates);
-  const issuer = group?.span ?? issuerOf(candidates, title);
   const dateline = noticeDateOf(candidates, capturedOn, style);
+  const issuer = group?.span ?? issuerOf(candidates, title, dateline?.candidate);
   const isOwnWord = ({ text }: Span): boolean =>
     (group !== undefined || text !== issuer?.text) && !findDates(text).some(({ year }) => year);
   const titleWords = split(without(join(parts.map(({ span }) => span)), ORNAMENT, ' '), / /).filter(isOwnWord);

@@ -12,12 +12,18 @@ const ISSUED_BY = /発行|主催|差出人|送信者|\bfrom\b/i;
 /** What stands before a name and is no part of it: 主催:, 令和8年度, ©. */
 const BEFORE_NAME =
   /^.{0,24}?(?:発行[者元]?|主催|差出人|送信者|from|問合せ先?)[ :;】]+|^主催|(?:令和 ?|\bR|\b20)[\d元][\d.年月日/ ]+(?:度|発行)?|©/i;
-const NAMES_ANOTHER = /^(?:場所|会場|ところ|行き?先|協賛|後援|共催|協力)/;
+const NAMES_ANOTHER = /^(?:場所|会場|ところ|行き?先|協賛|後援|共催|協力|講師)/;
 /** After a name, what makes it a place or an addressee: ○○小学校 体育館. */
 const AS_PLACE = /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラウンド|にて|\d階)/;
+/** Beside the notice's date, a word with such an ending is its issuer. */
+const ANY_BODY = /[^\s\d]{2,16}[園校室所館会部団](?![^ ])/;
 const SCHOOL = /学校|[稚育も]園|保育所|school|academy/i;
 
-function namesIn({ paragraph, span, depth, previous }: Candidate, title?: Candidate): { name: Span; score: number }[] {
+function namesIn(
+  { paragraph, span, depth, previous }: Candidate,
+  isDateline: boolean,
+  title?: Candidate,
+): { name: Span; score: number }[] {
   const { text } = span;
   if (
     text.length > 80 ||
@@ -27,7 +33,8 @@ function namesIn({ paragraph, span, depth, previous }: Candidate, title?: Candid
   )
     return [];
   const body = without(without(span, BEFORE_NAME, ' '), ORNAMENT, ' ');
-  return stretchesOf(body.text, ORGANISATION).map(({ start, end }) => {
+  const known = stretchesOf(body.text, ORGANISATION);
+  return (known.length === 0 && isDateline ? stretchesOf(body.text, ANY_BODY) : known).map(({ start, end }) => {
     const [name, after] = [trim(slice(body, start, end)), body.text.slice(end)];
     const isAlone = (body.text.slice(0, start) + after).replace(ISSUE_NUMBER, '').trim() === '';
     const isSchool = SCHOOL.test(name.text);
@@ -43,19 +50,20 @@ function namesIn({ paragraph, span, depth, previous }: Candidate, title?: Candid
       ],
       [paragraph === title?.paragraph && !isSchool, -2.5],
       [isEnglish(name.text) && !/^[A-Z].* [A-Z]/.test(name.text), -5],
-      [findDates(text).some(({ year }) => !year) && !ISSUED_BY.test(text), -3],
+      [findDates(text).some(({ year }) => !year) && !ISSUED_BY.test(text) && !isDateline, -3],
+      [isDateline, 1],
     ]);
     return { name, score };
   });
 }
 
 /** The organisation that the notice comes from, never the person who signs it. */
-export function issuerOf(candidates: Candidate[], title?: Candidate): Span | null {
+export function issuerOf(candidates: Candidate[], title?: Candidate, dateline?: Candidate): Span | null {
   const owner = MASTHEAD_OWNER.exec(title?.span.text ?? '')?.indices?.[1];
   if (title && owner) return slice(title.span, ...owner);
   return (
     bestOf(
-      candidates.flatMap((candidate) => namesIn(candidate, title)),
+      candidates.flatMap((candidate) => namesIn(candidate, candidate === dateline, title)),
       ({ score }) => score,
     )?.name ?? null
   );

@@ -7,7 +7,7 @@ import { blotted } from '../../language/pattern';
 import { ASIDE } from '../../language/phrases';
 import { findTimes } from '../../language/times';
 import { type Calendar, type DayMention, findDays } from '../days';
-import { around, join, type Span, slice, stretchesOf, trim } from '../span';
+import { around, join, type Span, slice, stretchesOf, trim, without } from '../span';
 import { isSentence } from './lines';
 import { sentencesOf } from './statement';
 
@@ -22,6 +22,8 @@ export interface DatedPart {
 
 const LIMIT_AFTER = /^[^、。(]{0,14}?まで(?!の)/;
 const LIMIT_BEFORE = /(?:\b(?:by|before|until)|~) ?$/i;
+/** The name between a date and a sentence: 遠足(雨天中止), Gingerbread baking - */
+const ENTRY = /^ [A-Z][a-z]+(?: [A-Za-z]+){0,3}(?: [-–—]|:)(?= )|^ ?[^ 、。はがをに]{2,12}(?:\([^()]{1,12}\))?(?= )/;
 const SEPARATORS = ' 、,/:;…‥・|▶→⇒-–—―';
 
 /** Brackets that hold a date are read on their own: (予備日 5/29), (1/12までに役員へ). */
@@ -54,6 +56,20 @@ function startOfPart(text: string, { start, end }: DayMention): number {
   return mark?.trim() || !/\p{L}/u.test(text.slice(end)) ? start - lead.length : start;
 }
 
+/** 22日の百人一首大会 → 1月29日 is one entry, at its new day. */
+function movedPart(span: Span, [former, day, third]: DayMention[]): DatedPart | null {
+  if (!former || !day || third || !/[→⇒] ?$/.test(span.text.slice(0, day.start))) return null;
+  const between = slice(span, former.end, day.start);
+  if (!between.text.startsWith('の')) return null;
+  return {
+    day: { ...day, movedFrom: former.date },
+    dateSpan: slice(span, day.start, day.end),
+    words: join([trim(slice(between, 1), SEPARATORS), slice(span, day.end)]),
+    nameLeads: true,
+    isLimit: false,
+  };
+}
+
 /** The days of a line that is an entry of a list. A sentence has none. */
 export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const { text } = span;
@@ -61,6 +77,8 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
   const days = findDays(text, { ...calendar, month }).filter(({ end }) => !DATELINE_AFTER.test(text.slice(end)));
   const [first] = days;
   if (!first || isSentence(text)) return [];
+  const moved = movedPart(span, days);
+  if (moved) return [moved];
   const lead = text.slice(0, first.start).replace(/[^\p{L}\d]/gu, '');
   const dayLeads = lead === '' || (days.length > 1 && EMPTY_HEADING.test(lead));
 
@@ -75,7 +93,10 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
     return {
       day,
       dateSpan: slice(span, day.start, day.end),
-      words: join([trim(before, SEPARATORS), trim(after, SEPARATORS)]),
+      words: join([
+        trim(before, SEPARATORS),
+        trim(without(after, /^ ?(?:から|より)(?=[\p{sc=Han}ァ-ヺ])/u), SEPARATORS),
+      ]),
       nameLeads: /\p{L}{2}/u.test(before.text),
       isLimit:
         (LIMIT_AFTER.test(after.text) && !day.endDate && findTimes(after.text)[0]?.role !== 'meeting') ||
@@ -87,11 +108,16 @@ export function datedPartsOf(span: Span, calendar: Calendar): DatedPart[] {
 /** 10/5(月) 遠足 お弁当を持たせてください。 is an entry and then a sentence; so is whatever follows ※. */
 export function entryAndRemarks(span: Span, calendar: Calendar): Span[] {
   const [day] = findDays(span.text, calendar);
-  const entry =
-    day && day.start === 0
-      ? /^ ?[^ 、。はがをに]{2,12}(?:\([^()]{1,12}\))?(?= )/.exec(span.text.slice(day.end))?.[0]
-      : undefined;
-  if (day && entry && isSentence(span.text) && isEventName(entry))
+  const entry = day && day.start === 0 ? ENTRY.exec(span.text.slice(day.end))?.[0] : undefined;
+  if (day && entry && isSentence(span.text) && (isEventName(entry) || /[-–—:]$/.test(entry)))
     return [slice(span, 0, day.end + entry.length), trim(slice(span, day.end + entry.length))];
   return span.text.includes('※') ? sentencesOf(span) : [span];
+}
+
+/** 〃 (4~6年) repeats the name of the entry above. */
+export function withDitto(words: Span, above?: Span): Span {
+  const [name] = stretchesOf(above?.text ?? '', /^[^ (]+/);
+  return above && name && /^(?:〃|同上)/.test(words.text)
+    ? join([slice(above, 0, name.end), trim(words, '〃同上 ')])
+    : words;
 }

@@ -74,12 +74,13 @@ export interface Neighbours {
   rowAwaitsName: boolean;
   /** The open row is a date under its own heading, so the page goes name, date, name, date. */
   rowIsHeaded: boolean;
+  lastHeading: Line | null;
 }
 
 /** A heading is short and no sentence; its type, its wording or what follows it tells it from an entry of a list. */
 export function isHeading(
   line: Line,
-  { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName, rowIsHeaded }: Neighbours,
+  { previous, next, awaitsValue, inThingList, inRow, rowAwaitsName, rowIsHeaded, lastHeading }: Neighbours,
 ): boolean {
   const text = wordsOf(line);
   if (
@@ -91,7 +92,7 @@ export function isHeading(
     return true;
   if (line.label || line.day || !text || text.length > (/^[ -~]+$/.test(text) ? 60 : 30)) return false;
   if (findDates(line.span.text).length && !/(?:予定|行事)表?$/.test(text.replace(/[\d/~ 月日]+$/, ''))) return false;
-  if (announcedField(text)) return false;
+  if (announcedField(text) || /^(?:明日|あした|あさって|明後日)(?!の|へ|に向)/.test(text)) return false;
   if (IDLE_HEADING.test(text) && !isSentence(text)) return true;
   if (line.heading) return !(inThingList && !isEventName(text) && !TITLE_WORD.test(text) && !EMPTY_HEADING.test(text));
   if (
@@ -107,6 +108,15 @@ export function isHeading(
   if (isLarger && isSentence(text) && !/ました|、/.test(text)) return true;
   if (/お願いします|ください/.test(text)) return false;
   if (isSentence(text) && !/^[^、]{2,16}(?:ます|しょう|う!?|!)$/.test(text)) return false;
+  const isMarkedAlike = /[■◆◎●◇▼▶]/.test(line.bullet) && line.bullet === lastHeading?.bullet;
+  if (
+    next &&
+    next.bullet !== line.bullet &&
+    !isSentence(text) &&
+    !isThingLine(line) &&
+    (isMarkedAlike || (HEADING_BULLET.test(line.bullet) && next.label?.field === 'when' && !next.bullet))
+  )
+    return true;
   if (awaitsValue || (rowAwaitsName && previous && follows(line, previous))) return false;
   // A card goes name, date, place, and then its other fields.
   const isInCard = inRow && !line.bullet && !isLarger && previous !== undefined && follows(line, previous);

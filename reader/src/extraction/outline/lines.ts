@@ -1,5 +1,7 @@
 import { SENTENCE_END } from '../../language/cues';
 import { findDates } from '../../language/dates';
+import { SESSION } from '../../language/entries';
+import { isClosure } from '../../language/events';
 import { type Field, labelOf } from '../../language/fields';
 import { BULLET, ORNAMENT } from '../../language/headings';
 import { ASIDE, isEnglish } from '../../language/phrases';
@@ -35,7 +37,7 @@ export interface Line {
   day?: Day;
 }
 
-const EDGES = ' \\/:;…‥・=→⇒▶【】[]<>〈〉《》〔〕';
+const EDGES = ' ? \\/:;…‥・=→⇒▶【】[]<>〈〉《》〔〕';
 /** 【持ち物】, <11月の予定>, ◆おうちの方へ◆, 遠足について; each with more text after it. */
 const RUN_IN_HEADING =
   /^(?:[【[<〈《〔][^【】[\]<>〈〉《》〔〕]{1,24}[】\]>〉》〕]|[^。、 ]{2,20}?(?:[◆■★☆●◇]|(?:について|のお知らせ|のお願い)[ :…]))/;
@@ -59,7 +61,13 @@ export function labelIn(span: Span): LineLabel | null {
   const whole = trim(without(span, ORNAMENT), EDGES);
   const bare = trim(without(whole, ASIDE));
   const label = labelOf(bare.text);
-  if (!label || (label.field !== 'bring' && findDates(bare.text).length + findTimes(bare.text).length > 0)) return null;
+  if (
+    !label ||
+    (!/(?:もの|物|書類)$/.test(bare.text) &&
+      label.field !== 'bring' &&
+      findDates(bare.text).length + findTimes(bare.text).length > 0)
+  )
+    return null;
   const asides = stretchesOf(whole.text, ASIDE).map(({ start, end }) => slice(whole, start + 1, end - 1));
   return { field: label.field, span: bare, qualifier: join([slice(bare, 0, label.qualifierLength), ...asides]) };
 }
@@ -111,10 +119,19 @@ function partsOf(span: Span, line: Line): Line[] {
   const field =
     line.day && found?.label.field !== 'bring' && (!found?.value.text || found.label.qualifier.text) ? null : found;
   const runIn = field ? undefined : RUN_IN_HEADING.exec(body.text)?.[0];
+  // 【1日目】10月23日 and 【振替休業日】10月26日 are entries, and head nothing.
+  const name = trim(slice(body, 0, runIn?.length ?? 0), EDGES);
+  const after = trim(slice(body, runIn?.length ?? 0));
+  if (
+    runIn &&
+    (SESSION.test(name.text) || isClosure(name.text)) &&
+    findDates(after.text)[0]?.start === 0 &&
+    !isSentence(after.text)
+  )
+    return partsOf(join([name, after]), line);
   if (runIn && !line.day) {
-    const heading = { ...own, span: trim(slice(body, 0, runIn.length), EDGES), heading: true };
-    const rest = trim(slice(body, runIn.length));
-    return rest.text ? [heading, ...partsOf(rest, line)] : [heading];
+    const heading = { ...own, span: name, heading: true };
+    return after.text ? [heading, ...partsOf(after, line)] : [heading];
   }
   const value = field?.value ?? body;
   const second = secondLabelAt(value, Boolean(field));

@@ -7,15 +7,18 @@ import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../../language/headings';
 import { FORM } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { isEnglish } from '../../language/phrases';
-import { endsInThing } from '../../language/things';
+import { BRINGING } from '../../language/requests';
+import { endsInThing, OTHER_LIST } from '../../language/things';
 import { findTimes } from '../../language/times';
 import { type Calendar, findDays } from '../days';
 import { subjectOf } from '../naming';
 import { NO_SPAN, type Span, slice, trim, without } from '../span';
-import { datedAsidesOf, datedPartsOf, entryAndRemarks } from './dated-lines';
+import { datedAsidesOf, datedPartsOf, entryAndRemarks, withDitto } from './dated-lines';
 import { continuesRow, follows, headsText, isHeading, isNote, isThingLine } from './line-roles';
 import { isSentence, type Line, type LineLabel } from './lines';
+import { attachThings } from './row-fields';
 import { type Row, type Section, type Statement, sentencesOf, statementOf } from './statement';
+import { unworded } from './tables/columns';
 
 /** The notice as its writer built it: sections under headings, rows at days, and statements in them. */
 export interface Outline {
@@ -49,8 +52,10 @@ class Outliner implements Outline {
   private row: Row | null = null;
   private month: number | null = null;
   private readonly issue: Calendar;
+  private readonly title: string;
 
-  constructor(issue: Calendar) {
+  constructor(issue: Calendar, title: string) {
+    this.title = title;
     this.issue = issue;
     this.sections.push(this.section);
   }
@@ -63,8 +68,9 @@ class Outliner implements Outline {
   private rowIsHeaded(line: Line): boolean {
     const [[first], subject] = [this.section.statements, subjectOf(this.section.heading)];
     return (
-      first?.row === this.row &&
-      !first.row?.label &&
+      first?.row != null &&
+      (first.row === this.row || Boolean(this.row?.statements[0]?.span.text)) &&
+      !first.row.label &&
       !/\p{L}{3}/u.test(first.skeleton) &&
       subject !== null &&
       (isEventName(subject.text) || !isEventName(line.span.text))
@@ -107,6 +113,7 @@ class Outliner implements Outline {
         inRow: this.row !== null,
         rowAwaitsName: this.rowAwaitsName(line),
         rowIsHeaded: this.rowIsHeaded(line),
+        lastHeading: this.headingLine,
       })
     ) {
       this.open(line.label?.span ?? line.span, this.section.isSlip);
@@ -129,10 +136,16 @@ class Outliner implements Outline {
       : datedAsidesOf(line.span, this.calendar, line.day !== undefined);
     const [only, second] = datedPartsOf(rest, this.calendar);
     if (only && !second && headsText(line, only, previous, next)) this.open(only.words, this.section.isSlip);
+    // 参加費 in a list of what to hand in is one of its entries, and the list goes on.
+    const list =
+      this.labelStandsAlone && this.label?.field === 'handIn' && line.label?.field === 'fee' && only
+        ? this.label
+        : null;
     this.keepLabel(line, previous, next, awaitsValue);
     this.keepRow(line, previous);
     for (const [at, part] of entryAndRemarks(rest, this.calendar).entries()) this.add(part, line, at === 0);
     for (const aside of asides) this.addAside(aside, line);
+    if (list) [this.label, this.labelStandsAlone] = [list, true];
   }
 
   /** Prose in another box, or a label set like the headings (8 持ち物), is no longer under the last heading. */
@@ -175,7 +188,7 @@ class Outliner implements Outline {
         this.label?.field === line.label.field &&
         !line.label.qualifier.text &&
         line.span.text !== '';
-      if (!repeats) [this.label, this.labelStandsAlone] = [line.label, !line.span.text];
+      if (!repeats) [this.label, this.labelStandsAlone] = [this.withLead(line.label, line), !line.span.text];
       this.labelHangs = line.hanging && this.row !== null;
       this.month = monthIn(line.label.qualifier.text) ?? this.month;
     } else if (line.day || (!line.hanging && !awaitsValue)) {
@@ -186,7 +199,26 @@ class Outliner implements Outline {
       const isMoreThings = this.label?.field === 'bring' && (isThingLine(line) || isThingLine(next));
       const endsList = isSentence(line.span.text) && !isNote(line) && !line.bullet;
       if (!isList || !(isNear || isMoreThings) || endsList || line.day) this.label = null;
+      const above = this.statements.slice(-3).map(({ span }) => span.text);
+      const startsList = [line, next].every(
+        (each) => isThingLine(each) && !each?.bullet && !isEventName(each?.span.text ?? ''),
+      );
+      if (
+        !this.label &&
+        !this.row &&
+        startsList &&
+        !this.section.isSlip &&
+        !OTHER_LIST.test(`${this.section.heading?.text ?? this.title}${above}`)
+      )
+        this.label = this.withLead(unworded('bring'), line);
     }
+  }
+
+  /** A table of things has no label of its own, and the sentence over it asks for them: 19日までに持たせてください。 */
+  private withLead(label: LineLabel, line: Line): LineLabel {
+    if (label.field !== 'bring' || label.span.text || line.hanging || line.day) return label;
+    const above = this.section.statements.findLast((each) => each.isSentence || each.row);
+    return above?.days.length && BRINGING.test(above.span.text) ? { ...label, lead: above.order } : label;
   }
 
   /** Whether the words at a date are one more member of the list under the label. */
@@ -225,6 +257,10 @@ class Outliner implements Outline {
     const parts = datedPartsOf(span, this.calendar);
     const lineRow = this.row;
     const above = this.rows.at(-1);
+    // Under 10月6日までに出すもの each line is due on that day.
+    const [due] = this.label?.field === 'handIn' ? findDays(this.label.qualifier.text, this.calendar) : [];
+    if (due && !parts.length && span.text && !isSentence(span.text))
+      this.openRow({ day: due, label: this.label, isLimit: true, inCalendar: false, dateSpan: NO_SPAN });
     if (!parts.length && above?.section === this.section && SAME_DAY.test(span.text)) {
       this.openRow({ ...above, dateSpan: NO_SPAN });
       this.state(without(span, SAME_DAY), line);
@@ -241,7 +277,7 @@ class Outliner implements Outline {
     for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {
       this.openRow({ day, dateSpan, isLimit, nameLeads, label: this.label, inCalendar: false });
       this.month = day.month ?? this.month;
-      this.state(words, line);
+      this.state(withDitto(words, above?.statements[0]?.span), line);
     }
     if (!leading || line.day) this.row = lineRow;
   }
@@ -255,7 +291,9 @@ class Outliner implements Outline {
     const unbracketed = /^\([^()]*\)$/.test(span.text) && isSentence(span.text) ? slice(span, 1, -1) : span;
     for (const sentence of span.text ? sentencesOf(unbracketed) : [span]) {
       const setting = { line, label: this.label, section: this.section, row: this.row, order: this.statements.length };
-      const statement = statementOf(sentence, setting, calendar);
+      // 3月は、4日にお別れ会を予定しています。
+      const month = monthIn(/^\d{1,2}月(?=に?は)/.exec(sentence.text)?.[0] ?? '') ?? calendar.month;
+      const statement = statementOf(sentence, setting, { ...calendar, month });
       for (const list of [this.statements, this.section.statements, this.row?.statements]) list?.push(statement);
       const named = statement.days.findLast(
         (day) => day.month && day.date >= (calendar.noticeDate ?? calendar.capturedOn),
@@ -273,8 +311,9 @@ class Outliner implements Outline {
   }
 }
 
-export function outlineOf(lines: readonly Line[], calendar: Calendar): Outline {
-  const outliner = new Outliner(calendar);
+export function outlineOf(lines: readonly Line[], calendar: Calendar, title: string): Outline {
+  const outliner = new Outliner(calendar, title);
   for (const [at, line] of lines.entries()) outliner.read(line, lines[at - 1], lines[at + 1]);
+  for (const section of outliner.sections) attachThings(section);
   return outliner;
 }

@@ -1,5 +1,5 @@
 import { PLACE, SESSION } from '../../language/entries';
-import { EVENT_WORD, isEventName, isRoutine } from '../../language/events';
+import { EVENT_WORD, isEventName, isRoutine, LESSON } from '../../language/events';
 import { ASIDE, isEnglish } from '../../language/phrases';
 import { isPaperwork } from '../deadlines/paper-names';
 import { eventsIn } from '../events/event-names';
@@ -25,6 +25,12 @@ function isInList({ inCalendar, section }: Row, notice: Notice): boolean {
 function isRota({ section }: Row, notice: Notice): boolean {
   const entries = section.statements.filter((each) => each.row?.statements[0] === each);
   return !notice.isPeriodical && !entries.some(({ span }) => isEventName(span.text) || isRoutine(span.text));
+}
+
+/** A place, or the lessons of a day of tests. */
+function onlyDescribes(words: string): boolean {
+  const areLessons = words.split(/[ ・①-⑥]+/).every((word) => !word || LESSON.test(word) || SESSION.test(word));
+  return (PLACE.test(words) || (areLessons && !SESSION.test(words))) && !isEventName(words);
 }
 
 /** On a sheet of cards, each a heading with a date right under it, the heading is the name whatever its words. */
@@ -60,7 +66,7 @@ export function eventNameAt(row: Row, own: Span, statement: Statement, notice: N
     row.inCalendar && inList && !isRota(row, notice)
       ? null
       : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
-  if (own.text && !(topic && PLACE.test(own.text) && !isEventName(own.text))) {
+  if (own.text && !(topic && onlyDescribes(own.text))) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
     if (SESSION.test(own.text) || (inList && isRota(row, notice))) return { name: own, subject };
     const isUnder = !row.nameLeads && !inList && row.statements[0]?.span.text === '' && isEventName(topic?.text ?? '');

@@ -32,7 +32,9 @@ function entriesOf(row: Row): Statement[] {
 function wordsAround({ section, label, statements: [first] }: Row, notice: Notice): string {
   const order = first?.order ?? 0;
   const neighbours = label ? [] : notice.statements.slice(Math.max(0, order - 1), order + 2);
-  const undated = neighbours.filter(({ days, row }) => !days.length && (!row || row === first?.row));
+  const undated = neighbours.filter(
+    ({ days, row, line }) => !days.length && !line.label && (!row || row === first?.row),
+  );
   return [section.heading?.text, ...undated.map(({ line }) => line.paragraph.text)].join(' ');
 }
 
@@ -85,13 +87,15 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
 
 /** Words at a day that ask nothing of the family. */
 function isIdle({ section, isLimit, label }: Row, name: string): boolean {
-  const isOtherList = label?.field === 'bring' || label?.field === 'leaveAtHome' || CONTACT.test(name);
+  const isOtherList =
+    label?.field === 'bring' || label?.field === 'leaveAtHome' || (CONTACT.test(name) && label?.field !== 'when');
   // A table of what happens if it rains repeats the event's own days.
   const isIfItRains = /天候|雨天/.test(section.heading?.text ?? '') && /^お?休み$/.test(name);
   const isOff =
     isIfItRains ||
     (ORGANISATION.exec(name)?.[0] === name && /学校$|園$/.test(name) && !isEventName(name)) ||
     CANCELLED.test(name) ||
+    /^(?:.{1,3}の)?(?:時間割|予定表?)$/.test(name) ||
     AS_USUAL.test(name);
   return section.isSlip || isLimit || isOff || (isOtherList && !isEventName(name));
 }
@@ -111,7 +115,7 @@ function findingsOf(piece: Piece, row: Row, statement: Statement, notice: Notice
   }
   if (IF_IT_RAINS.test(name.text) && !row.nameLeads) return [];
   if (field === 'rainDate' || RAIN.test(name.text)) return [{ ...base, kind: 'event', name, role: 'rainDate' }];
-  if (OPENING.test(name.text || `${row.label?.span.text}${statement.span.text}`) && !row.day.endDate)
+  if (OPENING.test(name.text || `${row.label?.span.text}${statement.span.text}`.replace(ASIDE, '')) && !row.day.endDate)
     return row.inCalendar ? [{ ...base, kind: 'event', name }] : [];
   if (kind === 'submit' || isDue(row, name.text, notice)) return [deadlineAt(row, piece, statement, notice)];
 
@@ -140,7 +144,10 @@ function findingsAt(row: Row, notice: Notice): Finding[] {
     !head.name.text &&
     rest.length === 1 &&
     !row.inCalendar &&
-    row.statements.some(({ line }) => line.hanging && line.label?.field === 'bring');
+    row.statements.some(
+      ({ line }) =>
+        (line.hanging && line.label?.field === 'bring') || (field === 'when' && line.label?.field === 'name'),
+    );
   const isOnlyOthers =
     !head.name.text &&
     rest.length > 0 &&

@@ -18,7 +18,7 @@ import { type AskedThing, askedThings, asksWithoutNaming, hintedThings, thingsSp
 
 /** 持ち物は水筒と帽子です */
 const LIST_IN_SENTENCE =
-  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)する(?:もの|物))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を|$)/d;
+  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)(?:する(?:もの|物)|(?:して)?いただく(?:もの|物|の)))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を|$)/d;
 /** Advice for every day, which is no item. */
 const EVERY_DAY = /毎日|毎朝|いつも|日頃|日ごろ|常に|普段|every day|daily|always/i;
 const VERB = /ます|ません|ください|ましょう|です/;

@@ -42,15 +42,23 @@ export function headsRows(top: Slot[], body: Grid): boolean {
     const usual = usualContent(slots.map(({ content }) => content));
     return filled(slots).length > 0 && top[at]?.content !== 'mark' && [...FIGURES, 'mark'].includes(usual);
   });
+  const headsThings =
+    holding(top, 'things').length === 0 &&
+    turned(body).some((slots) => slots.length > 1 && holding(slots, 'things').length === slots.length);
   const labels = labelsAmong(top);
   const isSpread = filled(top).length > 1 || top[0]?.span.text === '';
-  return labels >= Math.min(2, top.length) || (isSpread && differs) || (labels === 1 && !top[0]?.asLabel);
+  return (
+    labels >= Math.min(2, top.length) ||
+    (isSpread && (differs || (headsThings && !top[0]?.asLabel && !holding(top, 'event', 'paper').length))) ||
+    (labels === 1 && !top[0]?.asLabel)
+  );
 }
 
 function columnOf(headings: Slot[], slots: Slot[]): Column {
   const content = usualContent(slots.map((slot) => slot.content));
   const label = headings.findLast(({ asLabel }) => asLabel)?.asLabel ?? null;
   const column = { heading: join(headings.map(({ span }) => span)), label, content };
+  if (column.heading.text === '月') return { ...column, content: 'month' };
   if (!label && LESSONS.test(column.heading.text)) return { ...column, content: 'lesson' };
   if (!label) return NAMES.test(column.heading.text) ? { ...column, label: unworded('name') } : column;
 

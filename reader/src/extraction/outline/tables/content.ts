@@ -17,7 +17,7 @@ import { isSentence } from '../lines';
 export const TICK = /^(?:[○◯〇◎●Oo0有要✓]|あり|必要|いる|持参|yes)$/i;
 /** A tick box, a row's number, a dash, a quantity, a yes or a no. */
 const MARK =
-  /^[^\p{L}]{0,3}$|^\d{1,2}[組式枚本個足着冊]$|^[ロ口レOoXx〇一ー有無要]$|^(?:あり|なし|必要|不要|いる|いらない|未定|yes|no)$/iu;
+  /^[^\p{L}]{0,3}$|^\d{1,3}(?:[組式枚本個足着冊袋箱こつ]|まい|セット|c?m)$|^[ロ口レOoXx〇一ー有無要]$|^(?:あり|なし|必要|不要|いる|いらない|未定|yes|no)$/iu;
 /^(?:第?[\d一二三]+(?:回目?|期|次|部|日目|学期|週目?|月分)|(?:step|ステップ|week) ?\d+|[A-Z](?:コース|日程|班)|[前後][期半])$/i;
 const IS_STEP = madeOf(STEP);
 const AUDIENCE = madeOf(

@@ -2,8 +2,9 @@ import { findAudience } from '../../../language/audience';
 import { findDates } from '../../../language/dates';
 import { BROUGHT, PLACE } from '../../../language/entries';
 import type { Field } from '../../../language/fields';
+import { APPLYING } from '../../../language/paperwork';
 import { findTimes } from '../../../language/times';
-import { join, NO_SPAN, type Span, slice } from '../../span';
+import { join, NO_SPAN, type Span, slice, without, withWord } from '../../span';
 import { type Line, type LineLabel, linesOf } from '../lines';
 import { type Column, unworded, type Value } from './columns';
 import { type Content, contentOf, listsThings, TICK } from './content';
@@ -55,14 +56,17 @@ function namesIn(values: Value[]): Value[] {
 
 /** A day with the month that stands before it, its weekday, and the day that it replaces. */
 function writtenDay(day: Value, values: Value[]): Span {
-  const month = values.find(({ content }) => content === 'month');
+  const month = values.find(({ content, column }) => content === 'month' || column.content === 'month');
   const needsMonth = month && findDates(day.span.text)[0]?.month === undefined;
   const weekday = values
     .slice(values.indexOf(day) + 1)
     .slice(0, 1)
     .filter(({ content }) => content === 'weekday');
   const former = values.find((value) => fieldOf(value) === 'formerly')?.span ?? NO_SPAN;
-  const own = join([join([needsMonth ? month.span : NO_SPAN, day.span], ''), ...spansOf(weekday)]);
+  const own = join([
+    join([needsMonth ? withWord(without(month.span, / ?月/), '月') : NO_SPAN, day.span], ''),
+    ...spansOf(weekday),
+  ]);
   return join([slice(former, 0, findDates(former.text)[0]?.end ?? 0), own], '→');
 }
 
@@ -86,7 +90,7 @@ function detailsOf(values: Value[], isDue: boolean): { details: Line[]; notes: V
     if (field && field !== 'remark' && field !== 'place') return cellLines(value, column.label, true);
     if (field !== 'place' && !isDue && listsThings(span.text)) return cellLines(value, unworded('bring'), true);
     if (content === 'sum') return cellLines(value, unworded('fee'), true);
-    if (content === 'sentence' || /\d|弁当/.test(span.text) || BROUGHT.test(span.text))
+    if (content === 'sentence' || (content !== 'step' && /\d|弁当/.test(span.text)) || BROUGHT.test(span.text))
       return cellLines(value, column.label, true);
     notes.push(value);
     return [];
@@ -109,7 +113,10 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
     (value) => fieldOf(value) === 'audience' || (!fieldOf(value) && value.content === 'audience'),
   );
   const steps = names.length > 0 ? [] : unlabelled.filter(({ content }) => content === 'step');
-  const hours = unlabelled.filter(({ span, content }) => content !== 'sentence' && findTimes(span.text).length > 0);
+  const timed = unlabelled.filter(({ span, content }) => content !== 'sentence' && findTimes(span.text).length > 0);
+  // An hour under 懇談会 is that of a second event on the day.
+  const further = timed.filter(({ column }) => contentOf(column.heading.text) === 'event');
+  const hours = timed.filter((value) => !further.includes(value));
   const subject = names.some((name) => fieldOf(name) === 'handIn')
     ? unlabelled.filter(({ content }) => content === 'lesson')
     : [];
@@ -117,12 +124,12 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
 
   const labelOf = (day: Value): LineLabel | null => {
     if (fieldOf(day) === 'deadline' || fieldOf(day) === 'rainDate') return day.column.label;
-    return listsPapers && days.length === 1 && !names.some(({ content }) => content === 'event')
+    return listsPapers && days.length === 1 && !names.some(({ content }) => content === 'event' || content === 'things')
       ? unworded('deadline')
       : null;
   };
   const plain = days.filter((day) => !labelOf(day));
-  const told = [...names, ...whom, ...steps, ...hours, ...subject];
+  const told = [...names, ...whom, ...steps, ...timed, ...subject];
   const { details, notes } = detailsOf(
     rest.filter((value) => !told.includes(value)),
     plain.length === 0,
@@ -137,15 +144,24 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
     const label = labelOf(day);
     const isMain = day === (plain[0] ?? days[0]);
     const date = join([writtenDay(day, values), ...(isMain || !label ? spansOf(hours) : [])]);
-    const words = join([name, addedBy(day.column, plain.length > 1 && !label)]);
+    // Beside an event's own day, its deadline is that of the application.
+    const applies = label && plain.length > 0 && names.length > 0 && APPLYING.test(label.span.text);
+    const words = join(
+      [name, applies ? label.span : addedBy(day.column, plain.length > 1 && !label)],
+      applies ? 'の' : ' ',
+    );
     const leadsWithDay =
       findDates(day.span.text)[0]?.start === 0 && !/まで|に/.test(day.span.text) && !PLACE.test(day.span.text);
+    const audience = [...whom.map(({ span }) => span.text), day.whom].join(' ');
     const lines = lineAt(day, join(leadsWithDay ? [date, words] : [words, date]), {
       label: label ?? (isForLesson ? unworded('bring') : null),
       hanging: false,
-      audience: [...whom.map(({ span }) => span.text), day.whom].join(' '),
+      audience,
       remark: isMain ? join(spansOf(notes)) : undefined,
     });
-    return [...lines, ...details.filter((line) => isMain || (!label && line.label?.field === 'hour'))];
+    const later = (isMain ? further : []).flatMap((hour) =>
+      lineAt(hour, join([writtenDay(day, values), hour.span, hour.column.heading]), { hanging: false, audience }),
+    );
+    return [...lines, ...details.filter((line) => isMain || (!label && line.label?.field === 'hour')), ...later];
   });
 }

@@ -30,7 +30,9 @@ export function gridOf(table: Table): Grid {
   const grid: Grid = Array.from({ length: table.rows }, () => Array.from({ length: table.columns }, () => slotOf([])));
   for (const cell of table.cells) {
     const own = slotOf(cell.paragraphs);
-    const meant = (DITTO.test(own.span.text) && grid[cell.row - 1]?.[cell.column]) || own;
+    const above = grid[cell.row - 1]?.[cell.column];
+    // OCR reads 〃 as 11, but under a number 11 is a number.
+    const meant = above && DITTO.test(own.span.text) && !/^\d+$/.test(above.span.text + own.span.text) ? above : own;
     for (const row of grid.slice(cell.row, cell.row + cell.rowSpan))
       row.fill(meant, cell.column, cell.column + cell.columnSpan);
   }

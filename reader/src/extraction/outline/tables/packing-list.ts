@@ -1,11 +1,9 @@
+import { OTHER_LIST } from '../../../language/things';
 import { join } from '../../span';
 import type { Line } from '../lines';
 import { type Column, type Records, unworded, type Value } from './columns';
 import { contentOf, wordsIn } from './content';
 import { cellLines } from './dated-record';
-
-/** Over a table of things that nobody is asked to bring. */
-const OTHER_THINGS = /販売|価格|景品|忘れ物|落とし物|持ち帰|献立|禁止|貸し?出|購入しま|用意します|回収/;
 
 /** The columns that list things. Of 大きいかばん | 着替え, the first only groups the other: it repeats itself, or the other's cells are lists. */
 function thingColumns({ columns, rows }: Records): Column[] {
@@ -30,7 +28,7 @@ export function packingLines(records: Records, lead: string): Line[] | null {
     listing.length === 0 ||
     (!isAsked &&
       (isPriced ||
-        OTHER_THINGS.test(
+        OTHER_LIST.test(
           lead +
             records.rows
               .slice(0, 1)

@@ -1,11 +1,14 @@
 import type { Table } from '../../../layout/blocks';
 import { runsOf } from '../../../layout/geometry';
 import { join } from '../../span';
-import type { Line, LineLabel } from '../lines';
-import { headsRows, type Records, recordsOf, type Value } from './columns';
+import { isSentence, type Line } from '../lines';
+import { headsRows, type Records, recordsOf, unworded, type Value } from './columns';
 import { cellLines, datedRecord, lineAt } from './dated-record';
 import { filled, type Grid, gridOf, holding, labelsAmong, type Slot, turned } from './grid';
 import { packingLines } from './packing-list';
+
+/** The days in a treasurer's report have no year, and lie in the past. */
+const ACCOUNTS = /^(?:支出|収入|決算)/;
 
 /** A step of a programme is one line: 学級懇談会 2時40分~. Other cells are lines of their own. */
 function undatedRecord(values: Value[]): Line[] {
@@ -32,6 +35,7 @@ function sideBySide(values: Value[], { columns }: Records): Value[][] {
 }
 
 function recordLines(records: Records, lead: string): Line[] {
+  if (records.columns.some(({ heading }) => ACCOUNTS.test(heading.text))) return [];
   const isDay = ({ content }: Value): boolean => content === 'day';
   const isPaper = ({ content, column }: Value): boolean => content === 'paper' && column.label?.field !== 'remark';
   const packing = records.columns.some(({ content }) => content === 'day') ? null : packingLines(records, lead);
@@ -48,14 +52,30 @@ function recordLines(records: Records, lead: string): Line[] {
   );
 }
 
+/** A value under words that no list of labels knows: they name its day, or else it is a list of things or a remark. */
+function unknownField(words: Slot, value: Slot): Line[] {
+  if (value.content === 'day' && !isSentence(value.span.text))
+    return lineAt(value, join([words.span, value.span]), { hanging: false });
+  if (value.content === 'things') return cellLines(value, { ...unworded('bring'), qualifier: words.span }, false);
+  return [...cellLines(words, null, false), ...cellLines(value, null, false)];
+}
+
 /** Rows of "label | value", perhaps two pairs side by side. */
 function fieldLines(grid: Grid): Line[] {
-  return grid.flatMap((row) =>
-    filled(row).flatMap((slot, at, slots) => {
-      const label: LineLabel | null = slots[at - 1]?.asLabel ?? null;
-      return slot.asLabel ? [] : cellLines(slot, label, false);
-    }),
-  );
+  return grid.map(filled).flatMap((slots) => {
+    const [words, value, third] = slots;
+    if (
+      words &&
+      value &&
+      !third &&
+      !words.asLabel &&
+      !value.asLabel &&
+      words.span.text.length <= 12 &&
+      !/ない|不要|禁止|品物|景品/.test(words.span.text)
+    )
+      return unknownField(words, value);
+    return slots.flatMap((slot, at) => (slot.asLabel ? [] : cellLines(slot, slots[at - 1]?.asLabel ?? null, false)));
+  });
 }
 
 /** Whether the days stand along rows and not down a column, so that each column is a record. */
