@@ -110,6 +110,19 @@ test.describe('on the evening before an outing', () => {
   });
 });
 
+test.describe('on the day after an outing', () => {
+  test.use({ now: '2026-05-23T10:00:00+09:00' });
+
+  test('the things that nobody ticked share one overdue row, which opens into their checklist', async ({ mother }) => {
+    await mother.addNotice([fixture('notices/excursion-two-pages.pdf')]);
+    const leftovers = rowsOf(mother.page, 'overdue').filter({ hasText: 'Bring' });
+    await expect(leftovers).toHaveText([/Things for 春の親子遠足.*お弁当, 水筒/]);
+    await leftovers.getByRole('button', { name: /^Bring/ }).click();
+    await leftovers.getByRole('checkbox', { name: 'お弁当' }).click();
+    await expect(leftovers.getByRole('checkbox', { checked: true })).toHaveText([/お弁当/]);
+  });
+});
+
 test('a child added under Family gets the school’s notices, and advances in April', async ({ mother, server }) => {
   const { page } = mother;
   await tab(page, 'Family').click();

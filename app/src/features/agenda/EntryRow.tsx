@@ -1,7 +1,8 @@
 import type { Entry } from '@otayori/core/agenda/entries';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { longDate, shortDate } from '../../i18n/wording';
+import { useItem } from '../../data/react/row-hooks';
+import { kindName, longDate, shortDate } from '../../i18n/wording';
 import { Checkbox } from '../../ui/Checkbox';
 
 import { Text } from '../../ui/Text';
@@ -18,7 +19,7 @@ import { useTick } from './use-tick';
 
 interface EntryRowProps {
   entry: Entry;
-  /** What is to be brought to this event. */
+  /** What is to be brought to this event or, where the entry is the first of them, to one that has left the list. */
   things: Entry[];
   onOpen: (entry: Entry) => void;
   /** Left out in a list of one day. Only a day's first row writes the date in the margin. */
@@ -32,11 +33,18 @@ interface EntryRowProps {
   testID: string;
 }
 
+function ThingsTitle({ item }: Pick<Entry, 'item'>): ReactNode {
+  const event = useItem(item.parentId);
+  return event ? t('thingsFor', { event: event.title }) : kindName('bring');
+}
+
 function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, testID }: EntryRowProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
   const tick = useTick(entry);
-  const { item, date, done } = entry;
+  const { item, date } = entry;
+  const gathered = things[0] === entry;
+  const done = entry.done && !gathered;
   const inMargin = margin !== undefined && !largeText;
   return (
     <View testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled]}>
@@ -54,7 +62,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
               </Text>
             )}
             <Text variant="strong" tone={done ? 'pencil' : 'ink'} style={done && styles.struck}>
-              {item.title}
+              {gathered ? <ThingsTitle item={item} /> : item.title}
             </Text>
             <EntryFacts entry={entry} />
             <View>
@@ -69,9 +77,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
               )}
             </View>
           </Touchable>
-          <View style={styles.tick}>
-            <Checkbox {...tick} />
-          </View>
+          <View style={styles.tick}>{!gathered && <Checkbox {...tick} />}</View>
         </View>
         {things.length > 0 && (
           <View style={inMargin && styles.indented}>

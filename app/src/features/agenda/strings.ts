@@ -4,6 +4,7 @@ export const t = defineStrings('agenda', {
   everyone: { en: 'Everyone', ja: 'みんな' },
   childFilter: { en: 'Show for', ja: '子どもで絞り込む' },
   packed: { en: 'All packed', ja: '準備できました' },
+  thingsFor: { en: 'Things for {{event}}', ja: '{{event}}の持ち物' },
   dueBy: { en: 'by {{time}}', ja: '{{time}}まで' },
   until: { en: 'until {{date}}', ja: '{{date}}まで' },
   weekly: { en: 'Every week', ja: '毎週' },

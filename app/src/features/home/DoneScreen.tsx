@@ -1,4 +1,5 @@
 import { compareEntries, entriesOf } from '@otayori/core/agenda/entries';
+import { nestThings } from '@otayori/core/agenda/groups';
 import { type ReactNode, useMemo } from 'react';
 import { useAllItems, useReplicaStage } from '../../data/react/row-hooks';
 import { List } from '../../ui/List';
@@ -21,7 +22,10 @@ export function DoneScreen(): ReactNode {
     'done',
   );
   const lines = useMemo(
-    () => datedLines([...entries].sort((a, b) => (a.date === b.date ? compareEntries(a, b) : compareEntries(b, a)))),
+    () =>
+      datedLines(
+        nestThings([...entries].sort((a, b) => (a.date === b.date ? compareEntries(a, b) : compareEntries(b, a)))),
+      ),
     [entries],
   );
   return (

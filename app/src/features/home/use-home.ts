@@ -1,11 +1,11 @@
 import { type Bag, bagDay, bagsOn } from '@otayori/core/agenda/day';
 import { type Entry, entriesOf } from '@otayori/core/agenda/entries';
-import { type Group, groupEntries } from '@otayori/core/agenda/groups';
+import { type Group, groupEntries, nestThings } from '@otayori/core/agenda/groups';
 import { type CalendarDate, wallTime } from '@otayori/core/dates';
 import { useMemo } from 'react';
 import { useAgenda } from '../../data/react/row-hooks';
 import { useHour, useToday } from '../../data/react/time-hooks';
-import { type DatedLine, datedLines } from '../agenda/lines';
+import { type DatedLine, datedLines, gatherLeftovers } from '../agenda/lines';
 import { useHousehold } from '../agenda/use-household';
 import { useLingering } from '../agenda/use-lingering';
 
@@ -35,7 +35,7 @@ export function useHome(passes: (row: Pick<Entry, 'child'>) => boolean): Home {
     () =>
       groupEntries(entries.filter(passes), today).flatMap(({ group, entries: members }): HomeLine[] => [
         { key: group, group, row: null },
-        ...datedLines(members).map((row) => ({ key: row.entry.key, group, row })),
+        ...datedLines(gatherLeftovers(nestThings(members))).map((row) => ({ key: row.entry.key, group, row })),
       ]),
     [entries, passes, today],
   );
