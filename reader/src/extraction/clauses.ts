@@ -75,7 +75,7 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   const { span, skeleton, label } = statement;
   const [before, after] = [span.text.slice(start, day.start), span.text.slice(day.end, end)];
   const request = after.replace(ASIDE, '');
-  if (FORMER_AFTER.test(after) || FORMER_BEFORE.test(before)) return 'former';
+  if (FORMER_AFTER.test(after) || (FORMER_BEFORE.test(before) && !day.movedFrom)) return 'former';
   if (DATELINE_AFTER.test(after) || REPORTED_BEFORE.test(before) || ONLY_MENTIONED_AFTER.test(after)) return 'idle';
   if ((!day.surelyAhead && PAST.test(span.text.slice(day.end))) || QUESTION.test(span.text)) return 'idle';
   if (

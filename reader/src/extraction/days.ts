@@ -29,7 +29,7 @@ export interface Calendar extends DateContext, DateStyle {
 }
 
 /** 10/3から10/17に変更 and 10/3→10/17 look like ranges. */
-const CHANGED_TO = /^[^、。]{0,12}?[にへ]、?(?:変更|変わ|延期|繰り?[上下]げ)/;
+const CHANGED_TO = /^[^、。]{0,12}?[にへ]、?(?:変更|変わ|延期|延長|延ば|繰り?[上下]げ)/;
 const MOVED_FROM = /\b(?:moved|postponed|rescheduled|changed|extended)\b[^.]{0,30}from $/i;
 
 function nearest(date: CalendarDate, weekday = 0): CalendarDate {

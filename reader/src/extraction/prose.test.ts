@@ -302,3 +302,14 @@ describe('a sentence may leave its subject unsaid', () => {
     ['商品は11月10日頃お渡しします。', []],
   ])('%s', (text, items) => expect(itemsIn(text)).toEqual(items));
 });
+
+describe('a word in passing does not hide what the sentence is about', () => {
+  test.each([
+    ['10月9日(金)にマナー講座を行い、電話のかけ方を学びます。', ['event 10-09 マナー講座']],
+    ['10月9日(金)は1年生を迎える会のあと全校で公園へ歩きます。', ['event 10-09 1年生を迎える会']],
+    ['出欠の返事を13日(火)までにいただけますか。', ['submit 10-13 出欠の返事']],
+    ['利用予定表…10月9日(金)まで。', ['submit 10-09 利用予定表']],
+    ['感想アンケートの期限は、当初の21日から23日(金)に延ばします。', ['submit 10-23 感想アンケート']],
+    ['Kindly send back the reply slip by the 12th.', ['submit 10-12 reply slip']],
+  ])('%s', (text, items) => expect(itemsIn(text)).toEqual(items));
+});

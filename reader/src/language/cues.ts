@@ -57,4 +57,4 @@ export const GIVING =
   /配[布付]|配り|持ち帰|お渡しします|渡します|お知らせ(?:いた)?します|連絡(?:いた)?します|お伝えします|掲示|公開中|お送りします|お返しします|返金|\b(?:sent home|send home|come home|be sent)\b/i;
 
 /** A question, as in a group chat. */
-export const QUESTION = /(?:ますか|ですか|でしょうか)[?。]?$/;
+export const QUESTION = /(?<!いただけ(?:ます|ません)?|ください|願え)(?:ますか|ですか|でしょうか)[?。]?$/;

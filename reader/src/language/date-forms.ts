@@ -62,7 +62,7 @@ export const DATE_FORMS: RegExp[] = [
   // "2 水 はじまりの会", a row of a list without rules
   pattern`^(?<day>\d{1,2})(?= [月火水木金土日] )`,
   // Friday 16th, the 16th
-  pattern`(?:${LEADING_WEEKDAY}|\b(?:on|by|until) the )(?<day>\d{1,2})${ORDINAL}(?! (?:grade|floor|period|annual))`,
+  pattern`(?:${LEADING_WEEKDAY}|(?<=\b(?:on|by|until|before) )the )(?<day>\d{1,2})${ORDINAL}(?! (?:grade|floor|period|annual))`,
 ];
 
 /** A further day of a range or list, which may be a bare number: the 25 of 7/22~25. */

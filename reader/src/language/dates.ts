@@ -65,6 +65,8 @@ function singleDays(text: string, style: DateStyle): Map<number, Found> {
   for (const form of FORMS) {
     for (const match of matchesOf(text, form)) {
       const found = dayOf(match, match.index, text, style);
+      // 一 日時 is a numbered label.
+      if (found && /^日(?:時(?!点)|程(?!度))/.test(text.slice(found.end - 1))) continue;
       if (!found || taken.subarray(found.start, found.end).includes(1)) continue;
       taken.fill(1, found.start, found.end);
       byStart.set(found.start, found);

@@ -37,7 +37,7 @@ export const HANDING_IN = anyOf([
 
 /** A word that makes its date a last day. */
 export const DEADLINE_WORD =
-  /締切|期限|が最終日|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes|close on)\b/i;
+  /締切|期限|(?:受付|募集|申込)終了|が最終日|必着|厳守|消印|\b(?:deadline|due|no later than|closing date|closes|close on)\b/i;
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
 export const BARE_NAME = madeOf(

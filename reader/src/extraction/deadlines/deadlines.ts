@@ -21,7 +21,7 @@ import { type Clause, clausesOf, isDeadline, within } from '../clauses';
 import { dayMeant, lastDayOf } from '../days';
 import { eventsIn } from '../events/event-names';
 import type { Finding, Notice } from '../finding';
-import { nameAt, wordsAt } from '../naming';
+import { nameAt, subjectOf, wordsAt } from '../naming';
 import type { Occasions } from '../occasions';
 import type { Statement } from '../outline/statement';
 import { join, NO_SPAN, type Span, withWord } from '../span';
@@ -125,6 +125,7 @@ function ownName(statement: Statement, clause: Clause, notice: Notice): Span {
   if (sure && form && !BARE_NAME.test(wordsAt(statement, form))) return join([nameAt(statement, form), sure], '・');
   const likely = sure ?? (/封筒/.test(text) ? before : null) ?? paperIn(statement, LIKELY_PAPER, clause);
   if (likely || wishIn(statement) || before || statement.label?.field === 'fee') return likely ?? NO_SPAN;
+  if (isPaperwork(subjectOf(statement.section.heading)?.text ?? '')) return NO_SPAN;
   const [occasion] = isEnglish(text) ? eventsIn(statement, clause) : [];
   return occasion
     ? withWord(occasion.name, PAYING.test(text) ? ' payment' : '')

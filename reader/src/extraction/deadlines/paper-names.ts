@@ -64,9 +64,13 @@ export function paperIn(statement: Statement, least: number, stretch?: Stretch):
     LIST_PARTICLE.test(phrases[at]?.particle ?? '') && Math.min(weights[at] ?? 0, weights[at + 1] ?? 0) >= LIKELY_PAPER;
   let [first, last] = [best, best];
   while (isLinked(first - 1)) first--;
+  // 調査票と、結核の問診票
+  const beyond = phrases[first - 2];
+  const isListedBefore =
+    phrases[first - 1]?.particle === 'の' && beyond?.particle === 'と' && (weights[first - 2] ?? 0) >= LIKELY_PAPER;
   while (isLinked(last)) last++;
   return join(
-    phrases.slice(first, last + 1).map((phrase) => nameAt(statement, phrase)),
+    [...(isListedBefore ? [beyond] : []), ...phrases.slice(first, last + 1)].map((phrase) => nameAt(statement, phrase)),
     '・',
   );
 }

@@ -18,7 +18,7 @@ import { type AskedThing, askedThings, asksWithoutNaming, hintedThings, thingsSp
 
 /** 持ち物は水筒と帽子です */
 const LIST_IN_SENTENCE =
-  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)(?:する(?:もの|物)|(?:して)?いただく(?:もの|物|の)))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を|$)/d;
+  /(?:持ち物|持って(?:くる|いく)(?:もの|物)|必要な(?:もの|物)|服装|手荷物|(?:用意|準備)(?:する(?:もの|物)|(?:して)?いただく(?:もの|物|の)))(?:は|として)、?(.{2,}?)(?:。|です|になります|となります|を(?![ぁ-ん入]{1,3}[くるう][^。、])|$)/d;
 /** Advice for every day, which is no item. */
 const EVERY_DAY = /毎日|毎朝|いつも|日頃|日ごろ|常に|普段|every day|daily|always/i;
 const VERB = /ます|ません|ください|ましょう|です/;
@@ -46,8 +46,7 @@ function thingsOf(statement: Statement, notice: Notice): AskedThing[] {
   )
     return [];
   const told = LIST_IN_SENTENCE.exec(span.text)?.indices?.[1];
-  if (told && !/[はを]/.test(statement.skeleton.slice(...told)))
-    return placed(listedThings(slice(span, ...told)), told[0]);
+  if (told && !/は/.test(statement.skeleton.slice(...told))) return placed(listedThings(slice(span, ...told)), told[0]);
 
   const isRemark =
     isNote(line) || line.span.text.slice(0, Math.max(0, line.span.text.indexOf(span.text))).includes('※');
