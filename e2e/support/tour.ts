@@ -120,7 +120,8 @@ async function household({ page }, { screen, sheet, press, at, text }) {
 async function adding({ page }, { screen, sheet, press, at, text }) {
   await screen('camera', '/camera', page.locator('video'));
   await screen('add', '/add', page.getByRole('dialog').getByRole('heading'));
-  await sheet('paste', /^(Paste text|文章を貼り付ける)/, { stay: true });
+  await press(/^(Paste text|文章を貼り付ける)/);
+  await at('paste', page.getByRole('dialog').getByRole('textbox'));
   await page.getByRole('textbox').fill('明日は水筒を持たせてください。');
   await sheet('ad-offer', /^(Read it|読み取る)$/, { stay: true });
   // The card would end by itself in the middle of the visit.
