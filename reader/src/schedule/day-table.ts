@@ -38,6 +38,7 @@ function readMonthColumns(fields: Fields, strip: Strip, notice: DateContext): Da
 /** A few rows that each spell out their date are a list, whose dates may be deadlines, unless they go by grade. */
 function isPlainList(fields: Fields, strips: Strip[]): boolean {
   const days = strips.flatMap((strip) => strip.days);
+  if (fields.turned && strips[0]?.column !== 0 && days.length < 4) return true;
   if (days.length >= 12 || days.filter(({ mark }) => mark.month).length <= 0.7 * days.length) return false;
   if (fields.turned) return strips[0]?.column !== 0;
   return !fields.all.some(({ row, text }) => row < (strips[0]?.firstRow ?? 0) && BY_GRADE.test(text));

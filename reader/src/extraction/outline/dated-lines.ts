@@ -1,13 +1,13 @@
 import { DATELINE_AFTER } from '../../language/cues';
 import { monthIn } from '../../language/dates';
-import { isEventName } from '../../language/events';
+import { EVENT_WORD, isEventName } from '../../language/events';
 import { EMPTY_HEADING } from '../../language/headings';
 import { APPLYING } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { ASIDE } from '../../language/phrases';
 import { findTimes } from '../../language/times';
 import { type Calendar, type DayMention, findDays } from '../days';
-import { around, join, type Span, slice, stretchesOf, trim, without } from '../span';
+import { around, join, NO_SPAN, type Span, slice, stretchesOf, trim, without } from '../span';
 import { isSentence } from './lines';
 import { sentencesOf } from './statement';
 
@@ -32,6 +32,15 @@ export function datedAsidesOf(span: Span, calendar: Calendar, hasDay: boolean): 
   const dated = stretchesOf(masked, ASIDE).filter(({ start, end }) => masked.slice(start, end).includes('〓'));
   const rest = join(around(span, dated), '');
   const asides = dated.map(({ start, end }) => slice(span, start + 1, end - 1));
+  // 運動会(10日)、遠足(23日) is a list in which each day follows its name.
+  const areOwnDays =
+    !hasDay &&
+    dated.length > 1 &&
+    EVENT_WORD.test(rest.text) &&
+    dated.every(({ start }) => masked[start + 1] === '〓') &&
+    !around({ ...span, text: masked }, dated).some(({ text }) => text.includes('〓'));
+  if (areOwnDays)
+    return { rest: join(around(span, dated).flatMap((name, at) => [trim(name), asides[at] ?? NO_SPAN])), asides: [] };
   // 親子遠足(5月22日・午前9時集合) has its own day in the brackets.
   const isOwnDay =
     (!hasDay || APPLYING.test(rest.text)) &&

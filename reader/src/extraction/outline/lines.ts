@@ -63,7 +63,7 @@ export function labelIn(span: Span): LineLabel | null {
   const label = labelOf(bare.text);
   if (
     !label ||
-    (!/(?:もの|物|書類)$/.test(bare.text) &&
+    (!/(?:もの|物|書類|こと)$/.test(bare.text) &&
       label.field !== 'bring' &&
       findDates(bare.text).length + findTimes(bare.text).length > 0)
   )

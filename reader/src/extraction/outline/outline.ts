@@ -7,18 +7,15 @@ import { CUT_LINE, IDLE_HEADING, ORNAMENT } from '../../language/headings';
 import { FORM } from '../../language/paperwork';
 import { blotted } from '../../language/pattern';
 import { isEnglish } from '../../language/phrases';
-import { BRINGING } from '../../language/requests';
-import { endsInThing, OTHER_LIST } from '../../language/things';
-import { findTimes } from '../../language/times';
 import { type Calendar, findDays } from '../days';
 import { subjectOf } from '../naming';
 import { NO_SPAN, type Span, slice, trim, without } from '../span';
 import { datedAsidesOf, datedPartsOf, entryAndRemarks, withDitto } from './dated-lines';
-import { continuesRow, follows, headsText, isHeading, isNote, isThingLine } from './line-roles';
-import { isSentence, type Line, type LineLabel } from './lines';
+import { LabelInForce } from './label-in-force';
+import { continuesRow, headsText, isHeading, isNote } from './line-roles';
+import { isSentence, type Line } from './lines';
 import { attachThings } from './row-fields';
 import { type Row, type Section, type Statement, sentencesOf, statementOf } from './statement';
-import { unworded } from './tables/columns';
 
 /** The notice as its writer built it: sections under headings, rows at days, and statements in them. */
 export interface Outline {
@@ -27,8 +24,6 @@ export interface Outline {
   statements: Statement[];
 }
 
-/** Labels whose value may run on over several lines. The others do so only where the label stands on a line alone. */
-const LIST_FIELDS = ['bring', 'leaveAtHome', 'handIn', 'when'];
 const SLIP_TITLE = /[書票]$|^[a-z ]*\b(?:slip|form)$/i;
 /** (~26日), (through 11/6), (6日まで) */
 const LAST_DAY_ASIDE = /^(?:~|through|until|to) ?〓+(?:まで)?$|^〓+まで$/;
@@ -45,10 +40,7 @@ class Outliner implements Outline {
   readonly statements: Statement[] = [];
   private section: Section = { heading: null, isSlip: false, statements: [] };
   private headingLine: Line | null = null;
-  private label: LineLabel | null = null;
-  private labelStandsAlone = false;
-  /** The label is one row's own, and ends with that row. */
-  private labelHangs = false;
+  private readonly inForce = new LabelInForce();
   private row: Row | null = null;
   private month: number | null = null;
   private readonly issue: Calendar;
@@ -88,22 +80,20 @@ class Outliner implements Outline {
   }
 
   read(line: Line, previous: Line | undefined, next: Line | undefined): void {
-    const canBeValue =
-      this.label?.field === 'hour' ? findTimes(line.span.text).length > 0 : this.label?.field !== 'remark';
-    const awaitsValue =
-      this.label !== null &&
-      canBeValue &&
-      (this.label.lead === this.statements.length - 1 || Boolean(previous?.label && !previous.span.text));
+    const awaitsValue = this.inForce.awaits(line, previous, this.statements.at(-1));
     if (previous && line.paragraph.page !== previous.paragraph.page && this.section.isSlip) this.open(null, false);
     if (CUT_LINE.test(line.bullet + line.span.text.slice(0, 60)) && !isSentence(line.span.text)) {
       this.open(null, true);
       if (!/[書票]|まで/.test(line.span.text)) return;
     }
-    if (/^\d{1,2}月$/.test(line.span.text) && !line.day && !line.label) {
-      [this.month, this.row] = [monthIn(line.span.text), null];
+    // 11月, alone or before its entries.
+    const month = line.day || line.label ? undefined : /^\d{1,2}月(?:$| (?=[^\d(]{2}.*\d日))/.exec(line.span.text)?.[0];
+    if (month) {
+      [this.month, this.row] = [monthIn(month), null];
+      if (month !== line.span.text) this.read({ ...line, span: slice(line.span, month.length) }, previous, next);
       return;
     }
-    const inThingList = this.label?.field === 'bring' || this.label?.field === 'handIn';
+    const inThingList = this.inForce.label?.field === 'bring' || this.inForce.label?.field === 'handIn';
     if (
       isHeading(line, {
         previous,
@@ -119,7 +109,7 @@ class Outliner implements Outline {
       this.open(line.label?.span ?? line.span, this.section.isSlip);
       this.headingLine = line;
       if (/持ち物|(?:用意|準備|持って)[ぁ-ん]{2,7}(?:もの|物)/.test(line.span.text))
-        this.label = { field: 'bring', span: line.span, qualifier: line.span };
+        this.inForce.label = { field: 'bring', span: line.span, qualifier: line.span };
       return;
     }
     if (this.startsAfresh(line, previous, awaitsValue)) this.open(null, this.section.isSlip);
@@ -136,16 +126,20 @@ class Outliner implements Outline {
       : datedAsidesOf(line.span, this.calendar, line.day !== undefined);
     const [only, second] = datedPartsOf(rest, this.calendar);
     if (only && !second && headsText(line, only, previous, next)) this.open(only.words, this.section.isSlip);
-    // 参加費 in a list of what to hand in is one of its entries, and the list goes on.
-    const list =
-      this.labelStandsAlone && this.label?.field === 'handIn' && line.label?.field === 'fee' && only
-        ? this.label
-        : null;
-    this.keepLabel(line, previous, next, awaitsValue);
+    const textAbove = `${this.section.heading?.text ?? this.title}${this.statements.slice(-3).map(({ span }) => span.text)}`;
+    this.inForce.enter(line, only !== undefined, {
+      previous,
+      next,
+      awaitsValue,
+      textAbove,
+      section: this.section,
+      inRow: this.row !== null,
+    });
+    this.month = monthIn(line.label?.qualifier.text ?? '') ?? this.month;
     this.keepRow(line, previous);
     for (const [at, part] of entryAndRemarks(rest, this.calendar).entries()) this.add(part, line, at === 0);
     for (const aside of asides) this.addAside(aside, line);
-    if (list) [this.label, this.labelStandsAlone] = [list, true];
+    this.inForce.leave();
   }
 
   /** Prose in another box, or a label set like the headings (8 持ち物), is no longer under the last heading. */
@@ -177,57 +171,7 @@ class Outliner implements Outline {
       statements: [],
     };
     this.sections.push(this.section);
-    [this.label, this.row, this.month] = [null, null, monthIn(text)];
-  }
-
-  private keepLabel(line: Line, previous: Line | undefined, next: Line | undefined, awaitsValue: boolean): void {
-    if (line.label) {
-      // The cells of a packing list repeat the label that stands over the table.
-      const repeats =
-        this.labelStandsAlone &&
-        this.label?.field === line.label.field &&
-        !line.label.qualifier.text &&
-        line.span.text !== '';
-      if (!repeats) [this.label, this.labelStandsAlone] = [this.withLead(line.label, line), !line.span.text];
-      this.labelHangs = line.hanging && this.row !== null;
-      this.month = monthIn(line.label.qualifier.text) ?? this.month;
-    } else if (line.day || (!line.hanging && !awaitsValue)) {
-      const isList =
-        LIST_FIELDS.includes(this.label?.field ?? '') ||
-        (this.labelStandsAlone && ['deadline', 'hour'].includes(this.label?.field ?? ''));
-      const isNear = previous && (follows(line, previous) || line.paragraph.region !== previous.paragraph.region);
-      const isMoreThings = this.label?.field === 'bring' && (isThingLine(line) || isThingLine(next));
-      const endsList = isSentence(line.span.text) && !isNote(line) && !line.bullet;
-      if (!isList || !(isNear || isMoreThings) || endsList || line.day) this.label = null;
-      const above = this.statements.slice(-3).map(({ span }) => span.text);
-      const startsList = [line, next].every(
-        (each) => isThingLine(each) && !each?.bullet && !isEventName(each?.span.text ?? ''),
-      );
-      if (
-        !this.label &&
-        !this.row &&
-        startsList &&
-        !this.section.isSlip &&
-        !OTHER_LIST.test(`${this.section.heading?.text ?? this.title}${above}`)
-      )
-        this.label = this.withLead(unworded('bring'), line);
-    }
-  }
-
-  /** A table of things has no label of its own, and the sentence over it asks for them: 19日までに持たせてください。 */
-  private withLead(label: LineLabel, line: Line): LineLabel {
-    if (label.field !== 'bring' || label.span.text || line.hanging || line.day) return label;
-    const above = this.section.statements.findLast((each) => each.isSentence || each.row);
-    return above?.days.length && BRINGING.test(above.span.text) ? { ...label, lead: above.order } : label;
-  }
-
-  /** Whether the words at a date are one more member of the list under the label. */
-  private fitsList(words: string): boolean {
-    return (
-      endsInThing(words) ||
-      FORM.test(words) ||
-      (this.label?.field === 'handIn' && this.labelStandsAlone && !isEventName(words))
-    );
+    [this.inForce.label, this.row, this.month] = [null, null, monthIn(text)];
   }
 
   private keepRow(line: Line, previous: Line | undefined): void {
@@ -258,24 +202,17 @@ class Outliner implements Outline {
     const lineRow = this.row;
     const above = this.rows.at(-1);
     // Under 10月6日までに出すもの each line is due on that day.
-    const [due] = this.label?.field === 'handIn' ? findDays(this.label.qualifier.text, this.calendar) : [];
+    const [due] =
+      this.inForce.label?.field === 'handIn' ? findDays(this.inForce.label.qualifier.text, this.calendar) : [];
     if (due && !parts.length && span.text && !isSentence(span.text))
-      this.openRow({ day: due, label: this.label, isLimit: true, inCalendar: false, dateSpan: NO_SPAN });
+      this.openRow({ day: due, label: this.inForce.label, isLimit: true, inCalendar: false, dateSpan: NO_SPAN });
     if (!parts.length && above?.section === this.section && SAME_DAY.test(span.text)) {
       this.openRow({ ...above, dateSpan: NO_SPAN });
       this.state(without(span, SAME_DAY), line);
     } else if (!parts.length) this.state(span, line);
-    if (
-      parts.length &&
-      !line.label &&
-      !line.hanging &&
-      (this.statements.at(-1)?.span.text || parts.some(({ words }) => isEventName(words.text))) &&
-      ['bring', 'leaveAtHome', 'place', 'handIn'].includes(this.label?.field ?? '') &&
-      (this.labelHangs || !parts.every(({ words }) => this.fitsList(words.text)))
-    )
-      this.label = null;
+    if (parts.length) this.inForce.meetDays(parts, line, this.statements.at(-1));
     for (const { day, dateSpan, words, isLimit, nameLeads } of parts) {
-      this.openRow({ day, dateSpan, isLimit, nameLeads, label: this.label, inCalendar: false });
+      this.openRow({ day, dateSpan, isLimit, nameLeads, label: this.inForce.label, inCalendar: false });
       this.month = day.month ?? this.month;
       this.state(withDitto(words, above?.statements[0]?.span), line);
     }
@@ -290,7 +227,13 @@ class Outliner implements Outline {
       : this.calendar;
     const unbracketed = /^\([^()]*\)$/.test(span.text) && isSentence(span.text) ? slice(span, 1, -1) : span;
     for (const sentence of span.text ? sentencesOf(unbracketed) : [span]) {
-      const setting = { line, label: this.label, section: this.section, row: this.row, order: this.statements.length };
+      const setting = {
+        line,
+        label: this.inForce.label,
+        section: this.section,
+        row: this.row,
+        order: this.statements.length,
+      };
       // 3月は、4日にお別れ会を予定しています。
       const month = monthIn(/^\d{1,2}月(?=に?は)/.exec(sentence.text)?.[0] ?? '') ?? calendar.month;
       const statement = statementOf(sentence, setting, { ...calendar, month });
@@ -306,7 +249,7 @@ class Outliner implements Outline {
           : (named?.endDate ?? named?.date ?? calendar.lastNamed),
       };
       const field = announcedField(sentence.text);
-      if (field) this.label = { field, span: NO_SPAN, qualifier: NO_SPAN, lead: statement.order };
+      if (field) this.inForce.label = { field, span: NO_SPAN, qualifier: NO_SPAN, lead: statement.order };
     }
   }
 }

@@ -42,7 +42,8 @@ function isThings(words: string): boolean {
 function kindOf(text: string): ItemKind {
   const bare = text.replace(ASIDE, '').trim();
   if (/due back/i.test(text) && !ENGLISH_PAPERWORK.test(text)) return 'bring';
-  if (DEADLINE_WORD.test(text) || DEBIT.test(text) || HANDED_IN.test(bare)) return 'submit';
+  if (DEADLINE_WORD.test(text) || DEBIT.test(text) || HANDED_IN.test(bare) || /\((?:回収|提出)日?\)/.test(text))
+    return 'submit';
   return !RULED_OUT.test(bare) && (BROUGHT.test(bare) || PACKED_LUNCH.test(bare) || isThings(bare)) ? 'bring' : 'event';
 }
 

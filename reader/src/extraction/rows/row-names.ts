@@ -7,7 +7,7 @@ import type { Finding, Notice } from '../finding';
 import { eventTopicOf, sharedWord, subjectOf } from '../naming';
 import { isSentence } from '../outline/lines';
 import type { Row, Section, Statement } from '../outline/statement';
-import { type Span, slice, stretchesOf } from '../span';
+import { NO_SPAN, type Span, slice, stretchesOf } from '../span';
 
 type Naming = Pick<Finding, 'name'> & Partial<Finding>;
 
@@ -62,10 +62,11 @@ function mentionedAt({ statements }: Row): Span | undefined {
 export function eventNameAt(row: Row, own: Span, statement: Statement, notice: Notice): Naming | null {
   const inList = isInList(row, notice);
   const isLabelled = row.label?.field === 'when' || row.label?.field === 'hour';
+  const qualifier = row.label?.qualifier ?? NO_SPAN;
+  if (!own.text && qualifier.text && SESSION.test(qualifier.text))
+    return { name: qualifier, subject: eventTopicOf(statement, notice) ?? undefined };
   const topic =
-    row.inCalendar && inList && !isRota(row, notice)
-      ? null
-      : (subjectOf(row.label?.qualifier ?? null) ?? eventTopicOf(statement, notice));
+    row.inCalendar && inList && !isRota(row, notice) ? null : (subjectOf(qualifier) ?? eventTopicOf(statement, notice));
   if (own.text && !(topic && onlyDescribes(own.text))) {
     const subject = topic && !sharedWord(topic.text, own.text) ? topic : undefined;
     if (SESSION.test(own.text) || (inList && isRota(row, notice))) return { name: own, subject };

@@ -11,7 +11,7 @@ import { deadlineNamed, isPaperwork, paperIn, SURELY_PAPER } from '../deadlines/
 import { hoursOf } from '../events/details';
 import type { Finding, Notice } from '../finding';
 import type { Row, Statement } from '../outline/statement';
-import { NO_SPAN, type Span } from '../span';
+import { NO_SPAN, type Span, slice } from '../span';
 import { listedThings } from '../things/thing-lists';
 import { type Piece, piecesOf } from './entry';
 import { eventNameAt } from './row-names';
@@ -80,7 +80,12 @@ function deadlineAt(row: Row, piece: Piece, statement: Statement, notice: Notice
   // 第4回 and Aコース say which deadline it is, but not what is due.
   const isSession = SESSION.test(words.replace(/回収|提出|まで/g, ''));
   const own = slipNamedAfter(row, words, notice) ?? (isRemark || isSession ? NO_SPAN : (inWords ?? piece.name));
-  const named = deadlineNamed(own, label, statement, notice);
+  const named = deadlineNamed(
+    own,
+    SESSION.test(row.label?.qualifier.text ?? '') ? slice(label, row.label?.qualifier.text.length ?? 0) : label,
+    statement,
+    notice,
+  );
   const notes = isSession ? [piece.name, ...piece.notes] : piece.notes;
   return { ...named, day: lastDayOf(row.day), times: piece.times, notes, amountYen: amount?.yen };
 }

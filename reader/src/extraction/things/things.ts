@@ -99,7 +99,13 @@ function occasionOf(
   const day = clause?.day ?? findDays(statement.label?.qualifier.text ?? '', calendar)[0];
   const occasion = day ? { day, event: occasions.on(day, words) } : occasions.of(statement, words, names.join(' '));
   return (
-    occasion && { ...occasion, day: dayMeant(occasion.day, clause ? statement.span.text.slice(clause.day.end) : words) }
+    occasion && {
+      ...occasion,
+      day: dayMeant(
+        occasion.day,
+        clause ? statement.span.text.slice(clause.day.end) : `${statement.label?.qualifier.text}${words}`,
+      ),
+    }
   );
 }
 

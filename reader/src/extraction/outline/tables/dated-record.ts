@@ -134,10 +134,12 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
     rest.filter((value) => !told.includes(value)),
     plain.length === 0,
   );
-  // A lesson's things are wanted on a day that has no event.
-  const isForLesson =
+  // Things for a lesson, or under 持ってくる日, are wanted on a day that has no event.
+  const isForThings =
     !name.text &&
-    worded.some(({ column }) => column.content === 'lesson') &&
+    values.some(
+      ({ column }) => column.content === 'lesson' || /(?:持って[くい]る|持参|使う|使用)日/.test(column.heading.text),
+    ) &&
     details.some(({ label }) => label?.field === 'bring');
   const asked = days.filter(({ column }) => days.length === 1 || !/配[布付]日?$/.test(column.heading.text));
   return asked.flatMap((day) => {
@@ -154,7 +156,7 @@ export function datedRecord(values: Value[], listsPapers: boolean): Line[] {
       findDates(day.span.text)[0]?.start === 0 && !/まで|に/.test(day.span.text) && !PLACE.test(day.span.text);
     const audience = [...whom.map(({ span }) => span.text), day.whom].join(' ');
     const lines = lineAt(day, join(leadsWithDay ? [date, words] : [words, date]), {
-      label: label ?? (isForLesson ? unworded('bring') : null),
+      label: label ?? (isForThings ? unworded('bring') : null),
       hanging: false,
       audience,
       remark: isMain ? join(spansOf(notes)) : undefined,
