@@ -23,7 +23,7 @@ export function List<Item>({ onRefresh, ...rest }: ListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={[frame.margins, { flexGrow: 1, paddingBottom: bottom + SPACE.xl }]}
       {...(onRefresh && { refreshing, onRefresh: refresh })}
       {...rest}

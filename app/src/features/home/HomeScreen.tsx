@@ -5,7 +5,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';
 import { useHasNotices, useReplicaStage } from '../../data/react/row-hooks';
@@ -32,10 +32,13 @@ import { t } from './strings';
 import { type HomeLine, useHome } from './use-home';
 import { useScrollToDay } from './use-scroll-to-day';
 
-/** How many lines fill a phone's screen below the bag memo, where four things are about as high as one line. */
-function screenfulUnder(bags: Bag[] = []): number {
+/** A line, not the list's header: the list leaves a header out when it guesses which rows show, and draws too many. */
+const LEAD: HomeLine = { key: 'lead', group: null, row: null };
+
+/** How many lines fill a phone's screen. Four things of the bag memo are about as high as one. */
+function screenful(bags: Bag[] = []): number {
   const things = bags.reduce((sum, { checklist }) => sum + checklist.length, 0);
-  return Math.max(2, 8 - bags.length - Math.ceil(things / 4));
+  return Math.max(3, 9 - bags.length - Math.ceil(things / 4));
 }
 
 function NothingListed(): ReactNode {
@@ -54,22 +57,8 @@ export function HomeScreen(): ReactNode {
   const { today, lines, bag } = useHome(filter.passes);
   const pane = useNoticePane();
   const open = useCallback((entry: Entry) => openEntry(entry, pane.open), [pane.open]);
-  const scrolling = useScrollToDay(lines, remindedOf === bag?.day ? undefined : remindedOf, screenfulUnder(bag?.bags));
-
-  const lineOf = ({ item: { group, row } }: { item: HomeLine }) =>
-    row ? (
-      <EntryRow
-        {...row}
-        testID={`entry-${group}`}
-        due={group === 'today'}
-        pointedAt={row.entry.date === remindedOf}
-        onOpen={open}
-      />
-    ) : (
-      <View style={styles.group}>
-        <SectionHeading title={t(group)} tone={group === 'overdue' ? 'red' : 'ink'} />
-      </View>
-    );
+  const data = useMemo(() => [LEAD, ...lines], [lines]);
+  const scrolling = useScrollToDay(data, remindedOf === bag?.day ? undefined : remindedOf, screenful(bag?.bags));
 
   const lead = (
     <Stack gap="s">
@@ -85,11 +74,33 @@ export function HomeScreen(): ReactNode {
     </Stack>
   );
 
-  const foot = (hasNotices || lines.length > 0) && (
-    <Inline style={styles.foot}>
-      <Button variant="quiet" icon={Pencil} label={t('addItem')} onPress={() => router.push('/item/new')} />
-      <Button variant="quiet" icon={CheckCheck} label={t('done')} onPress={() => router.push('/done')} />
-    </Inline>
+  const lineOf = ({ item: { group, row } }: { item: HomeLine }) => {
+    if (!group) return lead;
+    return row ? (
+      <EntryRow
+        {...row}
+        testID={`entry-${group}`}
+        due={group === 'today'}
+        pointedAt={row.entry.date === remindedOf}
+        onOpen={open}
+      />
+    ) : (
+      <View style={styles.group}>
+        <SectionHeading title={t(group)} tone={group === 'overdue' ? 'red' : 'ink'} />
+      </View>
+    );
+  };
+
+  const foot = (
+    <>
+      {lines.length === 0 && <NothingListed />}
+      {(hasNotices || lines.length > 0) && (
+        <Inline style={styles.foot}>
+          <Button variant="quiet" icon={Pencil} label={t('addItem')} onPress={() => router.push('/item/new')} />
+          <Button variant="quiet" icon={CheckCheck} label={t('done')} onPress={() => router.push('/done')} />
+        </Inline>
+      )}
+    </>
   );
 
   return (
@@ -107,12 +118,11 @@ export function HomeScreen(): ReactNode {
       >
         <List
           {...scrolling}
-          data={lines}
+          data={data}
           renderItem={lineOf}
           onRefresh={refresh}
-          ListHeaderComponent={lead}
-          ListEmptyComponent={NothingListed}
-          ListFooterComponent={foot || null}
+          ListFooterComponent={foot}
+          ListFooterComponentStyle={styles.rest}
         />
       </Screen>
     </SideBySide>
@@ -122,5 +132,6 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   filter: { marginHorizontal: -SPACE.l },
   group: { paddingTop: 20 },
+  rest: { flexGrow: 1 },
   foot: { justifyContent: 'center', paddingTop: SPACE.l },
 });

@@ -9,10 +9,10 @@ import { type DatedLine, datedLines, gatherLeftovers } from '../agenda/lines';
 import { useHousehold } from '../agenda/use-household';
 import { useLingering } from '../agenda/use-lingering';
 
-/** A group's heading, or one of its rows. */
+/** A group's heading, or one of its rows. What leads the list is of no group. */
 export interface HomeLine {
   key: string;
-  group: Group;
+  group: Group | null;
   row: DatedLine | null;
 }
 
