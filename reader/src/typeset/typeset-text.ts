@@ -1,4 +1,5 @@
 import { LIMITS } from '@otayori/core/limits';
+import { partedLines } from '../language/line-breaks';
 import { boxAround } from '../layout/geometry';
 import type { PageText, TextLine } from '../page';
 import type { Pdfium } from '../pdf/pdfium';
@@ -35,6 +36,7 @@ export function linesOfText(pasted: string): string[] {
     .replace(QUOTE_MARKS, '')
     .trim()
     .split('\n')
+    .flatMap(partedLines)
     .map((line) => line.trimEnd())
     .filter((line, index, all) => line !== '' || all[index - 1] !== '');
   if (lines[0] === '') throw new Refusal('NO_TEXT', 'There is no text to read.');
