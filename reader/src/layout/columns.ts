@@ -103,7 +103,9 @@ function readDown(left: Atom[], right: Atom[], em: number): 'columns' | 'list' |
     return 'columns';
   const wordy = (rows: Row[]): boolean =>
     rows.filter(({ text }) => isProse(text) && !DATE_LED.test(text)).length >= Math.max(3, 0.5 * rows.length);
-  if (wordy(lefts) && wordy(rights)) return 'columns';
+  // A column of articles, beside one that is mostly a list.
+  const isArticles = rights.filter(({ text }) => text.includes('。')).length >= 4 && sentences.length > 0;
+  if (wordy(rights) && (wordy(lefts) || isArticles)) return 'columns';
   if (top && lefts[0] && bulleted(top) && top.printed[0] === lefts[0].printed[0]) return 'columns';
   return Math.min(lefts.length, rights.length) >= 4 &&
     share(rights, level) < 0.4 &&

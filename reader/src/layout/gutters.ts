@@ -45,7 +45,8 @@ function jogged({ left, right }: Strip, band: Atom[], em: number): Strip | null 
   const between =
     band.some((atom) => isWide(atom) && atom.box.x < strip.left) &&
     band.some((atom) => isWide(atom) && atom.box.x >= strip.right);
-  return between && strip.right - strip.left >= NARROWEST_GUTTER * em ? strip : null;
+  // A space between words is one em wide.
+  return between && strip.right - strip.left >= 1.2 * em ? strip : null;
 }
 
 /** A heading at the start of each column. In a photo their underlines may run together into one rule. */

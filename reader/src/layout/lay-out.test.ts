@@ -30,6 +30,19 @@ describe('lines and paragraphs', () => {
     expect(linesOf(...lines)).toEqual(lines);
   });
 
+  it('reads a column of articles apart from the list beside it', () => {
+    const list = [
+      '音楽と外国語は専科が受け持ちます。',
+      '10日(金)給食はじまり',
+      '13日(月)委員会',
+      '14日(火)二計測',
+      '16日(木)学力調査',
+    ];
+    const articles =
+      '調査票は、どちらも十三日までです。封筒\nに入れてお戻しください。裁縫道具のカタ\nログを配りました。購入する方は封筒をお\n出しください。中身だけの注文もできます\nので、ご相談ください。';
+    expect(linesOf(beside(list.join('\n'), articles))).toEqual([...list, articles.replaceAll('\n', '')]);
+  });
+
   it('gives wrapped English its space back', () => {
     expect(linesOf('Please return the permission slip to the\noffice by Friday.')).toEqual([
       'Please return the permission slip to the office by Friday.',

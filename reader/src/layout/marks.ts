@@ -61,6 +61,10 @@ const KNOWN_WORD = everywhere(anyOf([EVENT_WORD, THING_WORD]));
 /** Whether a word that schools use stands across the break between two lines. */
 export function cutsWord(before: string, after: string): boolean {
   const end = before.slice(-8);
+  // 引き落／とし is respelled as one word.
+  const [head, tail] = [end.slice(-3), after.slice(0, 2)];
+  if (/^[ぁ-ん]{2}$/.test(tail) && respelled(head + tail).length < (respelled(head) + respelled(tail)).length)
+    return true;
   return [...(end + after.slice(0, 8)).matchAll(KNOWN_WORD)]
     .map(stretchOf)
     .some((word) => word.start < end.length && end.length < word.end);

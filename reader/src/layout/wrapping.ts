@@ -79,7 +79,7 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
       isLabelled(next) && !hanging && !(last.text.endsWith('、') && marks.isProse(next.text)),
   ],
   // 水泳／帽, 課題テ／スト
-  [true, ({ full, last, next }) => full && marks.cutsWord(last.text, next.text)],
+  [true, ({ full, measure, last, next }) => (full || measure.known) && marks.cutsWord(last.text, next.text)],
   // Right-aligned or centred, above the body.
   [false, ({ head, next, before }) => next.box.x < head.box.x - 2.5 * head.em && !isPunctuated(before)],
   [true, ({ last }) => marks.OPEN_END.test(last.text)],

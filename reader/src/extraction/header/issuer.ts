@@ -17,6 +17,8 @@ const NAMES_ANOTHER = /^(?:場所|会場|ところ|行き?先|協賛|後援|共�
 const AS_PLACE = /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラウンド|にて|\d階)/;
 /** Beside the notice's date, a word with such an ending is its issuer. */
 const ANY_BODY = /[^\s\d]{2,16}[園校室所館会部団](?![^ ])/;
+/** アトリエくじら 代表 鯨岡 */
+const BEFORE_ITS_HEAD = /^[^\s\d]{4,20}(?= (?:代表|主宰|[会館園校所塾]長) )/;
 const SCHOOL = /学校|[稚育も]園|保育所|school|academy/i;
 
 function namesIn(
@@ -34,7 +36,8 @@ function namesIn(
     return [];
   const body = without(without(span, BEFORE_NAME, ' '), ORNAMENT, ' ');
   const known = stretchesOf(body.text, ORGANISATION);
-  return (known.length === 0 && isDateline ? stretchesOf(body.text, ANY_BODY) : known).map(({ start, end }) => {
+  const guessed = stretchesOf(body.text, isDateline ? ANY_BODY : BEFORE_ITS_HEAD);
+  return (known.length > 0 ? known : guessed).map(({ start, end }) => {
     const [name, after] = [trim(slice(body, start, end)), body.text.slice(end)];
     const isAlone = (body.text.slice(0, start) + after).replace(ISSUE_NUMBER, '').trim() === '';
     const isSchool = SCHOOL.test(name.text);

@@ -61,7 +61,7 @@ function scoreOf(candidate: Candidate, candidates: Candidate[]): number {
     [(ORGANISATION.exec(text)?.[0].length ?? 0) >= text.length - 1, -2],
     [isSentence(text) && !isWorded, -1.5],
     [text.length < 4, -1],
-    [text.endsWith(':'), -2],
+    [text.endsWith(':') || (/^【[^】]*[】\]]$/.test(text) && paragraph.size < 1.2), -2],
     [findTimes(text).length, -2],
     [confidenceOf(span) < 0.5, -1.5],
     [paragraph.page > 0, -2],

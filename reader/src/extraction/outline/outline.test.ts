@@ -169,3 +169,13 @@ it('gives the days of a sentence the month with which it begins', () => {
   const reading = readPrinted('10月の予定', '12月は、4日(金)にお別れ会を予定しています。');
   expect(inShort(reading)).toEqual(['event 12-04 お別れ会']);
 });
+
+it('reads days in brackets under the month that leads their line', () => {
+  const reading = readPrinted('2学期の予定', '11月　音楽会(7日)、持久走大会(24日)', '12月　終業式(24日)');
+  expect(inShort(reading)).toEqual(['event 11-07 音楽会', 'event 11-24 持久走大会', 'event 12-24 終業式']);
+});
+
+it('wants things on the day before where their label says so', () => {
+  const reading = readPrinted('お泊まり保育のお知らせ', '日時　10月16日(金)', '前日に持ってくるもの　タオルケット');
+  expect(inShort(reading)).toEqual(['bring 10-15 タオルケット', 'event 10-16 お泊まり保育']);
+});

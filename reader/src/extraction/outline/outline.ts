@@ -31,7 +31,8 @@ const LAST_DAY_ASIDE = /^(?:~|through|until|to) ?〓+(?:まで)?$|^〓+まで$/;
 /** 参加承諾書……同上 */
 const SAME_DAY = /[ …・.]+(?:同上|〃)$/;
 
-const bulletKind = ({ bullet }: Line): string => bullet.replace(/\d+|[①-⑳]/g, '0');
+const bulletKind = ({ bullet }: Line): string =>
+  bullet.replace(/\d+|[①-⑳]/g, '0').replace(/\p{Extended_Pictographic}\uFE0F?/gu, '☺');
 
 /** Walks down the lines, and keeps track of the heading, the label, the day and the month that govern each. */
 class Outliner implements Outline {
