@@ -95,6 +95,7 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
     const heading =
       statement.section.statements[0] === statement && day.start === 0 ? (statement.section.heading?.text ?? '') : '';
     const isToApply =
+      label?.field === 'deadline' ||
       DEADLINE_WORD.test(request) ||
       (APPLYING.test(heading + before + request) && !/利用/.test(before + request)) ||
       asksOnTheDay(before, request, statement);
@@ -103,6 +104,7 @@ function roleOf(statement: Statement, day: DayMention, { start, end }: Stretch):
   if (
     UNTIL_AFTER.test(skeleton.slice(day.end, end)) ||
     /^(?:まで\)|を過ぎ)/.test(after) ||
+    /^中に.*(?:ください|お願い)/.test(span.text.slice(day.end - 1, end)) ||
     BY_BEFORE.test(skeleton.slice(start, day.start))
   )
     return 'limit';

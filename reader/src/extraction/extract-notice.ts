@@ -4,14 +4,16 @@ import type { Reading, TextSource } from '@otayori/core/wire/reading';
 import { findAudience, firstGradeOffsetOf } from '../language/audience';
 import { cleanText } from '../language/clean';
 import { dateStyleOf, monthIn, schoolYearIn } from '../language/dates';
-import { PERIODICAL } from '../language/headings';
+import { PERIODICAL, STAMP } from '../language/headings';
 import { type Block, paragraphsOf } from '../layout/blocks';
 import { layOut } from '../layout/lay-out';
 import type { PageText } from '../page';
 import { readSchedule } from '../schedule/read-schedule';
 import type { Calendar } from './days';
 import { readProseDeadlines, readUndatedDeadlines } from './deadlines/deadlines';
+import { addFees } from './deadlines/fees';
 import { readPaperLists } from './deadlines/paper-lists';
+import { readUnclaimedLimits } from './deadlines/unclaimed-limits';
 import { addDetails, addParents } from './events/details';
 import { readProgramme } from './events/programme';
 import { readProseEvents } from './events/prose-events';
@@ -29,7 +31,7 @@ import { type Line, linesOf } from './outline/lines';
 import { outlineOf } from './outline/outline';
 import { tableLines } from './outline/tables/table-lines';
 import { readRows } from './rows/rows';
-import { NO_SPAN, printed } from './span';
+import { NO_SPAN, printed, without } from './span';
 import { readThings } from './things/things';
 
 const WEAKEST_FIRST: TextSource[] = ['tesseract', 'ppocr', 'pdf', 'text'];
@@ -87,7 +89,10 @@ function findItems(notice: Notice, calendar: Calendar): Finding[] {
     ...readPaperLists(notice, dated, occasions),
     ...readThings(notice, occasions, calendar),
   ];
-  return merge(stillToCome([...dated, ...undated], calendar));
+  const found = [...dated, ...undated];
+  const all = merge(stillToCome([...found, ...readUnclaimedLimits(notice, found)], calendar));
+  addFees(all, notice);
+  return all;
 }
 
 /** Reads a notice from the text of its pages. docs/reading.md describes the steps. */
@@ -114,7 +119,7 @@ export function extractNotice(pages: PageText[], capturedOn: CalendarDate): Read
   const context = { firstGradeOffset: firstGradeOffsetOf(issuer), today: header.noticeDate ?? capturedOn };
   return {
     title:
-      storable(printed(header.title ?? NO_SPAN), LIMITS.noticeTitle) ||
+      storable(printed(without(header.title ?? NO_SPAN, STAMP)), LIMITS.noticeTitle) ||
       storable(issuer, LIMITS.noticeTitle) ||
       storable(fullText, 20) ||
       capturedOn,

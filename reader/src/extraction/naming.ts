@@ -125,6 +125,9 @@ const LONGEST_NAME = 20;
 export function nameAt(statement: Statement, phrase: Phrase): Span {
   const { span, phrases } = statement;
   const before = phrases[phrases.indexOf(phrase) - 1];
+  // 録音CD(1,500円)の予約
+  const between = before ? span.text.slice(before.end, phrase.start) : '';
+  if (before && /^\([^()]*円\)の$/.test(between)) return without(slice(span, before.start, phrase.end), ASIDE);
   const modifies =
     before?.particle === 'の' &&
     before.end + 1 === phrase.start &&

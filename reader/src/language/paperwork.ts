@@ -41,7 +41,7 @@ export const DEADLINE_WORD =
 
 /** Names that say nothing alone on Home, and need their subject: 参加票, 申込書, 代金. */
 export const BARE_NAME = madeOf(
-  pattern`^(?:[おご]|この|本)|${words(`
+  pattern`^(?:[おご]|この|本)|(?:\d{1,2}月|\d学期|[前後]期|今月|来月)分|${words(`
     参加 出欠 出席 希望 利用 購入 注文 申込 確認 同意 承諾 調査 回答 受講 出演 提出 必要 応募 募集 予約 申請 集金 会費 返事 返信 フォーム アンケート カード
     はがき 葉書 封筒 エントリー 受付 登録 支払 振込 納入 連絡 申し出 届け出 口座 振替 引落 締切 期限 期間 物 要 再 日 額 実 残 費 代 料 金 用 書 票 届 表 紙 袋 類 の
     rsvp sign up register apply pay _ form forms slip fee fees payment reply cost balance deposit

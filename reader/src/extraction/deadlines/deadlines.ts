@@ -24,7 +24,7 @@ import type { Finding, Notice } from '../finding';
 import { nameAt, subjectOf, wordsAt } from '../naming';
 import type { Occasions } from '../occasions';
 import type { Statement } from '../outline/statement';
-import { join, NO_SPAN, type Span, withWord } from '../span';
+import { join, NO_SPAN, type Span, slice, withWord } from '../span';
 import { englishThings } from '../things/thing-english';
 import { askedThings } from '../things/thing-prose';
 import {
@@ -40,6 +40,9 @@ import {
 
 /** 10日までにお願いします, 10日までに顧問へ。 */
 const ASKS_BY_THEN = /までに[^。]*(?:お願い|願います|ください|[へに]。?$|から。?$)/;
+/** Recipes (for the cookbook) are due */
+const WHAT_IS_DUE =
+  /^(?!(?:it|they|these|this|all) (?:is|are))[a-z' -]{3,30}?(?=(?: for [a-z' -]+)? (?:is|are) due\b)/i;
 const FILLED_IN = /記入|署名|押印|捺印|サイン|確かめ|記録/;
 const PAID_ON_THE_DAY = /当日[^。]{0,8}(?:集め|集金|徴収|お?支払)/;
 /** The sentence takes its day from an event: 始業式の日に, 説明会の前日までに. */
@@ -126,6 +129,9 @@ function ownName(statement: Statement, clause: Clause, notice: Notice): Span {
   const likely = sure ?? (/封筒/.test(text) ? before : null) ?? paperIn(statement, LIKELY_PAPER, clause);
   if (likely || wishIn(statement) || before || statement.label?.field === 'fee') return likely ?? NO_SPAN;
   if (isPaperwork(subjectOf(statement.section.heading)?.text ?? '')) return NO_SPAN;
+  if (statement.label?.field === 'deadline' && clause.day.endDate) return NO_SPAN;
+  const due = WHAT_IS_DUE.exec(text)?.[0];
+  if (due) return slice(statement.span, 0, due.length);
   const [occasion] = isEnglish(text) ? eventsIn(statement, clause) : [];
   return occasion
     ? withWord(occasion.name, PAYING.test(text) ? ' payment' : '')

@@ -23,6 +23,9 @@ const ALSO_A_VERB = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登�
 /** 預かり保育を利用される方は */
 const WISHED_FOR = /^〼*[をにへの]ご?(?:希望|利用|購入|参加|注文)(?:を?ご?希望)?(?:され|する|の方|者)/;
 
+/** A heading over one side of the notice's subject, which is no subject itself: ゲーム方法, 競技ルール. */
+const HOW_IT_GOES = /(?:方法|ルール|規則|内容|注意|事項|資格|条件|流れ)$/;
+
 /** How sure a phrase must be to count as what is due. */
 export const SURELY_PAPER = 4;
 export const LIKELY_PAPER = 3;
@@ -42,6 +45,8 @@ function weigh(statement: Statement, phrase: Phrase): number {
     return LIKELY_PAPER;
   if (NO_PAPER.test(name) || (NO_THING.test(name) && !isPaperwork(name)) || name.length < 2 || phrase.particle === '-')
     return 0;
+  // 結果ははがきでお知らせします
+  if (/^で(?:お知らせ|ご?連絡|通知)(?:いた)?します/.test(statement.span.text.slice(phrase.end))) return 0;
   // 積立金を除く残金, 証書を受け取ったお子さま
   if (/^〼*を(?:除く|含む|受け取った|入れる|書いた)/.test(statement.skeleton.slice(phrase.end))) return 0;
   if (isPaperwork(name) && (isObject || !ALSO_A_VERB.test(name))) {
@@ -69,8 +74,17 @@ export function paperIn(statement: Statement, least: number, stretch?: Stretch):
   const isListedBefore =
     phrases[first - 1]?.particle === 'の' && beyond?.particle === 'と' && (weights[first - 2] ?? 0) >= LIKELY_PAPER;
   while (isLinked(last)) last++;
+  // 同意書と、災害時の名簿
+  const isListedAfter =
+    phrases[last]?.particle === 'と' &&
+    phrases[last + 1]?.particle === 'の' &&
+    (weights[last + 2] ?? 0) >= LIKELY_PAPER;
   return join(
-    [...(isListedBefore ? [beyond] : []), ...phrases.slice(first, last + 1)].map((phrase) => nameAt(statement, phrase)),
+    [
+      ...(isListedBefore ? [beyond] : []),
+      ...phrases.slice(first, last + 1),
+      ...(isListedAfter ? phrases.slice(last + 2, last + 3) : []),
+    ].map((phrase) => nameAt(statement, phrase)),
     '・',
   );
 }
@@ -84,6 +98,12 @@ export function paperBefore(statement: Statement, notice: Notice): Span | null {
   return (
     open.map((each) => paperIn(each, each.line === statement.line ? LIKELY_PAPER : SURELY_PAPER)).find(Boolean) ?? null
   );
+}
+
+/** 5月9日締切。申込用紙をポストへ: the paper may follow its day. */
+function paperAfter(statement: Statement, notice: Notice): Span | null {
+  const next = notice.statements[statement.order + 1];
+  return next?.line === statement.line && !next.days.length ? paperIn(next, SURELY_PAPER) : null;
 }
 
 /** What the sentence offers to those who want it. */
@@ -102,6 +122,7 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
   const heading = subjectOf(section.heading);
   const action = stretchesOf(span.text, ACTION).map(({ start, end }) => slice(span, start, end))[0];
   const fee = statement.label?.field === 'fee' ? statement.label.span : null;
+  const feeAbove = notice.statements[statement.order - 1]?.label;
   const telling = [label, fee].filter((each) => each && !BARE_NAME.test(each.text));
   const headed = heading && isPaperwork(heading.text) ? heading : null;
   const name =
@@ -115,6 +136,9 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
       label,
       fee,
       action,
+      paperAfter(statement, notice),
+      statement.label?.field === 'deadline' ? tidy(statement.label.span) : null,
+      feeAbove?.field === 'fee' ? feeAbove.span : null,
     ].find((each) => each?.text) ?? NO_SPAN;
   const base = { kind: 'submit' as const, statement, borrowedName: !own.text, day: null, times: [], notes: [] };
   if (!BARE_NAME.test(name.text.replace(ASIDE, ''))) return { ...base, name };
@@ -123,7 +147,7 @@ export function deadlineNamed(ownWords: Span, labelWords: Span, statement: State
     heading &&
     (notice.isPeriodical || !notice.subject || (heading.text.length > 2 && !/\d/.test(heading.text))) &&
     !BARE_NAME.test(heading.text) &&
-    !(section.isSlip && notice.subject);
+    !(notice.subject && (section.isSlip || HOW_IT_GOES.test(heading.text)));
   const subject = wish ?? (isTellingHeading ? heading : (notice.subject ?? heading));
   const plain = /^(?:受付|募集)$/.test(name.text) ? withWord(name, '(申込)') : name;
   return subject?.text.includes(name.text || '\0')

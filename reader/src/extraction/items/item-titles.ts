@@ -1,3 +1,4 @@
+import { isEventName } from '../../language/events';
 import { isEnglish } from '../../language/phrases';
 import type { Finding } from '../finding';
 import { NO_SPAN, printed } from '../span';
@@ -23,9 +24,15 @@ function rainDateTitle({ name, parent, statement }: Finding): string {
   return `${event && `${event}の`}予備日(雨天${/順延|延期/.exec(text)?.[0] ?? '時'})`;
 }
 
+/** The strokes around ＼工作教室／ are often recognised as ヘ and く. */
+function undecorated(name: string): string {
+  const inner = /^[\\ヘへ] ?(.{3,}?) ?[/くノ]$/.exec(name)?.[1];
+  return inner && (name.endsWith('/') || (isEventName(inner) && !/[をに]/.test(inner))) ? inner : name;
+}
+
 function plainTitle({ kind, name, subject, statement }: Finding): string {
   const inEnglish = isEnglish(statement.line.paragraph.text);
-  const own = printed(name) || (kind === 'submit' ? (inEnglish ? 'deadline' : '締切') : '');
+  const own = undecorated(printed(name)) || (kind === 'submit' ? (inEnglish ? 'deadline' : '締切') : '');
   // A long subject loses its start, since a Japanese name ends in what it is.
   const about = printed(subject ?? NO_SPAN).slice(-Math.max(SHORTEST_SUBJECT, LONGEST_TITLE - own.length - 1));
   return [about, own].filter(Boolean).join(kind === 'submit' && !inEnglish ? 'の' : ' ');
