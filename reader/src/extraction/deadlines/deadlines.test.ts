@@ -48,7 +48,7 @@ test("an application is named after the notice's subject, not after the rules ab
     '2ゲームの合計で順位を決めます。',
     '10月9日(金)までに申し込んでください。',
   );
-  expect(inShort(reading)).toEqual([expect.stringMatching(/^submit 10-09 ボウリング大会の申/)]);
+  expect(inShort(reading)).toEqual(['submit 10-09 ボウリング大会の申し込み']);
 });
 
 test.each([

@@ -32,7 +32,10 @@ function undecorated(name: string): string {
 
 function plainTitle({ kind, name, subject, statement }: Finding): string {
   const inEnglish = isEnglish(statement.line.paragraph.text);
-  const own = undecorated(printed(name)) || (kind === 'submit' ? (inEnglish ? 'deadline' : '締切') : '');
+  // A name taken from the verb 申し込んで needs the noun's ending.
+  const own =
+    undecorated(printed(name)).replace(/申し込$/, '申し込み') ||
+    (kind === 'submit' ? (inEnglish ? 'deadline' : '締切') : '');
   // A long subject loses its start, since a Japanese name ends in what it is.
   const about = printed(subject ?? NO_SPAN).slice(-Math.max(SHORTEST_SUBJECT, LONGEST_TITLE - own.length - 1));
   return [about, own].filter(Boolean).join(kind === 'submit' && !inEnglish ? 'の' : ' ');
