@@ -20,7 +20,7 @@ export const DATE_LED = new RegExp(
 );
 /** The date is followed by a particle, so it is part of a sentence: 12日(金)までに. */
 export const DATE_IN_SENTENCE =
-  /^[\d〇一二三四五六七八九十月日/ ]+(?:\(.{1,3}\))? ?(?:まで|から|より|[にはのをでとがも、。,])/;
+  /^(?:[\d〇一二三四五六七八九十月日/ ]|がつ|にち)+(?:\(.{1,3}\))? ?(?!がつ|にち)(?:まで|から|より|[にはのをでとがも、。,])/;
 /** A line of the masthead, which ends in the day of issue. */
 export const DATELINE = /^[^、。]*(?:20\d\d|令和 ?\d+) ?[年./] ?\d{1,2} ?[月./] ?\d{1,2}日?$/;
 /** 持ち物:水筒, 年少…水あそび, Time: 9 am. */
@@ -39,7 +39,7 @@ export const HEADING =
   /^[^、。]*(?:について|に向けて|お知らせ|おしらせ|お願い|おねがい|ご案内|の予定|よてい|[方様]へ|[】〉》>])$|^([^\p{L}\p{N}]).*\1$/u;
 /** What cannot begin a line that is new. */
 export const OPEN_START =
-  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|[ぁ-ん]{1,2}。|\([月火水木金土日]\)|ました|ません|まで|です|ます|ください|\([^)]*\)[、・])/;
+  /^(?:[、。,)」』ーっゃゅょッャュョんを]|[にはがのでとへも][^ぁ-ん ]|[ぁ-ん]{1,2}。|\([月火水木金土日]\)|ました|ません|まで|です|ます|ください|ので、|こと、|か\?|\([^)]*\)[、・])/;
 /** A particle, though not the tail of a heading such as もってくるもの or 遠足について. */
 export const PARTICLE_END =
   /(?:[をにはがへやでとのてし]|から|より)(?<!もの|こと|まで|ついて|なし|ひと|かたへ|方へ|様へ|さまへ|さんへ|らし|から|より)$/;

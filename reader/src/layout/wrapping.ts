@@ -93,7 +93,12 @@ const SIGNS: [joins: boolean, applies: (at: Break) => boolean][] = [
   ],
   [
     false,
-    ({ head, next, before, hanging }) => startsEntry(next) && (startsEntry(head) || hanging || !marks.isProse(before)),
+    ({ head, last, next, before, hanging }) =>
+      startsEntry(next) &&
+      (startsEntry(head) ||
+        hanging ||
+        !marks.isProse(before) ||
+        (before.endsWith('。') && !isPunctuated(next.text) && next.box.width < 0.8 * last.box.width)),
   ],
   [false, ({ first, last }) => first && (marks.HEADING.test(last.text) || marks.headsList(last.text))],
   // 水筒、タオル／予約は15日まで
