@@ -192,13 +192,12 @@ test('a pinned notice opens with its pages in airplane mode, though this phone n
   const father = await openPhone({ baseURL: network.url });
   await father.joinFamily(mother.family);
   await father.page.waitForFunction(() => navigator.serviceWorker.controller);
+  const fetched = [];
+  father.page.on('requestfinished', (request) => fetched.push(request.url()));
   const { id, pages } = await mother.addNotice([fixture('notices/excursion-two-pages.pdf')]);
-  const fetched = pages.map((each) =>
-    father.page.waitForEvent('requestfinished', (request) => request.url().includes(`${each.id}/image?size=full`)),
-  );
   await mother.page.goto(`/notice/${id}`);
   await button(mother.page, 'Pin').click();
-  await Promise.all(fetched);
+  for (const each of pages) await expect.poll(() => fetched.join()).toContain(`${each.id}/image?size=full`);
   await expect(father.page.getByRole('checkbox', { name: /参加票/ })).toBeVisible();
 
   await network.airplaneMode(father.context, true);

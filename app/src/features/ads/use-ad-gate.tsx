@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { leaveForLater } from '../../data/problem';
 import { useCaptures } from '../../data/react/capture-hooks';
-import { useConnection, useSession } from '../../data/react/session-hooks';
+import { useEngine } from '../../data/react/DataProvider';
+import { useConnection } from '../../data/react/session-hooks';
 import { AdSheet } from './AdSheet';
 
 interface AdGate {
@@ -12,18 +14,24 @@ interface AdGate {
 
 /** Asks before a single notice is added. The server has the last word: what it refuses waits under `AdPrompt`. */
 export function useAdGate(): AdGate {
-  const { allowance } = useSession();
+  const { session, identity } = useEngine();
   const { online } = useConnection();
   const [asking, setAsking] = useState<{ answer(rewarded: boolean): void } | null>(null);
   // A credit goes to the sheet that has waited longest, so behind others this one joins their prompt instead.
   const othersWait = useCaptures().some(({ state }) => state === 'adRequired');
-  const usedUp = online && !othersWait && allowance !== null && allowance.freeLeft + allowance.adCredits <= 0;
+  const usedUp = async (): Promise<boolean> => {
+    if (!online || othersWait || !identity.store.getState().allowance) return false;
+    // Another of the user's devices, or a new day, may have changed it.
+    await session.refreshMe().catch(leaveForLater);
+    const { allowance } = identity.store.getState();
+    return allowance !== null && allowance.freeLeft + allowance.adCredits <= 0;
+  };
   const end = (rewarded: boolean): void => {
     setAsking(null);
     asking?.answer(rewarded);
   };
   return {
-    pass: () => (usedUp ? new Promise((answer) => setAsking({ answer })) : Promise.resolve(true)),
+    pass: async () => !(await usedUp()) || new Promise((answer) => setAsking({ answer })),
     sheet: asking && <AdSheet onEnd={end} />,
   };
 }
