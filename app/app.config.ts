@@ -66,7 +66,7 @@ export default {
   },
   web: { output: 'single', bundler: 'metro' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-camera', { cameraPermission: PURPOSES.camera, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

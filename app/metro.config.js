@@ -7,8 +7,9 @@ const config = getDefaultConfig(__dirname);
 config.maxWorkers = Math.min(2, availableParallelism());
 
 // A module runs when it is first used, so a start pays only for what the first screen needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// On the web, Babel turns the imports into requires: see babel.config.js.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
 });
 
 // zod's index brings its messages in some sixty languages, and the app words every error itself.

@@ -21,6 +21,7 @@
         overflow: hidden;
         background: #faf7f2;
         --focus: #23488a;
+        --pressed: rgba(35, 72, 138, 0.09);
         /* Japanese breaks between phrases, and never before 。 or a small kana. */
         word-break: auto-phrase;
         line-break: strict;
@@ -43,10 +44,91 @@
       #root {
         display: flex;
       }
+      /* The elements of src/ui, as React Native has them. With :where, any style of the app overrides these. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      :where(.box) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.words) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .few-lines) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.few-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+      }
+      .strokes {
+        flex-shrink: 0;
+        fill: none;
+        stroke: currentColor;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+      }
+      :where(.touchable) {
+        background: none;
+        text-align: start;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .touchable:active {
+        opacity: 0.75;
+      }
+      .touchable:disabled {
+        opacity: 0.45;
+        cursor: default;
+      }
+      .tinted:enabled:active {
+        background-color: var(--pressed);
+      }
+      @media (hover: hover) {
+        .tinted:enabled:hover {
+          background-color: var(--pressed);
+        }
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        .landing {
+          animation: land 180ms cubic-bezier(0.33, 1, 0.68, 1);
+        }
+      }
+      @keyframes land {
+        from {
+          transform: scale(1.4);
+        }
+      }
+      .scroller {
+        flex: 1;
+        overflow: hidden auto;
+        will-change: scroll-position;
+      }
+      .gap {
+        overflow-anchor: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #161513;
           --focus: #a3c0f2;
+          --pressed: rgba(163, 192, 242, 0.12);
         }
       }
     </style>

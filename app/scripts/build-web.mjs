@@ -1,6 +1,6 @@
 // Builds the folder that the server serves at `/`: node scripts/build-web.mjs [FOLDER]
 import { createHash } from 'node:crypto';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative, resolve, sep } from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
@@ -15,6 +15,16 @@ async function drawIcons(folder) {
   for (const size of [180, 192, 512]) await draw('icon.png', size).toFile(join(folder, `${size}.png`));
   await draw('icon.png', 512).toFile(join(folder, 'maskable.png'));
   await draw('notification-icon.png', 96).toFile(join(folder, 'badge.png'));
+}
+
+/** See src/platform/shared-code.web.ts. */
+async function leaveSharedCodeForLater(page) {
+  const script = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  const html = await readFile(page, 'utf8');
+  const [, path] = html.match(script) ?? [];
+  if (!path) throw new Error('Expo no longer names its common chunk as this script expects');
+  const address = `<meta name="shared-code" content="${path}" />`;
+  await writeFile(page, html.replace(script, '').replace('</head>', `${address}</head>`));
 }
 
 /** The worker's bytes change with any file's, which is how a browser learns of an update. */
@@ -40,6 +50,7 @@ const staging = await mkdtemp(join(APP, '.expo', 'web-'));
 try {
   expo(['export', '--platform', 'web', '--output-dir', staging]);
   await rm(join(staging, 'metadata.json'), { force: true });
+  await leaveSharedCodeForLater(join(staging, 'index.html'));
   await drawIcons(join(staging, 'icons'));
   await buildServiceWorker(staging);
   for (const name of await readdir(staging)) await rm(join(target, name), { recursive: true, force: true });

@@ -1,7 +1,7 @@
 import { defineStrings } from './strings';
 
 /** Words that many screens share. */
-export const common = defineStrings('common', {
+export const common = defineStrings({
   appName: { en: 'Otayori', ja: 'おたより' },
   add: { en: 'Add', ja: '追加' },
   back: { en: 'Back', ja: '戻る' },

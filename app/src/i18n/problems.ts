@@ -139,4 +139,4 @@ const PROBLEMS: Record<WordedCode, { en: string; ja: string }> = {
 };
 
 /** A sentence for every code that the server, the reader or the device can give. */
-export const problemText: (code: WordedCode) => string = defineStrings('problems', PROBLEMS);
+export const problemText: (code: WordedCode) => string = defineStrings(PROBLEMS);

@@ -5,7 +5,7 @@ import { defineStrings, language } from './strings';
 
 // core's words, in the device's language.
 
-const t = defineStrings('wording', {
+const t = defineStrings({
   withYear: { en: '{{date}}/{{year}}', ja: '{{year}}/{{date}}' },
   longDate: { en: '{{weekday}}, {{month}} {{day}}', ja: '{{month}}{{day}}日({{weekday}})' },
   monthOfYear: { en: '{{month}} {{year}}', ja: '{{year}}年 {{month}}' },

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { leaveForLater } from '../data/problem';
+import { loadSharedCode } from './shared-code';
 
 // Expo Router's own lazy routes would fetch three layouts and Home one after another, and React holds each of them
 // back by up to 300 ms. So the way to Home is in the first bundle, and the other screens load without suspending.
@@ -20,6 +21,7 @@ const LEADS_TO: Record<string, string> = {
 function screenOnDemand(key: string): { default: ComponentType; load(): Promise<void> } {
   let loaded: ComponentType | undefined;
   async function load(): Promise<void> {
+    await loadSharedCode();
     loaded = (await onDemand<Promise<{ default: ComponentType }>>(key)).default;
   }
   return {

@@ -25,7 +25,7 @@ export function openStorage(): Storage {
       // On the bare transaction: a promise for each of a first pull's rows costs as much as storing it.
       for (const table of clear) tx.objectStore(table).clear();
       for (const { table, key } of remove) tx.objectStore(table).delete(key);
-      for (const { table, ...record } of put) tx.objectStore(table).put(record);
+      for (const { table, key, json, until } of put) tx.objectStore(table).put({ key, json, until });
     }
     await done;
     return allowed;

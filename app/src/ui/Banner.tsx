@@ -1,10 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import X from 'lucide-react-native/icons/x';
+import * as CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
+import * as X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { common } from '../i18n/common';
 import { problemText, type WordedCode } from '../i18n/problems';
 import { Button, IconButton } from './Button';
+import { Box } from './elements';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './ThemeProvider';
@@ -30,18 +31,18 @@ export function Banner({ message, tone = 'accent', icon, action, onDismiss }: Ba
     if (failed) AccessibilityInfo.announceForAccessibility(message);
   }, [failed, message]);
   return (
-    <View role={failed ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
-      <View style={styles.body}>
-        <View style={[styles.words, quiet && styles.flush, largeText && styles.wholeLine]}>
+    <Box role={failed ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
+      <Box style={styles.body}>
+        <Box style={[styles.words, quiet && styles.flush, largeText && styles.wholeLine]}>
           {glyph && !largeText && <Icon glyph={glyph} tone={tone} size={18} />}
           <Text variant="caption" tone={quiet ? tone : 'ink'}>
             {message}
           </Text>
-        </View>
+        </Box>
         {action && <Button variant={quiet ? 'link' : 'quiet'} {...action} />}
-      </View>
+      </Box>
       {onDismiss && <IconButton icon={X} label={common('dismiss')} tone="pencil" onPress={onDismiss} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Stamp } from './Stamp';
 import { themedStyles } from './ThemeProvider';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function Checkbox({ label, checked, onChange, stampedBy }: CheckboxProps)
   };
   return (
     <Touchable role="checkbox" aria-checked={checked} aria-label={label} onPress={toggle} style={styles.target}>
-      {checked ? <Stamp name={stampedBy} fresh={pressed} /> : <View style={styles.ring} />}
+      {checked ? <Stamp name={stampedBy} fresh={pressed} /> : <Box style={styles.ring} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
+import * as Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from './elements';
 import { type Glyph, Icon } from './Icon';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -36,13 +37,13 @@ export function Chip({ label, onPress, selected, radio, colour, icon, fullLabel 
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <Box style={[styles.chip, selected && styles.selected]}>
         {glyph && <Icon glyph={glyph} tone={tone} size={14} />}
-        {!glyph && colour && <View style={[styles.swatch, { backgroundColor: colour }]} />}
+        {!glyph && colour && <Box style={[styles.swatch, { backgroundColor: colour }]} />}
         <Text variant="label" tone={tone}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -60,11 +61,11 @@ export function ChipGroup({ label, children, radio, scroll }: ChipGroupProps): R
   const group = { role: radio ? 'radiogroup' : 'group', 'aria-label': label } as const;
   if (!scroll) return <Inline {...group}>{children}</Inline>;
   return (
-    <View {...group}>
+    <Box {...group}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from '@otayori/core/dates';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import * as CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import { common } from '../i18n/common';
 import { shortDate } from '../i18n/wording';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Box, Circle, G, Path, Rect, Svg } from './elements';
 import { useTheme } from './ThemeProvider';
 
 /** はなまる: the spiral in a ring of petals with which a teacher says "well done". */
@@ -13,7 +12,7 @@ export type DrawingName = 'notice' | 'wellDone' | 'search';
 export function Drawing({ name, size = 148 }: { name: DrawingName; size?: number }): ReactNode {
   const { colours } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 148 148" fill="none" strokeLinecap="round" strokeLinejoin="round">
         <G transform="rotate(7 74 74)">
           <Rect x={38} y={16} width={82} height={112} rx={2} fill={colours.cover} stroke={colours.edge} />
@@ -43,6 +42,6 @@ export function Drawing({ name, size = 148 }: { name: DrawingName; size?: number
           </G>
         )}
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import * as CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { announce } from './announce';

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Words } from './elements';
 import { Text, type TextProps } from './Text';
 import { themedStyles } from './ThemeProvider';
 
@@ -17,9 +17,9 @@ export function Highlighted({ text, ranges, ...rest }: HighlightedProps): ReactN
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
-          <NativeText testID="highlight" style={styles.match}>
+          <Words testID="highlight" style={styles.match}>
             {text.slice(start, end)}
-          </NativeText>
+          </Words>
         </Fragment>
       ))}
       {text.slice(ranges.at(-1)?.end ?? 0)}

@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { Glyph } from './element-props';
+import { Strokes } from './elements';
 import { useTheme } from './ThemeProvider';
 import type { Tone } from './theme';
 
-/** Import each from `lucide-react-native/icons/<name>`: the package's index would bundle them all. */
-export type Glyph = LucideIcon;
+export type { Glyph };
 
 interface IconProps {
   glyph: Glyph;
@@ -15,11 +14,8 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ glyph: Drawing, tone = 'ink', size = 22, label }: IconProps): ReactNode {
+export function Icon({ glyph, tone = 'ink', size = 22, label }: IconProps): ReactNode {
   const { colours, fontScale } = useTheme();
-  return (
-    <View {...(label ? { role: 'img', accessible: true, 'aria-label': label } : { 'aria-hidden': true })}>
-      <Drawing color={colours[tone]} size={size * Math.min(fontScale, 1.3)} strokeWidth={1.75} />
-    </View>
-  );
+  const scaled = size * Math.min(fontScale, 1.3);
+  return <Strokes glyph={glyph} colour={colours[tone]} size={scaled} strokeWidth={1.75} label={label} />;
 }

@@ -1,7 +1,7 @@
 import type { ItemKind } from '@otayori/core/wire/reading';
-import Backpack from 'lucide-react-native/icons/backpack';
-import FilePen from 'lucide-react-native/icons/file-pen-line';
-import Flag from 'lucide-react-native/icons/flag';
+import * as Backpack from 'lucide-react-native/icons/backpack';
+import * as FilePen from 'lucide-react-native/icons/file-pen-line';
+import * as Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { kindName } from '../i18n/wording';
 import type { Glyph } from './Icon';

@@ -1,11 +1,11 @@
 import { addDays, addMonths, type CalendarDate, partsOf, weekdayOf } from '@otayori/core/dates';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import * as ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import * as ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { common } from '../i18n/common';
 import { longDate, monthName, weekdayName } from '../i18n/wording';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { themedStyles } from './ThemeProvider';
 import { Touchable } from './Touchable';
@@ -59,7 +59,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
         onPress={() => onSelect(date)}
         style={[styles.day, !contentOf && styles.bare]}
       >
-        <View style={[styles.numeral, date === today && styles.today, date === selected && styles.selected]}>
+        <Box style={[styles.numeral, date === today && styles.today, date === selected && styles.selected]}>
           <Text
             variant={inMonth ? 'heading' : 'caption'}
             tone={date === selected ? 'onAccent' : tone}
@@ -67,22 +67,22 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
           >
             {partsOf(date).day}
           </Text>
-        </View>
-        {content && <View style={[styles.content, { height: contentHeight }]}>{content.drawing}</View>}
+        </Box>
+        {content && <Box style={[styles.content, { height: contentHeight }]}>{content.drawing}</Box>}
       </Touchable>
     );
   };
 
   return (
-    <View>
-      <View style={styles.turner}>
+    <Box>
+      <Box style={styles.turner}>
         <IconButton icon={ChevronLeft} label={common('previousMonth')} onPress={() => onMonth(addMonths(month, -1))} />
         <Text variant="heading" centred aria-live="polite">
           {monthName(month)}
         </Text>
         <IconButton icon={ChevronRight} label={common('nextMonth')} onPress={() => onMonth(addMonths(month, 1))} />
-      </View>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
+      </Box>
+      <Box aria-hidden style={[styles.week, styles.weekdays]}>
         {WEEK.map((weekday) => (
           <Text
             key={weekday}
@@ -95,13 +95,13 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
             {weekdayName(weekday)}
           </Text>
         ))}
-      </View>
+      </Box>
       {WEEK.slice(0, GRID_DAYS / 7).map((week) => (
-        <View key={week} style={styles.week}>
+        <Box key={week} style={styles.week}>
           {WEEK.map((weekday) => dayAt(addDays(start, week * 7 + weekday)))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

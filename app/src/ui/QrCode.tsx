@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Rect, Svg } from './elements';
 import { LIGHT } from './theme';
 
 const SIDE = 196;

@@ -1,6 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import * as ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './ThemeProvider';
@@ -29,29 +29,29 @@ export function Row({ label, detail, icon, leading, trailing, onPress, chevron, 
     <>
       {leading}
       {icon && !largeText && <Icon glyph={icon} tone={danger ? 'red' : onPress ? 'accent' : 'pencil'} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text tone={danger ? 'red' : 'ink'}>{label}</Text>
         {detail ? (
           <Text variant="caption" tone="pencil">
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {chevron && <Icon glyph={ChevronRight} tone="pencil" size={18} />}
     </>
   );
   const main = [styles.main, largeText && styles.wholeLine];
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View style={main}>{content}</View>
+        <Box style={main}>{content}</Box>
       )}
       {trailing}
-    </View>
+    </Box>
   );
 }
 

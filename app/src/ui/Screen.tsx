@@ -1,4 +1,4 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import * as ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { KeyboardAvoidingView, type Text as NativeText, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

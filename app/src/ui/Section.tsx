@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Text } from './Text';
 import { themedStyles } from './ThemeProvider';
 import { SPACE, type Tone } from './theme';
@@ -15,21 +15,21 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, tone, aside }: SectionHeadingProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text variant="heading" level={2} tone={tone}>
         {title}
       </Text>
       {aside}
-    </View>
+    </Box>
   );
 }
 
 export function Section({ children, ...heading }: SectionHeadingProps & { children: ReactNode }): ReactNode {
   return (
-    <View>
+    <Box>
       <SectionHeading {...heading} />
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
+import * as Check from 'lucide-react-native/icons/check';
+import * as Copy from 'lucide-react-native/icons/copy';
+import * as Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { common } from '../i18n/common';
 import { copyText } from '../platform/clipboard';

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import * as X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { common } from '../i18n/common';

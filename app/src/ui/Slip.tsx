@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles } from './ThemeProvider';
@@ -9,9 +9,9 @@ import { CORNER, SPACE } from './theme';
 export function Slip({ label, colour }: { label: string; colour: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.slip, styles.edged, { borderLeftColor: colour, backgroundColor: `${colour}26` }]}>
+    <Box style={[styles.slip, styles.edged, { borderLeftColor: colour, backgroundColor: `${colour}26` }]}>
       <Text variant="caption">{label}</Text>
-    </View>
+    </Box>
   );
 }
 
@@ -19,7 +19,7 @@ export function Slip({ label, colour }: { label: string; colour: string }): Reac
 export function Swatch({ colour }: { colour: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View
+    <Box
       style={[styles.slip, styles.edged, styles.blank, { borderLeftColor: colour, backgroundColor: `${colour}55` }]}
     />
   );
@@ -35,12 +35,12 @@ interface MarkProps {
 export function Mark({ label, tone = 'pencil', icon }: MarkProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.slip, styles[tone]]}>
+    <Box style={[styles.slip, styles[tone]]}>
       {icon && <Icon glyph={icon} tone={tone} size={15} />}
       <Text variant="label" tone={tone}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

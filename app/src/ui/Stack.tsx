@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { BoxProps } from './element-props';
+import { Box } from './elements';
 import { SPACE } from './theme';
 
-interface SpacedProps extends ViewProps {
+interface SpacedProps extends BoxProps {
   gap?: keyof typeof SPACE;
 }
 
 /** Children one under another. */
 export function Stack({ gap = 'l', style, ...rest }: SpacedProps): ReactNode {
-  return <View style={[{ gap: SPACE[gap] }, style]} {...rest} />;
+  return <Box style={[{ gap: SPACE[gap] }, style]} {...rest} />;
 }
 
 /** Children side by side, running on to the next line where they do not fit. */
 export function Inline({ gap = 's', style, ...rest }: SpacedProps): ReactNode {
-  return <View style={[styles.inline, { columnGap: SPACE[gap] }, style]} {...rest} />;
+  return <Box style={[styles.inline, { columnGap: SPACE[gap] }, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
+import * as Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { Box } from './elements';
 import { Icon } from './Icon';
+import { Landing } from './Landing';
 import { Text } from './Text';
 import { themedStyles } from './ThemeProvider';
-import { useEntrance } from './use-entrance';
 
 interface StampProps {
   /** Whose stamp it is. Without a name it shows a tick. */
@@ -17,21 +17,19 @@ interface StampProps {
 /** A 認印: the initial in a red ring, a little askew. */
 export function Stamp({ name, fresh = false, small }: StampProps): ReactNode {
   const styles = useStyles();
-  const scale = useEntrance(fresh).interpolate({ inputRange: [0, 1], outputRange: [1.4, 1] });
   const [initial] = name ?? '';
   return (
-    <Animated.View
-      aria-hidden
-      style={[styles.ring, small && styles.small, { transform: [{ rotate: '-10deg' }, { scale }] }]}
-    >
-      {initial ? (
-        <Text variant={small ? 'tiny' : 'heading'} tone="red" maxScale={1}>
-          {initial.toUpperCase()}
-        </Text>
-      ) : (
-        <Icon glyph={Check} tone="red" size={small ? 12 : 18} />
-      )}
-    </Animated.View>
+    <Landing fresh={fresh}>
+      <Box aria-hidden style={[styles.ring, small && styles.small]}>
+        {initial ? (
+          <Text variant={small ? 'tiny' : 'heading'} tone="red" maxScale={1}>
+            {initial.toUpperCase()}
+          </Text>
+        ) : (
+          <Icon glyph={Check} tone="red" size={small ? 12 : 18} />
+        )}
+      </Box>
+    </Landing>
   );
 }
 
@@ -44,6 +42,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: 17,
     borderWidth: 2,
     borderColor: colours.red,
+    transform: [{ rotate: '-10deg' }],
   },
   small: { width: 24, height: 24, borderWidth: 1.5 },
 }));

@@ -1,5 +1,7 @@
-import type { ReactNode, Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import type { WordsProps } from './element-props';
+import { Words } from './elements';
 import { themedStyles } from './ThemeProvider';
 import type { Tone } from './theme';
 import { GOTHIC, MINCHO, textSize } from './typography';
@@ -26,30 +28,18 @@ const variants = StyleSheet.create(
   Object.fromEntries(Object.keys(TYPE).map((name) => [name, { flexShrink: 1, ...typeStyle(name as Variant) }])),
 );
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<WordsProps, 'maxFontSizeMultiplier'> {
   variant?: Variant;
   tone?: Tone;
-  /** Makes it a heading of this level for screen readers. */
-  level?: 1 | 2 | 3;
   /** Only for text in a grid of fixed size whose content can be read at full size elsewhere. */
   maxScale?: number;
   centred?: boolean;
-  ref?: Ref<NativeText>;
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'ink',
-  level,
-  maxScale,
-  centred,
-  style,
-  ...rest
-}: TextProps): ReactNode {
+export function Text({ variant = 'body', tone = 'ink', maxScale, centred, style, ...rest }: TextProps): ReactNode {
   const styles = useStyles();
   return (
-    <NativeText
-      {...(level && { role: 'heading', 'aria-level': level })}
+    <Words
       maxFontSizeMultiplier={maxScale}
       style={[
         maxScale ? typeStyle(variant, maxScale) : variants[variant],

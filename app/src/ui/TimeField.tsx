@@ -1,5 +1,5 @@
 import { type WallTime, wallTime } from '@otayori/core/dates';
-import Clock from 'lucide-react-native/icons/clock';
+import * as Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { common } from '../i18n/common';
 import { shortTime } from '../i18n/wording';

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './elements';
 import { Text } from './Text';
 import { themedStyles } from './ThemeProvider';
 import { Touchable } from './Touchable';
@@ -39,9 +40,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <Box role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
         {toast && (
-          <View style={styles.toast}>
+          <Box style={styles.toast}>
             <Text variant="label" style={[styles.words, styles.message]}>
               {toast.message}
             </Text>
@@ -52,9 +53,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
                 </Text>
               </Touchable>
             )}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </ToastContext>
   );
 }

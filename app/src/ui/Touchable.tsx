@@ -1,37 +1,23 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native';
+import type { TouchableProps } from './element-props';
 import { themedStyles } from './ThemeProvider';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  /** For a control with a ground of its own, which a tint would replace. */
-  filled?: boolean;
-}
-
-/** Whatever can be pressed: it shows the press, and answers the keyboard. */
+/** Whatever can be pressed. It shows the press. */
 export function Touchable({ role = 'button', style, filled, onPress, disabled, ...rest }: TouchableProps): ReactNode {
   const styles = useStyles();
-  // react-native-web lets the space bar press buttons only.
-  const spaceBar = role !== 'button' && {
-    onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
-      if (event.nativeEvent.key !== ' ' || disabled) return;
-      event.preventDefault();
-      onPress();
-    },
-  };
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      aria-selected={rest['aria-current'] === 'page' || undefined}
       onPress={() => onPress()}
-      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+      style={({ pressed }) => [
         style,
-        (pressed || hovered) && !filled && styles.tinted,
+        pressed && !filled && styles.tinted,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...spaceBar}
       {...rest}
     />
   );

@@ -5,7 +5,7 @@ import { patchedItem } from '../apply';
 import { calendarOf } from './calendar';
 import { bagsOn } from './day';
 import { entriesOf, tickPatch } from './entries';
-import { groupOf, nestThings } from './groups';
+import { groupEntries, nestThings } from './groups';
 import { acceptMove, findMoves, postpone } from './moves';
 import { planReminders } from './reminders';
 
@@ -28,7 +28,7 @@ test.each([
   ['bring', null, null, 'noDate'],
 ])('on 10 May, an item of kind %s from %s to %s stands under %s', (kind, date, endDate, group) => {
   const [entry] = entriesOf([on(date, { kind, endDate })], home);
-  expect(groupOf(entry, '2026-05-10')).toBe(group);
+  expect(groupEntries([entry], '2026-05-10')[0]?.group ?? null).toBe(group);
 });
 
 test("other grades' rows and routine entries are folded, but never a deadline or a closure", () => {

@@ -7,20 +7,24 @@ export type Group = (typeof GROUPS)[number];
 /** A forgotten thing can still be brought for a few days. */
 export const BRING_LINGERS_DAYS = 3;
 
-/** Where on Home an entry stands, ticked or not; null once it has left. A deadline never leaves by itself. */
-export function groupOf(entry: Entry, today: CalendarDate): Group | null {
-  const lastDay = lastDayOf(entry);
-  if (!entry.date || !lastDay) return 'noDate';
-  if (entry.date > today) return entry.date <= addDays(today, 7) ? 'thisWeek' : 'later';
-  if (lastDay >= today) return 'today';
-  if (entry.item.kind === 'submit') return 'overdue';
-  return entry.item.kind === 'bring' && addDays(lastDay, BRING_LINGERS_DAYS) >= today ? 'overdue' : null;
+/** Says where on Home an entry stands, ticked or not; null once it has left. A deadline never leaves by itself. */
+function groupsOn(today: CalendarDate): (entry: Entry) => Group | null {
+  const [weekEnd, lingersFrom] = [addDays(today, 7), addDays(today, -BRING_LINGERS_DAYS)];
+  return (entry) => {
+    const lastDay = lastDayOf(entry);
+    if (!entry.date || !lastDay) return 'noDate';
+    if (entry.date > today) return entry.date <= weekEnd ? 'thisWeek' : 'later';
+    if (lastDay >= today) return 'today';
+    if (entry.item.kind === 'submit') return 'overdue';
+    return entry.item.kind === 'bring' && lastDay >= lingersFrom ? 'overdue' : null;
+  };
 }
 
 /** The groups that have entries, each in order. The caller chooses whether ticked entries are among them. */
 export function groupEntries(entries: Entry[], today: CalendarDate): { group: Group; entries: Entry[] }[] {
   const byGroup = new Map<Group | null, Entry[]>(GROUPS.map((group) => [group, []]));
-  for (const entry of entries) byGroup.get(groupOf(entry, today))?.push(entry);
+  const groupOf = groupsOn(today);
+  for (const entry of entries) byGroup.get(groupOf(entry))?.push(entry);
   return GROUPS.map((group) => ({ group, entries: (byGroup.get(group) ?? []).sort(compareEntries) })).filter(
     (section) => section.entries.length,
   );
@@ -33,13 +37,14 @@ export interface NestedEntry {
 
 /** Puts each thing to bring under its event, where that event is in the list for the same child and day. */
 export function nestThings(entries: Entry[]): NestedEntry[] {
-  const keyOf = (itemId: string | null, { child, date }: Entry): string => `${itemId}/${child?.id}/${date}`;
+  const keyOf = (itemId: string, { child, date }: Entry): string => `${itemId}/${child?.id}/${date}`;
   const rows = entries.map((entry): NestedEntry => ({ entry, things: [] }));
   const events = new Map(
     rows.filter(({ entry }) => entry.item.kind === 'event').map((row) => [keyOf(row.entry.item.id, row.entry), row]),
   );
   return rows.filter(({ entry }) => {
-    const event = entry.item.kind === 'bring' ? events.get(keyOf(entry.item.parentId, entry)) : undefined;
+    const { kind, parentId } = entry.item;
+    const event = kind === 'bring' && parentId ? events.get(keyOf(parentId, entry)) : undefined;
     event?.things.push(entry);
     return !event;
   });

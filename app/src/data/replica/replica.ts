@@ -2,6 +2,7 @@ import { addDays } from '@otayori/core/dates';
 import type { Changes } from '@otayori/core/wire/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Platform, StoredRecord, Table } from '../ports';
+import { leaveForLater } from '../problem';
 import { CURRENT_DAYS } from './rows';
 import { ShownRows } from './shown-rows';
 import {
@@ -96,19 +97,26 @@ export class Replica {
     if (generation === this.generation) this.takeTexts(records);
   }
 
-  /** Asks for pages until there are no more. */
+  /** Asks for pages until there are no more. Each is on its way while the one before it is stored. */
   async pull(fetchPage: (cursor: string | undefined) => Promise<Changes>): Promise<void> {
     const { storage, tabs } = this.platform;
+    let ahead: Promise<Changes> | undefined;
     for (let more = true; more; ) {
       const { position: last, generation } = this;
-      const page = await fetchPage(last?.cursor);
+      const page = await (ahead ?? fetchPage(last?.cursor));
+      ahead = undefined;
       const overtaken = (): boolean => generation !== this.generation || last !== this.position;
       if (overtaken()) continue;
       if (page.cursor === last?.cursor && !page.reset) return;
       const pulled = { from: last?.cursor, page };
-      if (await storePage(storage, last, page)) {
+      const next = page.more ? fetchPage(page.cursor) : undefined;
+      next?.catch(leaveForLater);
+      if (await storePage(storage, last, page, this.since)) {
         tabs.tell({ pulled });
-        if (!overtaken()) this.take(page);
+        if (!overtaken()) {
+          this.take(page);
+          ahead = next;
+        }
         more = page.more;
       } else {
         await this.follow(pulled);

@@ -59,13 +59,19 @@ export function rowsOf({ notices, items, tags, children }: Changes): RowLists {
 }
 
 /** Writes nothing if another tab, or a background pull, has moved the stored replica on from `last`. */
-export function storePage(storage: Storage, last: Position | undefined, page: Changes): Promise<boolean> {
+export function storePage(
+  storage: Storage,
+  last: Position | undefined,
+  page: Changes,
+  currentSince: string,
+): Promise<boolean> {
   const { notices, items, tags, children } = rowsOf(page);
   const record = (table: Table, row: { id: string }, until?: string): StoredRecord & { table: Table } => ({
     table,
     key: row.id,
     json: JSON.stringify(row),
-    until,
+    // No start will ask for an earlier day, and an entry in the index costs as much as the row.
+    until: until !== undefined && until >= currentSince ? until : undefined,
   });
   return storage.write({
     onlyIf: { key: POSITION, json: last && JSON.stringify(last) },

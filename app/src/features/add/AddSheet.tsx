@@ -1,11 +1,11 @@
 import { LIMITS } from '@otayori/core/limits';
 import { router, useIsFocused } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Images from 'lucide-react-native/icons/images';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Repeat from 'lucide-react-native/icons/repeat';
+import * as Camera from 'lucide-react-native/icons/camera';
+import * as ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import * as FileUp from 'lucide-react-native/icons/file-up';
+import * as Images from 'lucide-react-native/icons/images';
+import * as PencilLine from 'lucide-react-native/icons/pencil-line';
+import * as Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { PickedFile } from '../../data/ports';

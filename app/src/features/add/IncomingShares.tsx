@@ -2,9 +2,13 @@ import { type Href, router, usePathname } from 'expo-router';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { newId } from '../../data/ids';
 import { useIncoming } from '../../platform/incoming';
+import { loadSharedCode } from '../../platform/shared-code';
 import type { Arrival } from './Intake';
 
-const Intake = lazy(async () => ({ default: (await import('./Intake')).Intake }));
+const Intake = lazy(async () => {
+  await loadSharedCode();
+  return { default: (await import('./Intake')).Intake };
+});
 
 /** Adds what comes from the share sheet, a drop or a paste, one arrival after another. */
 export function IncomingShares(): ReactNode {

@@ -1,4 +1,4 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import * as ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { type ReactNode, useState } from 'react';
 import { refusalOf, textFile } from '../../data/captures/intake';
 import type { PickedFile } from '../../data/ports';

@@ -1,4 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
+import * as FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { PickedFile } from '../../data/ports';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@otayori/core/limits';
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('add', {
+export const t = defineStrings({
   takePhoto: { en: 'Take photo', ja: '写真を撮る' },
   choosePhotos: { en: 'Choose from photos/screenshots', ja: '写真・スクリーンショットから選ぶ' },
   importPdf: { en: 'Import PDF', ja: 'PDFを取り込む' },

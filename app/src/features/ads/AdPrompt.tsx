@@ -1,4 +1,4 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import * as Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useState } from 'react';
 import { useCaptures } from '../../data/react/capture-hooks';
 import { Banner } from '../../ui/Banner';

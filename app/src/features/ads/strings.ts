@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 
 const FREE = LIMITS.freeNoticesPerDay;
 
-export const t = defineStrings('ads', {
+export const t = defineStrings({
   title: { en: 'One short ad', ja: '短い広告をひとつ' },
   ask: {
     en: `You have added today’s ${FREE} free notices. Watch an ad to add this one.`,

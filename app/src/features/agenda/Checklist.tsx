@@ -1,7 +1,7 @@
 import type { Entry } from '@otayori/core/agenda/entries';
 import { memo, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { kindName, yen } from '../../i18n/wording';
+import { Box } from '../../ui/elements';
 import { Mark } from '../../ui/Slip';
 import { Stamp } from '../../ui/Stamp';
 import { Text } from '../../ui/Text';
@@ -32,13 +32,13 @@ function Tickable({ entry }: { entry: Entry }): ReactNode {
       onPress={() => onChange(!checked)}
       style={styles.thing}
     >
-      {checked ? <Stamp small name={stampedBy} fresh={!wasChecked} /> : <View style={styles.ring} />}
-      <View style={styles.words}>
+      {checked ? <Stamp small name={stampedBy} fresh={!wasChecked} /> : <Box style={styles.ring} />}
+      <Box style={styles.words}>
         <Text tone={checked ? 'pencil' : 'ink'} style={checked && styles.struck}>
           {title}
         </Text>
         {note ? <Mark label={note} /> : null}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -49,11 +49,11 @@ const Thing = memo(Tickable, (before, after) => sameEntry(before.entry, after.en
 export function Checklist({ entries }: { entries: Entry[] }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {entries.map((entry) => (
         <Thing key={entry.key} entry={entry} />
       ))}
-    </View>
+    </Box>
   );
 }
 

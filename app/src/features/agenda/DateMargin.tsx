@@ -1,7 +1,7 @@
 import { type CalendarDate, partsOf, weekdayOf } from '@otayori/core/dates';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { weekdayName } from '../../i18n/wording';
+import { Box } from '../../ui/elements';
 import { weekdayTone } from '../../ui/MonthGrid';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
@@ -13,7 +13,7 @@ export function DateMargin({ date, marked }: { date: CalendarDate | null; marked
   const width = 62 * Math.max(1, useTheme().fontScale);
   const tone = date && !marked ? weekdayTone(weekdayOf(date)) : undefined;
   return (
-    <View aria-hidden style={[styles.margin, { width }]}>
+    <Box aria-hidden style={[styles.margin, { width }]}>
       {date && (
         <>
           <Text variant="numeral" tone={tone} style={marked && styles.marked}>
@@ -25,7 +25,7 @@ export function DateMargin({ date, marked }: { date: CalendarDate | null; marked
           </Text>
         </>
       )}
-    </View>
+    </Box>
   );
 }
 

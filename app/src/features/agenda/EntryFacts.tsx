@@ -1,6 +1,6 @@
 import { type Entry, isWeekly } from '@otayori/core/agenda/entries';
-import Repeat from 'lucide-react-native/icons/repeat';
-import UserRound from 'lucide-react-native/icons/user-round';
+import * as Repeat from 'lucide-react-native/icons/repeat';
+import * as UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { common } from '../../i18n/common';
 import { shortDate, shortTime, yen } from '../../i18n/wording';

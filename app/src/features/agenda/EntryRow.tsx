@@ -1,9 +1,9 @@
 import type { Entry } from '@otayori/core/agenda/entries';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useItem } from '../../data/react/row-hooks';
 import { kindName, longDate, shortDate } from '../../i18n/wording';
 import { Checkbox } from '../../ui/Checkbox';
+import { Box } from '../../ui/elements';
 
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
@@ -47,10 +47,10 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
   const done = entry.done && !gathered;
   const inMargin = margin !== undefined && !largeText;
   return (
-    <View testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled]}>
+    <Box testID={testID} style={[styles.row, (endsDay || !inMargin) && styles.ruled]}>
       {inMargin && <DateMargin date={margin === 'date' ? date : null} marked={pointedAt} />}
-      <View style={[styles.body, inMargin && !endsDay && styles.ruled]}>
-        <View style={styles.line}>
+      <Box style={[styles.body, inMargin && !endsDay && styles.ruled]}>
+        <Box style={styles.line}>
           <Touchable
             onPress={() => onOpen(entry)}
             onLongPress={() => editEntry(entry)}
@@ -65,7 +65,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
               {gathered ? <ThingsTitle item={item} /> : item.title}
             </Text>
             <EntryFacts entry={entry} />
-            <View>
+            <Box>
               {/* The source keeps its room under who ticked, so that a tick changes no row's height. */}
               <Text variant="caption" tone="pencil" aria-hidden={done} style={done && styles.covered}>
                 {entry.notice?.title ?? t('noPaper')}
@@ -75,17 +75,17 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
                   {tick.stampedBy ? t('tickedBy', { name: tick.stampedBy }) : t('ticked')}
                 </Text>
               )}
-            </View>
+            </Box>
           </Touchable>
-          <View style={styles.tick}>{!gathered && <Checkbox {...tick} />}</View>
-        </View>
+          <Box style={styles.tick}>{!gathered && <Checkbox {...tick} />}</Box>
+        </Box>
         {things.length > 0 && (
-          <View style={inMargin && styles.indented}>
+          <Box style={inMargin && styles.indented}>
             <EventThings things={things} due={due} />
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

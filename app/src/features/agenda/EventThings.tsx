@@ -1,9 +1,10 @@
 import type { Entry } from '@otayori/core/agenda/entries';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import * as ChevronDown from 'lucide-react-native/icons/chevron-down';
+import * as ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { listed } from '../../i18n/wording';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/Icon';
 import { KindLabel } from '../../ui/KindLabel';
 import { Inline } from '../../ui/Stack';
@@ -24,9 +25,9 @@ export function EventThings({ things, due }: { things: Entry[]; due: boolean }):
           <KindLabel kind="bring" />
           {!open && <Text variant="caption">{left.length ? listed(left) : t('packed')}</Text>}
         </Inline>
-        <View style={styles.chevron}>
+        <Box style={styles.chevron}>
           <Icon glyph={open ? ChevronUp : ChevronDown} tone="accent" size={18} />
-        </View>
+        </Box>
       </Touchable>
       {open && <Checklist entries={things} />}
     </>

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('agenda', {
+export const t = defineStrings({
   everyone: { en: 'Everyone', ja: 'みんな' },
   childFilter: { en: 'Show for', ja: '子どもで絞り込む' },
   packed: { en: 'All packed', ja: '準備できました' },

@@ -1,6 +1,7 @@
 import type { NestedEntry } from '@otayori/core/agenda/groups';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '../../ui/elements';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/ThemeProvider';
 import { t as agendaWords } from '../agenda/strings';
@@ -27,35 +28,35 @@ export function DayTitles({ rows, lines }: { rows: NestedEntry[]; lines: number 
   const { colours, largeText } = useTheme();
   if (largeText) {
     return (
-      <View aria-hidden style={styles.dots}>
+      <Box aria-hidden style={styles.dots}>
         {glimpseOf(rows, 3).map(({ entry }) => (
-          <View key={entry.key} style={[styles.dot, { backgroundColor: entry.child?.color ?? colours.edge }]} />
+          <Box key={entry.key} style={[styles.dot, { backgroundColor: entry.child?.color ?? colours.edge }]} />
         ))}
-      </View>
+      </Box>
     );
   }
   const shown = glimpseOf(rows, lines);
   const more = rows.length - shown.length;
   return (
-    <View aria-hidden style={styles.titles}>
+    <Box aria-hidden style={styles.titles}>
       {shown.map(({ entry: { key, item, child, done } }, index) => {
         const colour = child?.color ?? colours.edge;
         // A rain date's first few characters are those of the event itself.
         const title = item.role === 'rainDate' ? agendaWords('rainDate') : item.title;
         return (
-          <View key={key} style={[styles.slip, { borderColor: colour, backgroundColor: `${colour}26` }]}>
-            <View style={styles.clipped}>
+          <Box key={key} style={[styles.slip, { borderColor: colour, backgroundColor: `${colour}26` }]}>
+            <Box style={styles.clipped}>
               <Text variant="tiny" maxScale={1} style={[styles.title, done && styles.struck]}>
                 {breakable(title)}
               </Text>
-            </View>
+            </Box>
             {more > 0 && index === lines - 1 && (
               <Text variant="tiny" maxScale={1} style={styles.more}>{`+${more}`}</Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, weekdayOf } from '@otayori/core/dates';
-import Printer from 'lucide-react-native/icons/printer';
+import * as Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useChildren, useFamily } from '../../data/react/row-hooks';

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('calendar', {
+export const t = defineStrings({
   addItem: { en: 'Add an item', ja: 'この日に足す' },
   freeDay: { en: 'Nothing on this day.', ja: 'この日は何もありません。' },
   print: { en: 'Print a week', ja: '1週間を印刷' },

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash-2';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PickedFile } from '../../data/ports';

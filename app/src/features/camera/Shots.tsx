@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import ImageIcon from 'lucide-react-native/icons/image';
+import * as ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { CaptureFile } from '../../data/captures/capture';

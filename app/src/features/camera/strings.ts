@@ -1,7 +1,7 @@
 import { LIMITS } from '@otayori/core/limits';
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('camera', {
+export const t = defineStrings({
   title: { en: 'Camera', ja: 'カメラ' },
   retakeTitle: { en: 'Retake page {{page}}', ja: '{{page}}ページ目を撮り直す' },
   preview: { en: 'Live preview', ja: 'カメラの映像' },

@@ -1,7 +1,7 @@
 import { classOn, gradeOn } from '@otayori/core/family/grades';
 import { LIMITS } from '@otayori/core/limits';
 import type { Child } from '@otayori/core/wire/rows';
-import Plus from 'lucide-react-native/icons/plus';
+import * as Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useChildren } from '../../data/react/row-hooks';
 import { useToday } from '../../data/react/time-hooks';

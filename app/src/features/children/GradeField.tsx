@@ -1,5 +1,5 @@
 import { OLDEST_GRADE, YOUNGEST_GRADE } from '@otayori/core/family/grades';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import * as GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useState } from 'react';
 import { gradeName } from '../../i18n/wording';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('children', {
+export const t = defineStrings({
   title: { en: 'Children', ja: '子ども' },
   add: { en: 'Add a child', ja: '子どもを追加' },
   why: {

@@ -1,8 +1,8 @@
 import { FamilyName } from '@otayori/core/wire/edits';
 import type { Family } from '@otayori/core/wire/rows';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Globe from 'lucide-react-native/icons/globe';
-import House from 'lucide-react-native/icons/house';
+import * as DoorOpen from 'lucide-react-native/icons/door-open';
+import * as Globe from 'lucide-react-native/icons/globe';
+import * as House from 'lucide-react-native/icons/house';
 import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useMembers } from '../../data/react/row-hooks';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Settings from 'lucide-react-native/icons/settings';
+import * as Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useFamily } from '../../data/react/row-hooks';
 import { useUser } from '../../data/react/session-hooks';

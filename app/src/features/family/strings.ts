@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('family', {
+export const t = defineStrings({
   members: { en: 'Members', ja: 'メンバー' },
   memberCount: { en: '{{count}} of {{most}}', ja: '{{count}} / {{most}}人' },
   unnamed: { en: 'Member', ja: '名前なし' },

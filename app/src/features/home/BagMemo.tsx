@@ -1,14 +1,14 @@
 import type { Bag } from '@otayori/core/agenda/day';
 import type { Entry } from '@otayori/core/agenda/entries';
 import type { CalendarDate } from '@otayori/core/dates';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import * as Clock from 'lucide-react-native/icons/clock';
+import * as Flag from 'lucide-react-native/icons/flag';
+import * as JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { common } from '../../i18n/common';
 import { shortDate, yen } from '../../i18n/wording';
+import { Box, Defs, Path, Pattern, Rect, Svg } from '../../ui/elements';
 import { Mark, Slip } from '../../ui/Slip';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -44,7 +44,7 @@ function ChildsBag({ bag }: { bag: Bag }): ReactNode {
 function SquaredPaper(): ReactNode {
   const { colours } = useTheme();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <Box aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id="squares" width={14} height={14} patternUnits="userSpaceOnUse">
@@ -53,7 +53,7 @@ function SquaredPaper(): ReactNode {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#squares)" />
       </Svg>
-    </View>
+    </Box>
   );
 }
 
@@ -63,21 +63,21 @@ export function BagMemo({ day, today, bags }: { day: CalendarDate; today: Calend
   const things = bags.flatMap(({ checklist }) => checklist);
   const left = things.filter(({ done }) => !done).length;
   return (
-    <View testID="bag" style={styles.memo}>
+    <Box testID="bag" style={styles.memo}>
       <SquaredPaper />
-      <View style={styles.tape} />
-      <View>
+      <Box style={styles.tape} />
+      <Box>
         <Text variant="heading" level={2}>
           {t(day === today ? 'bagToday' : 'bagTomorrow')}
         </Text>
         <Text variant="caption" tone="pencil" aria-live="polite">
           {`${shortDate(day)} · ${things.length ? (left ? t('bagLeft', { count: left }) : t('bagReady')) : t('bagEmpty')}`}
         </Text>
-      </View>
+      </Box>
       {bags.map((bag) => (
         <ChildsBag key={bag.child?.id ?? ''} bag={bag} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -31,10 +31,10 @@ export function DoneScreen(): ReactNode {
   return (
     <Screen title={t('done')} scroll={false}>
       <List
-        data={lines}
-        keyExtractor={({ entry }) => entry.key}
-        renderItem={({ item }) => <EntryRow {...item} testID="entry-done" onOpen={openEntry} />}
-        ListEmptyComponent={complete ? <EmptyState title={t('doneEmpty')} message={t('doneEmptyHint')} /> : <Loading />}
+        items={lines}
+        keyOf={({ entry }) => entry.key}
+        draw={(line) => <EntryRow {...line} testID="entry-done" onOpen={openEntry} />}
+        empty={complete ? <EmptyState title={t('doneEmpty')} message={t('doneEmptyHint')} /> : <Loading />}
       />
     </Screen>
   );

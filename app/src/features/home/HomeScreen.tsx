@@ -1,16 +1,17 @@
 import type { Bag } from '@otayori/core/agenda/day';
 import type { Entry } from '@otayori/core/agenda/entries';
 import { router, useLocalSearchParams } from 'expo-router';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
+import * as CheckCheck from 'lucide-react-native/icons/check-check';
+import * as Pencil from 'lucide-react-native/icons/pencil';
+import * as Search from 'lucide-react-native/icons/search';
+import * as Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';
 import { useHasNotices, useReplicaStage } from '../../data/react/row-hooks';
 import { longDate, shortDate } from '../../i18n/wording';
 import { Button, IconButton } from '../../ui/Button';
+import { Box } from '../../ui/elements';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/Section';
@@ -30,10 +31,11 @@ import { BagMemo } from './BagMemo';
 import { RecoveryPrompt } from './RecoveryPrompt';
 import { t } from './strings';
 import { type HomeLine, useHome } from './use-home';
-import { useScrollToDay } from './use-scroll-to-day';
 
 /** A line, not the list's header: the list leaves a header out when it guesses which rows show, and draws too many. */
 const LEAD: HomeLine = { key: 'lead', group: null, row: null };
+
+const keyOf = ({ key }: HomeLine): string => key;
 
 /** How many lines fill a phone's screen. Four things of the bag memo are about as high as one. */
 function screenful(bags: Bag[] = []): number {
@@ -58,23 +60,24 @@ export function HomeScreen(): ReactNode {
   const pane = useNoticePane();
   const open = useCallback((entry: Entry) => openEntry(entry, pane.open), [pane.open]);
   const data = useMemo(() => [LEAD, ...lines], [lines]);
-  const scrolling = useScrollToDay(data, remindedOf === bag?.day ? undefined : remindedOf, screenful(bag?.bags));
+  const reminded =
+    remindedOf && remindedOf !== bag?.day ? data.findIndex(({ row }) => row?.entry.date === remindedOf) : -1;
 
   const lead = (
     <Stack gap="s">
-      {filter.chips && <View style={styles.filter}>{filter.chips}</View>}
+      {filter.chips && <Box style={styles.filter}>{filter.chips}</Box>}
       <QueuePrompts />
       {bag && (bag.bags.length > 0 || (bag.day > today && lines.length > 0)) && <BagMemo {...bag} today={today} />}
       {hasNotices && (
-        <View>
+        <Box>
           <ReminderPrompt quiet />
           <RecoveryPrompt />
-        </View>
+        </Box>
       )}
     </Stack>
   );
 
-  const lineOf = ({ item: { group, row } }: { item: HomeLine }) => {
+  const lineOf = ({ group, row }: HomeLine): ReactNode => {
     if (!group) return lead;
     return row ? (
       <EntryRow
@@ -85,9 +88,9 @@ export function HomeScreen(): ReactNode {
         onOpen={open}
       />
     ) : (
-      <View style={styles.group}>
+      <Box style={styles.group}>
         <SectionHeading title={t(group)} tone={group === 'overdue' ? 'red' : 'ink'} />
-      </View>
+      </Box>
     );
   };
 
@@ -117,12 +120,13 @@ export function HomeScreen(): ReactNode {
         }
       >
         <List
-          {...scrolling}
-          data={data}
-          renderItem={lineOf}
+          items={data}
+          keyOf={keyOf}
+          draw={lineOf}
+          screenful={screenful(bag?.bags)}
+          reveal={remindedOf && reminded >= 0 ? { index: reminded, reason: remindedOf } : undefined}
           onRefresh={refresh}
-          ListFooterComponent={foot}
-          ListFooterComponentStyle={styles.rest}
+          footer={foot}
         />
       </Screen>
     </SideBySide>
@@ -132,6 +136,5 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   filter: { marginHorizontal: -SPACE.l },
   group: { paddingTop: 20 },
-  rest: { flexGrow: 1 },
   foot: { justifyContent: 'center', paddingTop: SPACE.l },
 });

@@ -1,4 +1,4 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
+import * as KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '../../data/react/session-hooks';
 import { Banner } from '../../ui/Banner';

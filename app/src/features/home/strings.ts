@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('home', {
+export const t = defineStrings({
   overdue: { en: 'Overdue', ja: '期限切れ' },
   today: { en: 'Today', ja: '今日' },
   thisWeek: { en: 'This week', ja: 'この1週間' },

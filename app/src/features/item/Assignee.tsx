@@ -1,5 +1,5 @@
 import type { ActionItem } from '@otayori/core/wire/rows';
-import Hand from 'lucide-react-native/icons/hand';
+import * as Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useMembers } from '../../data/react/row-hooks';

@@ -1,8 +1,8 @@
 import type { Household } from '@otayori/core/agenda/entries';
 import type { ItemGroup } from '@otayori/core/agenda/review';
 import type { ActionItem } from '@otayori/core/wire/rows';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import * as ChevronDown from 'lucide-react-native/icons/chevron-down';
+import * as ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../ui/Chip';

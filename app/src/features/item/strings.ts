@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('item', {
+export const t = defineStrings({
   editTitle: { en: 'Edit item', ja: '項目を編集' },
   addTitle: { en: 'Add item', ja: '項目を追加' },
   kind: { en: 'Kind', ja: '種類' },

@@ -1,9 +1,9 @@
 import { router, useIsFocused } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash-2';
+import * as Pencil from 'lucide-react-native/icons/pencil';
+import * as Pin from 'lucide-react-native/icons/pin';
+import * as PinOff from 'lucide-react-native/icons/pin-off';
+import * as Share from 'lucide-react-native/icons/share';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';

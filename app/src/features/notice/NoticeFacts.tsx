@@ -1,5 +1,5 @@
 import type { Member } from '@otayori/core/wire/rows';
-import Eye from 'lucide-react-native/icons/eye';
+import * as Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useChildren, useMembers, useTags } from '../../data/react/row-hooks';
 import type { NoticeRow } from '../../data/replica/rows';

@@ -3,7 +3,7 @@ import { editWithThings } from '@otayori/core/agenda/item-edits';
 import { findMoves, type Move, rainDateOf } from '@otayori/core/agenda/moves';
 import { arrangeItems } from '@otayori/core/agenda/review';
 import type { ActionItem } from '@otayori/core/wire/rows';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import * as CloudRain from 'lucide-react-native/icons/cloud-rain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import type { NoticeRow } from '../../data/replica/rows';

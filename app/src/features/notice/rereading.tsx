@@ -1,4 +1,4 @@
-import ScanText from 'lucide-react-native/icons/scan-text';
+import * as ScanText from 'lucide-react-native/icons/scan-text';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useSession } from '../../data/react/session-hooks';

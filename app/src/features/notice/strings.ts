@@ -1,7 +1,7 @@
 import { LIMITS } from '@otayori/core/limits';
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('notice', {
+export const t = defineStrings({
   title: { en: 'Notice', ja: 'おたより' },
   photo: { en: 'Photo', ja: '写真' },
   screenshot: { en: 'Screenshot', ja: 'スクリーンショット' },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
+import * as Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { ProblemBanner } from '../../ui/Banner';

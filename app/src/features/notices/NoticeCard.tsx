@@ -1,12 +1,12 @@
-import Pin from 'lucide-react-native/icons/pin';
+import * as Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useChildren, useTags } from '../../data/react/row-hooks';
 import { useUser } from '../../data/react/session-hooks';
 import { useToday } from '../../data/react/time-hooks';
 import type { NoticeRow } from '../../data/replica/rows';
 import { common } from '../../i18n/common';
 import { shortDate } from '../../i18n/wording';
+import { Box } from '../../ui/elements';
 import { Mark, Slip } from '../../ui/Slip';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -68,7 +68,7 @@ export const NoticeCard = memo(function NoticeCard({ notice, onOpen, current }: 
           {notice.pageCount > 1 && <Mark label={t('pages', { count: notice.pageCount })} />}
         </Inline>
       </Stack>
-      <View style={styles.corner} />
+      <Box style={styles.corner} />
     </Touchable>
   );
 });

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
-import Search from 'lucide-react-native/icons/search';
-import Tags from 'lucide-react-native/icons/tags';
-import Trash from 'lucide-react-native/icons/trash';
+import * as Search from 'lucide-react-native/icons/search';
+import * as Tags from 'lucide-react-native/icons/tags';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';
 import { useReplicaStage } from '../../data/react/row-hooks';
 import type { NoticeRow } from '../../data/replica/rows';
 import { Button, IconButton } from '../../ui/Button';
+import { Box } from '../../ui/elements';
 import { useFieldStyles } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/List';
@@ -68,18 +69,18 @@ export function NoticesScreen(): ReactNode {
         }
       >
         <List
-          data={notices}
-          initialNumToRender={7}
+          items={notices}
+          keyOf={({ id }) => id}
           onRefresh={refresh}
-          renderItem={({ item }) => <NoticeCard notice={item} current={item.id === pane.shown?.id} onOpen={open} />}
-          ListHeaderComponent={
+          draw={(notice) => <NoticeCard notice={notice} current={notice.id === pane.shown?.id} onOpen={open} />}
+          header={
             <Stack gap="xs" style={styles.lead}>
               <SearchEntrance />
-              <View style={styles.chips}>{chips}</View>
+              <Box style={styles.chips}>{chips}</Box>
               <QueuePrompts />
             </Stack>
           }
-          ListEmptyComponent={complete ? nothing : <Loading />}
+          empty={complete ? nothing : <Loading />}
         />
       </Screen>
     </SideBySide>

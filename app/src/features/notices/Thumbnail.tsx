@@ -1,9 +1,10 @@
 import type { Page } from '@otayori/core/wire/rows';
 import { Image } from 'expo-image';
-import FileText from 'lucide-react-native/icons/file-text';
+import * as FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePageImage } from '../../data/react/image-hooks';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/Icon';
 import { themedStyles } from '../../ui/ThemeProvider';
 
@@ -12,13 +13,13 @@ export function Thumbnail({ page, width = 64 }: { page: Page | undefined; width?
   const styles = useStyles();
   const { uri } = usePageImage(page, 'thumbnail');
   return (
-    <View aria-hidden style={[styles.paper, { width, height: Math.round(width * Math.SQRT2) }]}>
+    <Box aria-hidden style={[styles.paper, { width, height: Math.round(width * Math.SQRT2) }]}>
       {uri ? (
         <Image source={{ uri }} contentFit="cover" contentPosition="top left" alt="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon glyph={FileText} tone="pencil" />
       )}
-    </View>
+    </Box>
   );
 }
 

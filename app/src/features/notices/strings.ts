@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('notices', {
+export const t = defineStrings({
   empty: { en: 'No notices yet — add your first one.', ja: 'おたよりはまだありません。\n最初の1枚を追加しましょう。' },
   emptyHint: {
     en: 'Take a photo, and its dates, things to bring and deadlines are listed for you.',

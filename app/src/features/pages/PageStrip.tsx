@@ -1,5 +1,5 @@
 import type { Page } from '@otayori/core/wire/rows';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import * as ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../ui/Icon';

@@ -1,10 +1,10 @@
 import type { Box } from '@otayori/core/wire/reading';
 import type { Page } from '@otayori/core/wire/rows';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import * as ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import * as ChevronRight from 'lucide-react-native/icons/chevron-right';
+import * as X from 'lucide-react-native/icons/x';
+import * as ZoomIn from 'lucide-react-native/icons/zoom-in';
+import * as ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { usePageImage } from '../../data/react/image-hooks';

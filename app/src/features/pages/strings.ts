@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('pages', {
+export const t = defineStrings({
   pages: { en: 'Pages', ja: 'ページ' },
   pageOf: { en: 'Page {{number}} of {{total}}', ja: '{{number}}/{{total}}ページ' },
   openPage: { en: 'Enlarge page {{number}} of {{total}}', ja: '{{number}} / {{total}}ページを拡大' },

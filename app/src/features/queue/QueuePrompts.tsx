@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ScanText from 'lucide-react-native/icons/scan-text';
+import * as Camera from 'lucide-react-native/icons/camera';
+import * as CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import * as ListChecks from 'lucide-react-native/icons/list-checks';
+import * as ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { useConnection } from '../../data/react/session-hooks';
 import { Banner } from '../../ui/Banner';

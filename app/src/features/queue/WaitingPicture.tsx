@@ -1,4 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
+import * as FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useCaptureImage, usePageImage } from '../../data/react/image-hooks';
 import { Snapshot } from '../pages/Snapshot';

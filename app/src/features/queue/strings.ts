@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('queue', {
+export const t = defineStrings({
   draft: { en: 'Not added yet', ja: '撮影の途中' },
   queued: { en: 'Queued', ja: '送信待ち' },
   uploading: { en: 'Uploading…', ja: '送信中…' },

@@ -4,7 +4,7 @@ import type { CalendarDate } from '@otayori/core/dates';
 import type { ItemPatch } from '@otayori/core/wire/edits';
 import type { DoubtReason } from '@otayori/core/wire/reading';
 import type { ActionItem } from '@otayori/core/wire/rows';
-import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import * as CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../data/react/time-hooks';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
+import * as Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useNotice } from '../../data/react/row-hooks';
 import { useUser } from '../../data/react/session-hooks';

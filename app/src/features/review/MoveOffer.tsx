@@ -1,5 +1,5 @@
 import type { Move } from '@otayori/core/agenda/moves';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import * as CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useNotice } from '../../data/react/row-hooks';
 import { shortDate } from '../../i18n/wording';

@@ -1,6 +1,6 @@
 import { sameIssuer } from '@otayori/core/family/issuers';
 import { NoticePatch } from '@otayori/core/wire/edits';
-import Plus from 'lucide-react-native/icons/plus';
+import * as Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useTags } from '../../data/react/row-hooks';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import * as Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/Icon';

@@ -1,5 +1,5 @@
 import type { ActionItem } from '@otayori/core/wire/rows';
-import Plus from 'lucide-react-native/icons/plus';
+import * as Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { common } from '../../i18n/common';

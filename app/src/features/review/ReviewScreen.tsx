@@ -1,5 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash-2';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { useEngine } from '../../data/react/DataProvider';

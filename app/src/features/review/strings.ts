@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('review', {
+export const t = defineStrings({
   title: { en: 'Review', ja: '内容の確認' },
   more: { en: '{{count}} more', ja: 'あと{{count}}件' },
   saved: { en: 'Saved: {{title}}', ja: '「{{title}}」を保存しました' },

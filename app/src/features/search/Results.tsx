@@ -35,14 +35,13 @@ export const Results = memo(function Results({ q, shownId, onOpen }: ResultsProp
     <List
       // A new list draws its first screenful only; the old one would redraw every row that it had reached.
       key={q}
-      data={results}
-      initialNumToRender={7}
-      windowSize={3}
-      keyExtractor={({ notice }) => notice.id}
-      renderItem={({ item }) =>
-        query && <ResultRow {...item} query={query} current={item.notice.id === shownId} onOpen={open} />
+      items={results}
+      screenful={7}
+      keyOf={({ notice }) => notice.id}
+      draw={(result) =>
+        query && <ResultRow {...result} query={query} current={result.notice.id === shownId} onOpen={open} />
       }
-      ListEmptyComponent={query ? nothingFound : prompt}
+      empty={query ? nothingFound : prompt}
     />
   );
 });

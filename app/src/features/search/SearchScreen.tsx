@@ -1,8 +1,9 @@
 import { LIMITS } from '@otayori/core/limits';
-import X from 'lucide-react-native/icons/x';
+import * as X from 'lucide-react-native/icons/x';
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton } from '../../ui/Button';
+import { Box } from '../../ui/elements';
 import { frame, Screen } from '../../ui/Screen';
 import { Input } from '../../ui/TextField';
 import { SPACE, TARGET } from '../../ui/theme';
@@ -22,7 +23,7 @@ export function SearchScreen(): ReactNode {
   return (
     <SideBySide pane={pane}>
       <Screen title={t('title')} scroll={false}>
-        <View style={[frame.margins, styles.field]}>
+        <Box style={[frame.margins, styles.field]}>
           <Input
             ref={input}
             label={t('field')}
@@ -36,10 +37,10 @@ export function SearchScreen(): ReactNode {
             onChangeText={setTyped}
             style={styles.input}
           />
-          <View style={styles.clear}>
+          <Box style={styles.clear}>
             {typed !== '' && <IconButton icon={X} tone="pencil" label={t('clear')} onPress={clear} />}
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Results q={q} shownId={pane.shown?.id} onOpen={pane.open} />
       </Screen>
     </SideBySide>

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('search', {
+export const t = defineStrings({
   title: { en: 'Search', ja: '検索' },
   field: { en: 'Search notices', ja: 'おたよりを検索' },
   example: { en: 'e.g. 上履き, field trip', ja: '例：上履き、集合時間' },

@@ -1,7 +1,7 @@
 import { webLink } from '@otayori/core/links';
 import type { Device } from '@otayori/core/wire/account';
-import Plus from 'lucide-react-native/icons/plus';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import * as Plus from 'lucide-react-native/icons/plus';
+import * as Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { codeOf } from '../../data/problem';

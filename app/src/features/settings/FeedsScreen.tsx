@@ -1,6 +1,6 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users-round';
+import * as CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import * as Plus from 'lucide-react-native/icons/plus';
+import * as Users from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { codeOf } from '../../data/problem';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import * as BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useReminderStatus } from '../../data/react/reminder-hooks';

@@ -1,6 +1,6 @@
 import { wallTime } from '@otayori/core/dates';
 import type { ReminderSettings } from '@otayori/core/wire/account';
-import Clock from 'lucide-react-native/icons/clock';
+import * as Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { common } from '../../i18n/common';

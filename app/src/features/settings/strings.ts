@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('settings', {
+export const t = defineStrings({
   title: { en: 'Settings', ja: '設定' },
 
   reminders: { en: 'Reminders', ja: 'リマインダー' },

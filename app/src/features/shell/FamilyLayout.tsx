@@ -4,6 +4,7 @@ import { useFamilyAlerts, useNotificationTaps } from '../../data/react/reminder-
 import { useToast } from '../../ui/Toast';
 import { IncomingShares } from '../add/IncomingShares';
 import { SyncBanners } from './SyncBanners';
+import { stackLayout } from './stack-layout';
 import { t } from './strings';
 import { useStackOptions } from './use-stack-options';
 
@@ -31,7 +32,7 @@ export function FamilyLayout(): ReactNode {
   );
   return (
     <SyncBanners>
-      <Stack screenOptions={options}>
+      <Stack layout={stackLayout} screenOptions={options}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="add" options={OVER_THE_SCREEN} />
         <Stack.Screen name="item/[id]" options={OVER_THE_SCREEN} />

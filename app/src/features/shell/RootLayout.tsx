@@ -5,6 +5,7 @@ import { DataProvider } from '../../data/react/DataProvider';
 import { useSession } from '../../data/react/session-hooks';
 import { ThemeProvider } from '../../ui/ThemeProvider';
 import { ToastProvider } from '../../ui/Toast';
+import { stackLayout } from './stack-layout';
 import { useStackOptions } from './use-stack-options';
 
 /** A screen that the session no longer allows gives way to the first one that it does. */
@@ -13,7 +14,7 @@ function GuardedScreens(): ReactNode {
   const options = useStackOptions();
   if (status === 'starting') return null;
   return (
-    <Stack screenOptions={options}>
+    <Stack layout={stackLayout} screenOptions={options}>
       <Stack.Protected guard={status === 'inFamily'}>
         <Stack.Screen name="(family)" />
       </Stack.Protected>

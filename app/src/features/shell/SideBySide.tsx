@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
-import { View } from 'react-native';
 import { useHasNotices } from '../../data/react/row-hooks';
+import { Box } from '../../ui/elements';
 import { EmptyState } from '../../ui/States';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
 import { NoticeBeside } from './NoticeBeside';
@@ -39,10 +39,10 @@ export function SideBySide({ pane, children }: { pane: NoticePane; children: Rea
   const hasNotices = useHasNotices();
   const { shown, close } = pane;
   return (
-    <View style={styles.spread}>
-      <View style={styles.list}>{children}</View>
+    <Box style={styles.spread}>
+      <Box style={styles.list}>{children}</Box>
       {wide && shown && (
-        <View style={styles.notice}>
+        <Box style={styles.notice}>
           <Suspense>
             <NoticeBeside
               key={`${shown.id}/${shown.q}`}
@@ -52,14 +52,14 @@ export function SideBySide({ pane, children }: { pane: NoticePane; children: Rea
               onClose={close}
             />
           </Suspense>
-        </View>
+        </Box>
       )}
       {wide && !shown && hasNotices && (
-        <View role="complementary" style={[styles.notice, styles.blank]}>
+        <Box role="complementary" style={[styles.notice, styles.blank]}>
           <EmptyState title={t('chooseNotice')} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,12 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import * as CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../../data/react/DataProvider';
 import { useConnection, useRefusals } from '../../data/react/session-hooks';
 import { problemText } from '../../i18n/problems';
 import { announce } from '../../ui/announce';
 import { Banner } from '../../ui/Banner';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/Icon';
 import { frame } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -27,16 +27,16 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
     if (!online) announce(t('offline'));
   }, [online]);
   return (
-    <View style={frame.fill}>
+    <Box style={frame.fill}>
       {shown && (
-        <View role="banner" style={[styles.banners, { paddingTop: insets.top }]}>
+        <Box role="banner" style={[styles.banners, { paddingTop: insets.top }]}>
           {!online && (
-            <View style={styles.offline}>
+            <Box style={styles.offline}>
               <Icon glyph={CloudOff} tone="amber" size={15} />
               <Text variant="label" tone="amber">
                 {t('offline')}
               </Text>
-            </View>
+            </Box>
           )}
           {refusal && (
             <Banner
@@ -47,10 +47,10 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
               onDismiss={() => outbox.dismiss(refusal.id)}
             />
           )}
-        </View>
+        </Box>
       )}
       <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
-    </View>
+    </Box>
   );
 }
 

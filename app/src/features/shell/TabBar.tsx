@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Files from 'lucide-react-native/icons/files';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users-round';
+import * as CalendarDays from 'lucide-react-native/icons/calendar-days';
+import * as Files from 'lucide-react-native/icons/files';
+import * as NotebookText from 'lucide-react-native/icons/notebook-text';
+import * as Plus from 'lucide-react-native/icons/plus';
+import * as Users from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../i18n/common';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/ThemeProvider';
@@ -37,7 +37,6 @@ export function TabBar({ current, onChoose }: { current?: string; onChoose: (rou
         role="link"
         aria-label={t(name)}
         aria-current={here ? 'page' : undefined}
-        accessibilityState={{ selected: here }}
         filled={here}
         onPress={() => onChoose(route)}
         style={[styles.tab, wide ? styles.sideTab : styles.bottomTab, here && styles.here]}
@@ -67,9 +66,9 @@ export function TabBar({ current, onChoose }: { current?: string; onChoose: (rou
     ? { paddingTop: insets.top + SPACE.l, paddingLeft: insets.left + SPACE.m }
     : { paddingBottom: Math.max(insets.bottom, 6), paddingLeft: insets.left + 4, paddingRight: insets.right + 4 };
   return (
-    <View role="navigation" aria-label={t('tabs')} style={[styles.cover, !wide && styles.across, edges]}>
+    <Box role="navigation" aria-label={t('tabs')} style={[styles.cover, !wide && styles.across, edges]}>
       {wide ? [add, ...tabs] : [...tabs.slice(0, 2), add, ...tabs.slice(2)]}
-    </View>
+    </Box>
   );
 }
 

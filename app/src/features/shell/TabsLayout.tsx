@@ -1,38 +1,53 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Navigator, TabRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../../ui/elements';
+import { frame } from '../../ui/Screen';
 import { useTheme } from '../../ui/ThemeProvider';
+import { Layered } from './Layered';
 import { TabBar } from './TabBar';
 
-/** The navigator only puts the other tabs behind the current one, where a keyboard could still reach them. */
-function TabPage({ name, children }: { name: string; children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
+/** A tab is drawn when it is first chosen, and then keeps its place. */
+function TabPages(): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
   const { wide } = useTheme();
-  const current = useNavigationState((state) => state.routes[state.index]?.name === name);
+  const insets = useSafeAreaInsets();
+  const current = state.routes[state.index];
+  const [opened] = useState(() => new Set<string | undefined>());
+  opened.add(current?.key);
+  const bar = <TabBar current={current?.name} onChoose={(name) => navigation.navigate(name)} />;
   return (
-    <SafeAreaInsetsContext value={wide ? { ...insets, left: 0 } : { ...insets, bottom: 0 }}>
-      <View style={{ flex: 1, display: current ? 'flex' : 'none' }}>{children}</View>
-    </SafeAreaInsetsContext>
+    <NavigationContent>
+      <Box style={[frame.fill, wide && styles.across]}>
+        {wide && bar}
+        <Box style={styles.pages}>
+          <SafeAreaInsetsContext value={wide ? { ...insets, left: 0 } : { ...insets, bottom: 0 }}>
+            {state.routes
+              .filter(({ key }) => opened.has(key))
+              .map(({ key }) => (
+                <Layered key={key} current={key === current?.key}>
+                  {descriptors[key]?.render()}
+                </Layered>
+              ))}
+          </SafeAreaInsetsContext>
+        </Box>
+        {!wide && bar}
+      </Box>
+    </NavigationContent>
   );
 }
 
 export function TabsLayout(): ReactNode {
-  const { colours, wide } = useTheme();
   return (
-    <Tabs
-      tabBar={({ state, navigation }) => (
-        <TabBar current={state.routes[state.index]?.name} onChoose={(name) => navigation.navigate(name)} />
-      )}
-      screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom',
-        sceneStyle: { backgroundColor: colours.page },
-      }}
-    >
-      <Tabs.Screen name="index" />
-    </Tabs>
+    <Navigator router={TabRouter}>
+      <Navigator.Screen name="index" />
+      <TabPages />
+    </Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row' },
+  pages: { flex: 1, overflow: 'hidden' },
+});

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('shell', {
+export const t = defineStrings({
   tabs: { en: 'Main', ja: 'メイン' },
   home: { en: 'Home', ja: 'ホーム' },
   calendar: { en: 'Calendar', ja: 'カレンダー' },

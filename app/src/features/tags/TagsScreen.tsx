@@ -1,5 +1,5 @@
 import type { Tag } from '@otayori/core/wire/rows';
-import Plus from 'lucide-react-native/icons/plus';
+import * as Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useNotices, useReplicaStage, useTags } from '../../data/react/row-hooks';

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('tags', {
+export const t = defineStrings({
   title: { en: 'Tags', ja: 'タグ' },
   newTag: { en: 'New tag', ja: '新しいタグ' },
   editTag: { en: 'Edit tag', ja: 'タグを編集' },

@@ -1,6 +1,6 @@
 import { daysBetween } from '@otayori/core/dates';
 import { LIMITS } from '@otayori/core/limits';
-import Trash from 'lucide-react-native/icons/trash-2';
+import * as Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useEngine } from '../../data/react/DataProvider';
 import { useReplicaStage, useTrashedNotices } from '../../data/react/row-hooks';
@@ -74,16 +74,17 @@ export function TrashScreen(): ReactNode {
       actions={notices.length > 1 ? <Button variant="danger" label={t('emptyTrash')} onPress={askToEmpty} /> : null}
     >
       <List
-        data={notices}
-        renderItem={({ item }) => <TrashedNotice notice={item} onErase={setErasure} />}
-        ListHeaderComponent={
+        items={notices}
+        keyOf={({ id }) => id}
+        draw={(notice) => <TrashedNotice notice={notice} onErase={setErasure} />}
+        header={
           notices.length > 0 ? (
             <Text variant="caption" tone="pencil" style={{ paddingBottom: SPACE.m }}>
               {hint}
             </Text>
           ) : null
         }
-        ListEmptyComponent={complete ? <EmptyState title={t('empty')} message={hint} /> : <Loading />}
+        empty={complete ? <EmptyState title={t('empty')} message={hint} /> : <Loading />}
       />
       {erasure && (
         <Dialog

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('trash', {
+export const t = defineStrings({
   title: { en: 'Trash', ja: 'ごみ箱' },
   empty: { en: 'Trash is empty', ja: 'ごみ箱は空です' },
   hint: {

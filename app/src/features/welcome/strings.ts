@@ -1,6 +1,6 @@
 import { defineStrings } from '../../i18n/strings';
 
-export const t = defineStrings('welcome', {
+export const t = defineStrings({
   promise: {
     en: 'Photograph a school notice. Its dates, things to bring and deadlines reach the whole family.',
     ja: '園や学校のプリントを、撮るだけ。\n予定も持ち物も、家族みんなに。',

@@ -1,0 +1,2 @@
+/** A phone's bundle is whole. */
+export async function loadSharedCode(): Promise<void> {}
