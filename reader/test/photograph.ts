@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import sharp from 'sharp';
 import type { Bitmap } from '../src/intake/bitmap';
 import { bitmapOf, pipelineOf } from '../src/intake/resample';
 import { warped } from '../src/intake/warp';
@@ -10,8 +9,7 @@ export const fixture = (path: string): Buffer => readFileSync(new URL(`../fixtur
 
 /** A page of a PDF, as a scanner would give it. */
 export async function printed(pdf: Uint8Array, index = 0): Promise<Bitmap> {
-  const { data, width, height } = readPdfPage(await loadPdfium(), pdf, index).pixels;
-  return bitmapOf(sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha(), 3);
+  return readPdfPage(await loadPdfium(), pdf, index).pixels;
 }
 
 export interface Scene {
@@ -52,7 +50,7 @@ export async function photograph(sheet: Bitmap, scene: Scene = {}): Promise<Buff
       y: v * cos - u * sin + onTable.height / 2 - curl * Math.sin((across / onTable.width) * Math.PI),
     };
   };
-  const photo = warped(onTable, width, height, sourceOf);
+  const photo = warped(onTable, { width, height, sourceOf });
 
   let noise = 1;
   for (let y = 0, at = 0; y < height; y++) {

@@ -13,12 +13,18 @@ export function blankBitmap(width: number, height: number, channels: 1 | 3 = 1):
   return { data: new Uint8Array(width * height * channels), width, height, channels };
 }
 
+export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
 export function greyOf({ data, width, height }: Bitmap): Bitmap {
   const grey = blankBitmap(width, height);
-  const out = grey.data;
-  for (let at = 0, from = 0; at < out.length; at++, from += 3) {
-    out[at] = (77 * data[from]! + 150 * data[from + 1]! + 29 * data[from + 2]!) >> 8;
+  const [from, out] = [viewOf(data), viewOf(grey.data)];
+  const last = grey.data.length - 1;
+  // One multiplication weighs both red and blue, by 77 and 29, and adds them in its upper half.
+  for (let at = 0; at < last; at++) {
+    const pixel = from.getInt32(at * 3, true);
+    out.setUint8(at, (Math.imul(pixel & 0xff00ff, 0x4d001d) + Math.imul(pixel & 0xff00, 150 << 8)) >> 24);
   }
+  grey.data[last] = data[last * 3 + 1]!;
   return grey;
 }
 

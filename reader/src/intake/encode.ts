@@ -1,4 +1,6 @@
-import type { Sharp } from 'sharp';
+import sharp from 'sharp';
+import type { Bitmap } from './bitmap';
+import { pipelineOf } from './resample';
 
 const THUMBNAIL_SIDE = 400;
 
@@ -7,15 +9,12 @@ export interface PageImages {
   thumbnail: Uint8Array;
 }
 
-/** Takes a maker of pipelines, since cloning one would copy all its pixels. */
-export async function encodePage(page: () => Sharp): Promise<PageImages> {
-  const thumbnail = page().resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, {
-    fit: 'inside',
-    kernel: 'linear',
-    withoutEnlargement: true,
-  });
-  return {
-    jpeg: await page().jpeg({ quality: 80, optimiseCoding: false }).toBuffer(),
-    thumbnail: await thumbnail.jpeg({ quality: 72 }).toBuffer(),
-  };
+/** The thumbnail is made from the JPEG, which decodes small for less than its pixels cost to shrink. */
+export async function encodePage(page: Bitmap): Promise<PageImages> {
+  const jpeg = await pipelineOf(page).jpeg({ quality: 80, optimiseCoding: false }).toBuffer();
+  const thumbnail = await sharp(jpeg)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', kernel: 'linear', withoutEnlargement: true })
+    .jpeg({ quality: 72 })
+    .toBuffer();
+  return { jpeg, thumbnail };
 }

@@ -9,7 +9,8 @@ import { skewOf } from './skew';
 import { isTall, slices } from './slice';
 
 const LETTER = await printed(fixture('notices/sports-day-date-change.pdf'));
-const flattened = async (sheet, scene) => flatten(await decodePicture(await photograph(sheet, scene)));
+const flattened = async (sheet, scene) =>
+  (await flatten(await decodePicture(await photograph(sheet, scene)))).inColour();
 
 /** The letter with a blue dot near each corner, beyond all its text. */
 function dotted() {
@@ -58,7 +59,7 @@ test('a crop never cuts what is printed, even where no edge can be seen', async 
 });
 
 test('a scan or a screenshot is left as it is', async () => {
-  expect(await flatten(LETTER)).toBe(LETTER);
+  expect((await flatten(LETTER)).inColour()).toBe(LETTER);
 });
 
 test('a tall screenshot is sliced between its lines, and no row is lost', () => {

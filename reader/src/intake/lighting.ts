@@ -1,6 +1,5 @@
 import { type Bitmap, blankBitmap, greyOf, percentiles } from './bitmap';
 import { withoutDarkMarks } from './morphology';
-import { bitmapOf, pipelineOf } from './resample';
 
 /** The long side of the map of the light that fell on the page. */
 export const LIGHT_MAP_SIDE = 160;
@@ -11,22 +10,19 @@ const PAPER = 244;
 /** Shadows take at most this share of the light; what is darker is a picture, and stays dark. */
 const DEEPEST_SHADOW = 0.6;
 
-/** Brightens a colour page in place until its paper is evenly lit. `miniature` is the same page, small. */
-export async function evenOutLighting(page: Bitmap, miniature: Bitmap): Promise<void> {
-  const light = lightOn(brightestChannel(miniature));
-  const [paper = 255] = percentiles(light.data, [0.9]);
+/** By how much each place must be brightened for the paper to be evenly lit. Places are shares of the page's sides. */
+export function evenLighting(miniature: Bitmap): (across: number, down: number) => number {
+  const { data, width, height } = lightOn(brightestChannel(miniature));
+  const [paper = 255] = percentiles(data, [0.9]);
   const floor = Math.max(paper * (1 - DEEPEST_SHADOW), 24);
-  const gains = Uint16Array.from({ length: 256 }, (_, level) => Math.max(256, (256 * PAPER) / Math.max(level, floor)));
-  const [columns, rows] = [Math.ceil(page.width / 4), Math.ceil(page.height / 4)];
-  const map = await bitmapOf(pipelineOf(light).resize(columns, rows, { fit: 'fill', kernel: 'linear' }), 1);
-  const pixels = new Uint8ClampedArray(page.data.buffer, page.data.byteOffset, page.data.length);
-  for (let y = 0; y < page.height; y++) {
-    const rowEnd = (y + 1) * page.width * 3;
-    for (let at = y * page.width * 3, cell = (y >> 2) * columns; at < rowEnd; cell++) {
-      const gain = gains[map.data[cell]!]!;
-      for (const end = Math.min(at + 12, rowEnd); at < end; at++) pixels[at] = (pixels[at]! * gain) >> 8;
-    }
-  }
+  return (across, down) => {
+    const x = Math.min(Math.max(across * width - 0.5, 0), width - 1.001);
+    const y = Math.min(Math.max(down * height - 0.5, 0), height - 1.001);
+    const at = (y | 0) * width + (x | 0);
+    const upper = data[at]! + (data[at + 1]! - data[at]!) * (x - (x | 0));
+    const lower = data[at + width]! + (data[at + width + 1]! - data[at + width]!) * (x - (x | 0));
+    return Math.max(1, PAPER / Math.max(upper + (lower - upper) * (y - (y | 0)), floor));
+  };
 }
 
 /**
@@ -63,6 +59,6 @@ function brightestChannel({ data, width, height }: Bitmap): Bitmap {
 export function isScreenMade(picture: Bitmap): boolean {
   const { data } = greyOf(picture);
   const counts = new Uint32Array(256);
-  for (const level of data) counts[level]!++;
+  for (let at = 0; at < data.length; at++) counts[data[at]!]!++;
   return Math.max(...counts) > data.length * 0.3;
 }

@@ -6,6 +6,10 @@ const CELL = 8;
 const CORNERNESS = { sure: 0.075, possible: 0.022 };
 /** In cells: the blank margin that is kept around print. */
 const MARGIN = 2;
+/** In grey levels: one dark picture or band must not outweigh the text. */
+const STRONGEST_STEP = 40;
+/** How much stronger the steps between lines must be than those along them. */
+const CLEAR_GRAIN = 1.3;
 
 /** Characters have edges in every direction, while wood grain, shadows, creases and a sheet's sides have them in one. */
 function busyCells(grey: Bitmap, least: number): Bitmap {
@@ -31,6 +35,16 @@ export function printedRowsAndColumns(grey: Bitmap): [rows: number[], columns: n
   });
   const marked = (pixels: Uint8Array) => [...pixels.keys()].filter((at) => pixels[at]);
   return [marked(rows), marked(columns)];
+}
+
+/** Which way a page's lines run, if clearly one way, going by a picture so small that they are mere bars. */
+export function grainOf({ data, width }: Bitmap): 'across' | 'down' | null {
+  let [along, between] = [0, 0];
+  for (let at = 0; at < data.length - width; at++) {
+    along += Math.min(Math.abs(data[at]! - data[at + 1]!), STRONGEST_STEP) ** 2;
+    between += Math.min(Math.abs(data[at]! - data[at + width]!), STRONGEST_STEP) ** 2;
+  }
+  return between > along * CLEAR_GRAIN ? 'across' : along > between * CLEAR_GRAIN ? 'down' : null;
 }
 
 /** The centres of the cells that are printed on. A cell alone, such as a crumb or the sheet's corner, does not count. */

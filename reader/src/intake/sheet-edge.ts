@@ -45,9 +45,9 @@ export function findEdge(planes: LogPlanes, print: Point[], facing: number): Edg
 function bestEdge(planes: LogPlanes, print: Point[], facing: number, clearStep: number): Edge | null {
   let best = { angle: facing, distance: 0, support: 0 };
   const consider = (angle: number, from: number, to: number, step: number) => {
-    const span: [number, number] = [-reachOf(print, angle - Math.PI / 2), reachOf(print, angle + Math.PI / 2)];
+    const span = { from: -reachOf(print, angle - Math.PI / 2), to: reachOf(print, angle + Math.PI / 2) };
     for (let distance = Math.max(from, reachOf(print, angle)); distance <= to; distance += step) {
-      const support = supportOf(planes, { angle, distance }, span, clearStep);
+      const support = supportOf(planes, angle, distance, span, clearStep);
       if (support < 0) break;
       if (support > best.support) best = { angle, distance, support };
     }
@@ -67,12 +67,14 @@ function bestEdge(planes: LogPlanes, print: Point[], facing: number, clearStep: 
  */
 function supportOf(
   { data, width, height }: LogPlanes,
-  { angle, distance }: Edge,
-  [from, to]: [number, number],
+  angle: number,
+  distance: number,
+  { from, to }: { from: number; to: number },
   clearStep: number,
 ): number {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const sums = [0, 0, 0];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  const sums = new Float64Array(3);
   let strength = 0;
   let seen = 0;
   for (let sample = 0; sample < SAMPLES; sample++) {
@@ -87,12 +89,14 @@ function supportOf(
     for (let channel = 0; channel < 3; channel++) {
       const paper = data[inside + channel]!;
       const step = paper - data[outside + channel]!;
-      const roughness = Math.abs(paper - data[deeper + channel]!);
-      const size = Math.max(Math.abs(step) - roughness, 0);
-      sums[channel]! += Math.sign(step) * Math.min(size / clearStep, 1);
-      strength += Math.min(size, 1);
+      const size = Math.abs(step) - Math.abs(paper - data[deeper + channel]!);
+      if (size <= 0) continue;
+      const clearness = size < clearStep ? size / clearStep : 1;
+      sums[channel]! += step > 0 ? clearness : -clearness;
+      strength += size < 1 ? size : 1;
     }
   }
   if (seen < SAMPLES / 2) return -1;
-  return (Math.max(...sums.map(Math.abs)) + strength / 6) / (0.75 * seen + 0.25 * SAMPLES);
+  const steadiest = Math.max(Math.abs(sums[0]!), Math.abs(sums[1]!), Math.abs(sums[2]!));
+  return (steadiest + strength / 6) / (0.75 * seen + 0.25 * SAMPLES);
 }

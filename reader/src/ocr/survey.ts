@@ -1,4 +1,4 @@
-import { type Bitmap, greyOf, percentiles, type QuarterTurns, turned } from '../intake/bitmap';
+import { type Bitmap, percentiles, type QuarterTurns, turned } from '../intake/bitmap';
 import { inverted } from '../intake/morphology';
 import type { Rule } from '../page';
 import { type Bend, findBend } from './bend';
@@ -26,9 +26,8 @@ export interface Correction {
 /** Half the width of a rule with its blur. */
 const RULE_CLEARANCE = 3;
 
-/** In grey, and dark on light even from a screen in dark mode. */
-function printOf(page: Bitmap): Bitmap {
-  const grey = greyOf(page);
+/** Dark on light even from a screen in dark mode. */
+function printOf(grey: Bitmap): Bitmap {
   const [middle = 255] = percentiles(grey.data, [0.6], 61);
   return middle < 90 ? inverted(grey) : grey;
 }
@@ -49,13 +48,13 @@ function partedAtRules(line: Trace, rules: Trace[]): Trace[] {
   });
 }
 
-/** Finds the lines of text and the rules on a flat page, or on a `share` of one. What is `square` needs no correction. */
+/** Finds the lines of text and the rules on a flat grey page, or on a `share` of one. What is `square` needs no correction. */
 export async function surveyPage(
-  colour: Bitmap,
+  page: Bitmap,
   engine: Engine,
   { square = false, share = 1 } = {},
 ): Promise<[Survey, Correction]> {
-  const lying = printOf(colour);
+  const lying = printOf(page);
   const found = await engine.findLines(lying, share);
   const turns = square ? 0 : await turnsToUpright(lying, found, engine);
   const grey = turned(lying, turns);

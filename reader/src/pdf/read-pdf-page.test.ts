@@ -40,7 +40,7 @@ const awkward = (name) => readFileSync(new URL(`../../fixtures/awkward/${name}`,
 function inkIn({ data, width }, box) {
   let dark = 0;
   for (let y = Math.round(box.y); y < box.y + box.height; y++) {
-    for (let x = Math.round(box.x); x < box.x + box.width; x++) dark += Number(data[4 * (y * width + x)] < 128);
+    for (let x = Math.round(box.x); x < box.x + box.width; x++) dark += Number(data[3 * (y * width + x)] < 128);
   }
   return dark;
 }

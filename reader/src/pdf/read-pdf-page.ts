@@ -1,5 +1,6 @@
 import { LIMITS } from '@otayori/core/limits';
 import type { Box } from '@otayori/core/wire/reading';
+import type { Bitmap } from '../intake/bitmap';
 import type { PageText } from '../page';
 import { type Character, charactersOf } from './characters';
 import { withPage } from './document';
@@ -7,13 +8,13 @@ import { drawingsOf } from './drawings';
 import type { Pdfium } from './pdfium';
 import { linesOf } from './text-lines';
 import { believable, needsWholeOcr, partsForOcr } from './trust';
-import { type PagePixels, render, viewOf } from './view';
+import { render, viewOf } from './view';
 
 /** Drawn type is crisp at a size at which a scan is not, and drawing and encoding are most of a text page's cost. */
 const TEXT_PAGE_SIDE = 2000;
 
 export interface PdfPage {
-  pixels: PagePixels;
+  pixels: Bitmap;
   /** Null where the page has no layer to trust. Its pixels are then a scan, which may lie sideways or askew. */
   text: PageText | null;
   /** The parts of a trusted page that may hold more text, in whole pixels. See `withRecognised`. */

@@ -1,4 +1,5 @@
 import type { Box } from '@otayori/core/wire/reading';
+import type { Bitmap } from '../intake/bitmap';
 import { boxBetween } from '../layout/geometry';
 import { floatOut, intOut, type Pdfium } from './pdfium';
 
@@ -15,15 +16,10 @@ export interface View {
   matrix: Matrix;
 }
 
-/** RGBA, row by row, opaque. */
-export interface PagePixels {
-  data: Uint8Array;
-  width: number;
-  height: number;
-}
-
-const WHITE = 0xffffffff;
-/** FPDF_ANNOT, so that stamps and typed-in notes show, and FPDF_REVERSE_BYTE_ORDER for RGBA. */
+/** FPDFBitmap_BGR. */
+const THREE_CHANNELS = 2;
+const WHITE = 255;
+/** FPDF_ANNOT, so that stamps and typed-in notes show, and FPDF_REVERSE_BYTE_ORDER for RGB. */
 const RENDER_FLAGS = 0x01 | 0x10;
 
 export const apply = (m: Matrix, x: number, y: number): Point => [
@@ -72,14 +68,17 @@ export function render(
   { api, heap }: Pdfium,
   page: number,
   { width, height, quarterTurns }: Omit<View, 'matrix'>,
-): PagePixels {
-  const bitmap = api.FPDFBitmap_Create(width, height, 0);
+): Bitmap {
+  const size = width * height * 3;
+  const { malloc, free } = api.pdfium.wasmExports;
+  const start = malloc(size);
+  const bitmap = api.FPDFBitmap_CreateEx(width, height, THREE_CHANNELS, start, width * 3);
   try {
-    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+    heap.HEAPU8.fill(WHITE, start, start + size);
     api.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, quarterTurns, RENDER_FLAGS);
-    const start = api.FPDFBitmap_GetBuffer(bitmap);
-    return { data: heap.HEAPU8.slice(start, start + width * height * 4), width, height };
+    return { data: heap.HEAPU8.slice(start, start + size), width, height, channels: 3 };
   } finally {
     api.FPDFBitmap_Destroy(bitmap);
+    free(start);
   }
 }

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Refusal } from '../refusal';
-import { OUT_OF_MEMORY, type Reply, type Request } from './messages';
+import { type HandOver, OUT_OF_MEMORY, type Reply, type Request } from './messages';
 
 /** glibc's allocator is to reuse a page's bitmaps for the next page, in one heap, instead of mapping fresh memory. */
 const MALLOC = {
@@ -33,11 +33,16 @@ export class Child {
   alive = true;
   hasAnswered = false;
   private readonly process: ChildProcess;
-  private pending?: { resolve(value: unknown): void; reject(error: unknown): void };
+  private pending?: {
+    resolve(value: unknown): void;
+    reject(error: unknown): void;
+    onHandOver?: (handOver: HandOver) => void;
+  };
 
   constructor(memoryMb: number) {
     this.process = start(memoryMb);
-    this.process.on('message', (reply: Reply) => {
+    this.process.on('message', (reply: Reply | HandOver) => {
+      if ('survey' in reply) return this.pending?.onHandOver?.(reply);
       this.hasAnswered = true;
       if ('value' in reply) this.pending?.resolve(reply.value);
       else if (reply.code) this.pending?.reject(new Refusal(reply.code, reply.message));
@@ -63,9 +68,9 @@ export class Child {
     });
   }
 
-  ask(request: Request): Promise<unknown> {
+  ask(request: Request, onHandOver?: (handOver: HandOver) => void): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      this.pending = { resolve, reject };
+      this.pending = { resolve, reject, onHandOver };
       this.process.send(request);
     });
   }

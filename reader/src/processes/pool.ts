@@ -1,5 +1,5 @@
 import { Child } from './child';
-import type { Request } from './messages';
+import type { HandOver, Request } from './messages';
 import type { Tasks } from './tasks';
 
 export interface PoolOptions {
@@ -15,12 +15,14 @@ export interface RunOptions {
   rank?: number;
   /** Too short a task to be worth starting one more process for. */
   brief?: boolean;
+  onHandOver?: (handOver: HandOver) => void;
 }
 
 interface Job {
   request: Request;
   rank: number;
   brief: boolean;
+  onHandOver?: RunOptions['onHandOver'];
   child?: Child;
   resolve(value: unknown): void;
   reject(reason: unknown): void;
@@ -44,13 +46,13 @@ export class Pool {
   async run<Name extends keyof Tasks>(
     task: Name,
     args: Parameters<Tasks[Name]>,
-    { signal, rank = 0, brief = false }: RunOptions = {},
+    { signal, rank = 0, brief = false, onHandOver }: RunOptions = {},
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     signal?.throwIfAborted();
     if (this.closed) throw closedError();
     let abort = () => {};
     const done = new Promise((resolve, reject) => {
-      const job: Job = { request: { task, args }, rank, brief, resolve, reject };
+      const job: Job = { request: { task, args }, rank, brief, onHandOver, resolve, reject };
       abort = () => {
         this.waiting = this.waiting.filter((other) => other !== job);
         job.child?.kill(signal?.reason);
@@ -108,7 +110,7 @@ export class Pool {
   private async work(child: Child, job: Job): Promise<void> {
     this.busy.add(child);
     job.child = child;
-    await child.ask(job.request).then(job.resolve, job.reject);
+    await child.ask(job.request, job.onHandOver).then(job.resolve, job.reject);
     job.child = undefined;
     if (this.options.singleUse) child.kill();
     // The caller's next step gets into the queue first, and so ahead of newer pages.

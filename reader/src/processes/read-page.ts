@@ -6,6 +6,7 @@ import type { Survey } from '../ocr/survey';
 import type { CleanPage, PageText } from '../page';
 import { withRecognised } from '../pdf/with-recognised';
 import { Refusal } from '../refusal';
+import type { HandOver } from './messages';
 import type { Pool, RunOptions } from './pool';
 
 export interface Workshop {
@@ -54,10 +55,15 @@ async function readPicture(
   options: RunOptions,
 ): Promise<CleanPage[]> {
   const choice = await chooseEngine();
-  const prepared = await ocr.run('preparePicture', [source, choice], options);
-  return Promise.all(
-    prepared.map(async ({ images, survey }) => ({ ...images, text: await readSurvey(ocr, survey, choice, options) })),
-  );
+  const texts: Promise<PageText>[] = [];
+  const onHandOver = ({ survey }: HandOver) => {
+    const text = readSurvey(ocr, survey, choice, options);
+    // It may fail before it is awaited.
+    text.catch(() => {});
+    texts.push(text);
+  };
+  const images = await ocr.run('preparePicture', [source, choice], { ...options, onHandOver });
+  return (await Promise.all(texts)).map((text, index) => ({ ...images[index]!, text }));
 }
 
 async function readPdf(workshop: Workshop, file: Uint8Array, index: number, options: RunOptions): Promise<CleanPage[]> {

@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
-import { type Answer, OUT_OF_MEMORY, type Reply, type Request } from './messages';
+import { type Answer, type HandOver, OUT_OF_MEMORY, type Reply, type Request } from './messages';
 import { createTasks, type Tasks } from './tasks';
 
 const BLOATED = 0.65;
@@ -19,7 +19,12 @@ new Worker(WATCH, { eval: true, execArgv: [], workerData }).unref();
 process.on('SIGINT', () => {}).on('SIGTERM', () => {});
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 
-const tasks = createTasks() as Record<keyof Tasks, (...args: unknown[]) => Promise<unknown>>;
+// A long message leaves only while the event loop turns, so the task waits until it has.
+const send = (message: Reply | HandOver) => new Promise<void>((sent) => process.send?.(message, () => sent()));
+const tasks = createTasks((survey) => send({ survey })) as Record<
+  keyof Tasks,
+  (...args: unknown[]) => Promise<unknown>
+>;
 
 async function answer({ task, args }: Request): Promise<Answer> {
   try {
@@ -31,6 +36,5 @@ async function answer({ task, args }: Request): Promise<Answer> {
 }
 
 process.on('message', async (request: Request) => {
-  const reply: Reply = { ...(await answer(request)), bloated: process.memoryUsage.rss() > workerData.cap * BLOATED };
-  process.send?.(reply);
+  await send({ ...(await answer(request)), bloated: process.memoryUsage.rss() > workerData.cap * BLOATED });
 });

@@ -5,6 +5,7 @@ import type { EngineChoice } from '../models/engine-choice';
 import type { Engine } from '../ocr/engine';
 import { placeGlyphs } from '../ocr/place-glyphs';
 import type { Strip } from '../ocr/strip';
+import type { Survey } from '../ocr/survey';
 import type { PageText, TextLine } from '../page';
 import type { Pdfium } from '../pdf/pdfium';
 
@@ -14,7 +15,7 @@ async function openEngine({ engine, modelsDir, cores }: EngineChoice): Promise<E
 }
 
 /** What a reader process can do. Each task loads only what it needs, so a process that never does OCR stays light. */
-export function createTasks() {
+export function createTasks(handOver: (survey: Survey) => Promise<void>) {
   let pdfium: Promise<Pdfium> | undefined;
   let open: { name: string; engine: Engine } | undefined;
   const pdf = () => (pdfium ??= import('../pdf/pdfium').then(({ loadPdfium }) => loadPdfium()));
@@ -58,7 +59,7 @@ export function createTasks() {
     async preparePicture(source: Uint8Array | Bitmap, choice: EngineChoice) {
       const picture =
         source instanceof Uint8Array ? await (await import('../intake/decode')).decodePicture(source) : source;
-      return (await import('../ocr/prepare')).preparePicture(picture, await engineFor(choice));
+      return (await import('../ocr/prepare')).preparePicture(picture, await engineFor(choice), handOver);
     },
     async surveyParts(page: Bitmap, parts: Box[], choice: EngineChoice) {
       return (await import('../ocr/prepare')).surveyParts(page, parts, await engineFor(choice));

@@ -1,7 +1,8 @@
 import type { Box } from '@otayori/core/wire/reading';
+import type { Bitmap } from '../intake/bitmap';
 import { ASCENT } from '../pdf/characters';
 import { bundledFont, floatOut, type Pdfium, type Weight, withBytes } from '../pdf/pdfium';
-import { type PagePixels, render } from '../pdf/view';
+import { render } from '../pdf/view';
 
 export type Colour = readonly [red: number, green: number, blue: number];
 
@@ -26,7 +27,7 @@ export interface Drawing {
 export interface Canvas {
   /** In ems. */
   widthOf(text: string): number;
-  draw(drawing: Drawing): PagePixels;
+  draw(drawing: Drawing): Bitmap;
   close(): void;
 }
 

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@otayori/core/dates';
-import sharp from 'sharp';
+import { pipelineOf } from '../intake/resample';
 import { loadPdfium } from '../pdf/pdfium';
 import { type Canvas, type Colour, type Drawing, type Lettering, openCanvas } from './canvas';
 import { SAMPLE_LETTERS, type SampleLetter } from './sample-letters';
@@ -18,11 +18,9 @@ const STAMP: Colour = [178, 48, 40];
 /** An invented letter with dates in the coming week, as a JPEG, for a newcomer who has no notice at hand. */
 export async function drawSampleNotice(options: { language: 'ja' | 'en'; today: CalendarDate }): Promise<Uint8Array> {
   const canvas = openCanvas(await loadPdfium());
-  const { data, width, height } = canvas.draw(drawingOf(SAMPLE_LETTERS[options.language](options.today), canvas));
+  const page = canvas.draw(drawingOf(SAMPLE_LETTERS[options.language](options.today), canvas));
   canvas.close();
-  return sharp(data, { raw: { width, height, channels: 4 } })
-    .jpeg({ quality: 90 })
-    .toBuffer();
+  return pipelineOf(page).jpeg({ quality: 90 }).toBuffer();
 }
 
 function drawingOf(letter: SampleLetter, { widthOf }: Canvas): Drawing {

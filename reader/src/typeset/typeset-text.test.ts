@@ -28,7 +28,7 @@ it("keeps the writer's line breaks and undoes its own", () => {
 it('draws each character inside its box', () => {
   const [{ pixels, text }] = typesetText(pdfium, 'Wi 5/22（金）■');
   const { box } = text.lines[0].glyphs.at(-1);
-  const at = (x) => pixels.data[4 * (Math.round(box.y + box.height / 2) * pixels.width + Math.round(x))];
+  const at = (x) => pixels.data[3 * (Math.round(box.y + box.height / 2) * pixels.width + Math.round(x))];
   expect(at(box.x + box.width / 2)).toBeLessThan(60);
   expect(at(box.x + box.width + 4)).toBe(255);
 });

@@ -1,9 +1,9 @@
 import { LIMITS } from '@otayori/core/limits';
+import type { Bitmap } from '../intake/bitmap';
 import { partedLines } from '../language/line-breaks';
 import { boxAround } from '../layout/geometry';
 import type { PageText, TextLine } from '../page';
 import type { Pdfium } from '../pdf/pdfium';
-import type { PagePixels } from '../pdf/view';
 import { Refusal } from '../refusal';
 import { type Canvas, type Colour, openCanvas } from './canvas';
 import { wrap } from './wrap';
@@ -47,7 +47,7 @@ export function linesOfText(pasted: string): string[] {
 }
 
 /** Sets pasted text as pages, one at a time, keeping its line breaks. */
-export function* typesetText(pdfium: Pdfium, pasted: string): Generator<{ pixels: PagePixels; text: PageText }> {
+export function* typesetText(pdfium: Pdfium, pasted: string): Generator<{ pixels: Bitmap; text: PageText }> {
   const written = linesOfText(pasted);
   const canvas = openCanvas(pdfium);
   try {
@@ -77,7 +77,7 @@ function paginate(paragraphs: Row[][]): Row[][] {
   return [...pages, page];
 }
 
-function pageOf(rows: Row[], canvas: Canvas): { pixels: PagePixels; text: PageText } {
+function pageOf(rows: Row[], canvas: Canvas): { pixels: Bitmap; text: PageText } {
   const height = Math.max(FEWEST_LINES, rows.length) * LEADING + 2 * MARGIN;
   const placed = rows
     .map((row, index) => ({ ...row, y: MARGIN + index * LEADING }))

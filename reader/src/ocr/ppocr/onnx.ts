@@ -27,7 +27,7 @@ export interface Node {
   domain?: string;
   inputs: string[];
   outputs: string[];
-  attributes: { name: string; type: number; ints: number[] }[];
+  attributes: { name: string; type: number; i?: number; ints?: number[] }[];
 }
 
 export interface Weights {
@@ -40,19 +40,53 @@ export interface Weights {
 export interface Graph {
   nodes: Node[];
   weights: Weights[];
-  outputs: { name: string }[];
+  outputs: { name: string; type?: object }[];
 }
 
 /** The domain of onnxruntime's own operators. */
 export const RUNTIME_OPS = 'com.microsoft';
-const [FLOAT, INT8] = [1, 3];
+const ELEMENT = { Float32Array: 1, Int8Array: 3, BigInt64Array: 7 };
+const ATTRIBUTE = { int: 2, ints: 7 };
 
 export function floatsOf({ data }: Weights): Float32Array {
   return new Float32Array(new Uint8Array(data).buffer);
 }
 
-export function weightsOf(name: string, dims: number[], values: Float32Array | Int8Array): Weights {
-  return { name, dims, type: values instanceof Int8Array ? INT8 : FLOAT, data: new Uint8Array(values.buffer) };
+export function weightsOf(name: string, dims: number[], values: Float32Array | Int8Array | BigInt64Array): Weights {
+  return { name, dims, type: ELEMENT[values[Symbol.toStringTag]], data: new Uint8Array(values.buffer) };
+}
+
+/** An `op` may begin with its domain and a colon. */
+export function nodeOf(
+  op: string,
+  inputs: string[],
+  output: string,
+  attributes: Record<string, number | number[]> = {},
+): Node {
+  const [name, domain] = op.split(':').reverse() as [string, string?];
+  return {
+    op: name,
+    domain,
+    inputs,
+    outputs: [output],
+    attributes: Object.entries(attributes).map(([name, value]) =>
+      Array.isArray(value) ? { name, type: ATTRIBUTE.ints, ints: value } : { name, type: ATTRIBUTE.int, i: value },
+    ),
+  };
+}
+
+/** Ways to walk a graph, and to add weights to it. */
+export function wiringOf(graph: Graph) {
+  return {
+    makerOf: (value?: string) => graph.nodes.find(({ outputs }) => outputs[0] === value)!,
+    userOf: (node: Node) => graph.nodes.find(({ inputs }) => inputs.includes(node.outputs[0]!))!,
+    weightsAt: (name?: string) => graph.weights.find((weights) => weights.name === name)!,
+    add(...weights: Parameters<typeof weightsOf>): string {
+      graph.weights.push(weightsOf(...weights));
+      return weights[0];
+    },
+    replace: (node: Node, nodes: Node[]) => graph.nodes.splice(graph.nodes.indexOf(node), 1, ...nodes),
+  };
 }
 
 /** Takes out the nodes that only pass a value on, and then whatever no output depends on. */

@@ -4,9 +4,10 @@ import { load } from 'js-yaml';
 import { InferenceSession } from 'onnxruntime-node';
 import { DETECTOR, type Model, RECOGNISER } from '../../models/catalogue';
 import type { Engine } from '../engine';
-import { allowLowLines, weighClasses } from './adapt-recogniser';
+import { allowLowLines, shortlistClasses, weighClasses } from './adapt-recogniser';
 import { priorsOf } from './alphabet';
 import { type DetectorSettings, detectLines } from './detect';
+import { takeGrey } from './grey-input';
 import { editedModel, type Graph } from './onnx';
 import { quantiseBlocks } from './quantise';
 import { type Recognise, recognise } from './recognise';
@@ -47,17 +48,19 @@ export async function openPpocr(modelsDir: string, cores: number): Promise<Engin
   const alphabet = classes.filter((_, index) => priors[index]! > 0);
   const open = async (model: Model, threads: number, ...edits: ((graph: Graph) => void)[]) =>
     InferenceSession.create(editedModel(await fileOf(model, 'onnx'), ...edits), optionsFor(threads));
-  const weigh = (graph: Graph) => weighClasses(graph, priors);
-  const detector = await open(DETECTOR, cores, quantiseBlocks);
-  const quick = await open(RECOGNISER, 1, weigh, allowLowLines, quantiseBlocks);
-  const exact = await open(RECOGNISER, 1, weigh);
-  const look: Recognise = (strip, how) => recognise(how.exact ? exact : quick, alphabet, strip, how);
+  const gains = settings.std.map((std) => 1 / std);
+  const detector = await open(DETECTOR, cores, quantiseBlocks, (graph) => takeGrey(graph, gains));
+  const recogniser = await open(RECOGNISER, 1, takeGrey, allowLowLines, quantiseBlocks, (graph) => {
+    weighClasses(graph, priors);
+    shortlistClasses(graph, alphabet.length - 1);
+  });
+  const look: Recognise = (strip, how) => recognise(recogniser, alphabet, strip, how);
   return {
     findLines: (page, share) => detectLines(detector, settings, page, share),
     readStrip: (strip, vertical) => readTwice(look, strip, vertical),
     glance: async (strip) => (await look(strip, { ...QUICK, squeeze: 0.65 })).marks,
     async close() {
-      await Promise.all([detector.release(), quick.release(), exact.release()]);
+      await Promise.all([detector.release(), recogniser.release()]);
     },
   };
 }

@@ -6,9 +6,9 @@ import type { Look, Recognise } from './recognise';
 import { sharpened } from './sharpen';
 
 /** Full-width characters survive a hard squeeze. Latin letters are narrow to begin with, as are a cell's digits and a column's brackets. */
-export const QUICK: Look = { exact: false, squeeze: 0.46 };
-const NARROW: Look = { exact: false, squeeze: 0.7 };
-const CAREFUL: Look = { exact: true, squeeze: 0.75 };
+export const QUICK: Look = { height: 32, squeeze: 0.46 };
+const NARROW: Look = { height: 32, squeeze: 0.7 };
+const CAREFUL: Look = { height: 48, squeeze: 0.9 };
 /** In pixels of the strip. */
 const SHORT = INK_HEIGHT * 3.5;
 const CONTEXT = INK_HEIGHT * 1.6;
