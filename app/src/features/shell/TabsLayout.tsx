@@ -1,4 +1,5 @@
-import { Navigator, TabRouter } from 'expo-router';
+import { TabRouter, withLayoutContext } from 'expo-router';
+import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +10,8 @@ import { Layered } from './Layered';
 import { TabBar } from './TabBar';
 
 /** A tab is drawn when it is first chosen, and then keeps its place. */
-function TabPages(): ReactNode {
-  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+function TabPages({ id, children }: { id?: string; children: ReactNode }): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, { id, children });
   const { wide } = useTheme();
   const insets = useSafeAreaInsets();
   const current = state.routes[state.index];
@@ -38,12 +39,13 @@ function TabPages(): ReactNode {
   );
 }
 
+const Tabs = withLayoutContext(TabPages);
+
 export function TabsLayout(): ReactNode {
   return (
-    <Navigator router={TabRouter}>
-      <Navigator.Screen name="index" />
-      <TabPages />
-    </Navigator>
+    <Tabs>
+      <Tabs.Screen name="index" />
+    </Tabs>
   );
 }
 
