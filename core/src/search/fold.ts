@@ -1,11 +1,10 @@
 /** Radicals that PDF fonts put in place of the kanji they look like, where NFKC leaves them or picks an old form. */
-const RADICALS = '⺠⻁⻄⻆⻊⻑⻘⻝⻣⻤⻨⻩⻫⻭⻯⻲戶黑靑';
-const THEIR_KANJI = '民虎西角足長青食骨鬼麦黄斉歯竜亀戸黒青';
+export const RADICALS = ['⺠⻁⻄⻆⻊⻑⻘⻝⻣⻤⻨⻩⻫⻭⻯⻲戶黑靑', '民虎西角足長青食骨鬼麦黄斉歯竜亀戸黒青'] as const;
 
 const KATAKANA_TO_HIRAGANA = 0x60;
 
 const SAME_AS = new Map<string, string>([
-  ...[...RADICALS].map((radical, at): [string, string] => [radical, THEIR_KANJI.charAt(at)]),
+  ...[...RADICALS[0]].map((radical, at): [string, string] => [radical, RADICALS[1].charAt(at)]),
   ...[...'‐‒–—―−'].map((dash): [string, string] => [dash, '-']),
   ['〜', '~'],
   ['’', "'"],
