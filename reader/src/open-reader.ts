@@ -22,6 +22,9 @@ const MEMORY_MB = { light: 600, ocr: 1024, heic: 2048 };
 /** Each OCR process holds its own copy of the model, so a large machine is not filled unasked. */
 const MOST_DEFAULT_CORES = 4;
 
+/** If work that is done ahead of need fails, the task that needs it will fail too, and say why. */
+const inAdvance = (work: Promise<void>) => void work.catch(() => {});
+
 /** Unless `lazy`, it resolves once an engine is loaded and a page can be read. */
 export async function openPageReader(options: ReaderOptions = {}): Promise<Reader> {
   const {
@@ -54,6 +57,9 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
         ensureModels: () => ensureModels(download),
         onStatus,
         signal: closing.signal,
+      }).then(() => {
+        // A second process loads the engine while the first prepares the page, and then shares its lines.
+        if (options.lazy && cores > 1) inAdvance(ocr.run('warmUp', [{ engine, modelsDir, cores }]));
       });
       await chosen;
       return { engine, modelsDir, cores };
@@ -69,6 +75,7 @@ export async function openPageReader(options: ReaderOptions = {}): Promise<Reade
     engine: () => engine,
     admit: (file, { signal } = {}) => light.run('admit', [file], { signal }),
     readPage(file, index, { signal } = {}) {
+      if (options.lazy && pagesBegun === 0) inAdvance(light.run('warmUpLight', []));
       // Every batch of the page's lines listens to it.
       if (signal) setMaxListeners(0, signal);
       return readPage(workshop, file, index, { signal, rank: pagesBegun++ });

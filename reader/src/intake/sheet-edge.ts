@@ -93,7 +93,7 @@ function supportOf(
       if (size <= 0) continue;
       const clearness = size < clearStep ? size / clearStep : 1;
       sums[channel]! += step > 0 ? clearness : -clearness;
-      strength += size < 1 ? size : 1;
+      strength += Math.min(size, 1);
     }
   }
   if (seen < SAMPLES / 2) return -1;

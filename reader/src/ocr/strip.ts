@@ -33,7 +33,11 @@ function tonesOf(band: Bitmap): Uint8ClampedArray | null {
   const darkInk = middle - dark >= (light - middle) * 0.8;
   const [paper = 0] = percentiles(band.data, [darkInk ? 0.75 : 0.25]);
   const ink = darkInk ? dark : light;
-  return Uint8ClampedArray.from({ length: 256 }, (_, level) => (255 * (level - ink)) / (paper - ink));
+  return new Uint8ClampedArray(256).map((_, level) => (255 * (level - ink)) / (paper - ink));
+}
+
+function retone(levels: Uint8Array, tones: Uint8ClampedArray): void {
+  for (let at = 0; at < levels.length; at++) levels[at] = tones[levels[at]!]!;
 }
 
 /** The rows that the line's own ink fills: outwards from the middle, as far as the first empty row or valley. */
@@ -61,11 +65,12 @@ function inkRows({ data, width, height }: Bitmap, tones: Uint8ClampedArray): [nu
 /** The stretches of columns that hold ink, as [from, to], joined across gaps of up to `gap`. */
 export function inkStretches({ data, width }: Bitmap, gap: number): [number, number][] {
   const top = (STRIP_HEIGHT - INK_HEIGHT) >> 1;
+  const bottom = top + INK_HEIGHT - 1;
   const stretches: [number, number][] = [];
   for (let x = 0; x < width; x++) {
-    let darkest = 255;
-    for (let y = top + 1; y < top + INK_HEIGHT - 1; y++) darkest = Math.min(darkest, data[y * width + x]!);
-    if (darkest > 165) continue;
+    let y = top + 1;
+    while (y < bottom && data[y * width + x]! > 165) y++;
+    if (y === bottom) continue;
     const last = stretches.at(-1);
     if (last && x - last[1] <= gap) last[1] = x + 1;
     else stretches.push([x, x + 1]);
@@ -86,7 +91,7 @@ export function cutStrip(page: BentPage, found: LineShape): Strip | null {
 
   const scale = INK_HEIGHT / thickness;
   const band = cutBand(page, { ...shape, thickness: STRIP_HEIGHT / scale }, scale);
-  for (let at = 0; at < band.data.length; at++) band.data[at] = tones[band.data[at]!]!;
+  retone(band.data, tones);
   const stretches = inkStretches(band, LONGEST_GAP);
   if (stretches.length === 0) return null;
 

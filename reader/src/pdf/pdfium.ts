@@ -11,6 +11,7 @@ export type Weight = keyof typeof FONT_FILES;
 /** Shift-JIS, Hangul, GB2312 and Big5. Latin text falls back on the fonts that PDFium has built in. */
 const CJK_CHARSETS = [128, 129, 134, 136];
 const SHIFT_JIS = 128;
+const OFTEN_CALLED = /^FPDF(Text|TextObj|PageObj|Path|PathSegment)_(Get|Is|Has|Count)/;
 
 export interface Pdfium {
   api: WrappedPdfiumModule;
@@ -28,6 +29,9 @@ export const bundledFont = (weight: Weight): Uint8Array => readPackaged(FONT_FIL
 export async function loadPdfium(): Promise<Pdfium> {
   const api = await init({ wasmBinary: new Uint8Array(readPackaged('@embedpdf/pdfium/pdfium.wasm')).buffer });
   api.PDFiumExt_Init();
+  // The package's wrappers cost several times what these do, which take only numbers and are called for every character.
+  const direct = Object.entries(api.pdfium.wasmExports).filter(([name]) => OFTEN_CALLED.test(name));
+  Object.assign(api, Object.fromEntries(direct));
   const pdfium = { api, out: api.pdfium.wasmExports.malloc(64), heap: api.pdfium as unknown as Pdfium['heap'] };
   offerBundledFont(pdfium);
   return pdfium;

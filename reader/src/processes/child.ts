@@ -12,13 +12,18 @@ const MALLOC = {
   MALLOC_TRIM_THRESHOLD_: String(128 << 20),
 };
 
+/**
+ * Every core has a process of its own, so a collector's helper threads would only take time from those. A heap that
+ * starts small is collected in full several times a page, and each time loses compiled code that must be made again.
+ */
+const COLLECTOR = ['--single-threaded-gc', '--min-semi-space-size=16', '--initial-old-space-size=128'];
+
 function start(memoryMb: number): ChildProcess {
   const extension = extname(fileURLToPath(import.meta.url));
   const loader =
     extension === '.ts' ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
   return fork(new URL(`./reader-process${extension}`, import.meta.url), [String(memoryMb)], {
-    // Every core has a process of its own, so a collector's helper threads would only take time from those.
-    execArgv: [...loader, '--single-threaded-gc'],
+    execArgv: [...loader, ...COLLECTOR],
     serialization: 'advanced',
     // What decoders print may quote the file, and must reach neither the logs nor the command's output.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -1,4 +1,5 @@
 import type { Bitmap } from '../intake/bitmap';
+import type { PageImages } from '../intake/encode';
 import { sniff } from '../intake/sniff';
 import type { EngineChoice } from '../models/engine-choice';
 import type { Strip } from '../ocr/strip';
@@ -63,7 +64,7 @@ async function readPicture(
     texts.push(text);
   };
   const images = await ocr.run('preparePicture', [source, choice], { ...options, onHandOver });
-  return (await Promise.all(texts)).map((text, index) => ({ ...images[index]!, text }));
+  return (await Promise.all(texts)).map((text, index) => ({ ...(images[index] as PageImages), text }));
 }
 
 async function readPdf(workshop: Workshop, file: Uint8Array, index: number, options: RunOptions): Promise<CleanPage[]> {

@@ -1,4 +1,5 @@
-import { floatsOf, type Graph, nodeOf, weightsOf, wiringOf } from './onnx';
+import { floatsOf, type Graph, nodeOf, wiringOf } from './onnx';
+import { integerProduct } from './quantise';
 
 /**
  * The last pooling takes the three rows that are left of a 48-pixel line. With a row of padding, which it ignores,
@@ -9,19 +10,29 @@ export function allowLowLines({ nodes }: Graph): void {
   pooling.attributes.find(({ name }) => name === 'pads')!.ints = [0, 0, 1, 0];
 }
 
-/** Keeps the classes whose prior is above zero, and adds the log of that prior to each one's bias. */
+/** Redoes the last layer in integers, for the classes whose prior is above zero, with its log added to each one's bias. */
 export function weighClasses(graph: Graph, priors: number[]): void {
+  const { makerOf, weightsAt, replace } = wiringOf(graph);
+  const sum = makerOf(graph.nodes.findLast(({ op }) => op === 'Softmax')!.inputs[0]);
+  const product = makerOf(sum.inputs[0]);
+  const [weights, biases] = [floatsOf(weightsAt(product.inputs[1])), floatsOf(weightsAt(sum.inputs[1]))];
   const kept = [...priors.keys()].filter((index) => priors[index]! > 0);
-  graph.weights = graph.weights.map((weights) => {
-    if (weights.dims.at(-1) !== priors.length) return weights;
-    const all = floatsOf(weights);
-    const some = new Float32Array((all.length / priors.length) * kept.length);
-    for (let row = 0, at = 0; row < all.length; row += priors.length) {
-      for (const index of kept)
-        some[at++] = all[row + index]! + (weights.dims.length === 1 ? Math.log(priors[index]!) : 0);
-    }
-    return weightsOf(weights.name, [...weights.dims.slice(0, -1), kept.length], some);
-  });
+  const inputs = weights.length / priors.length;
+  const matrix = new Float32Array(kept.length * inputs);
+  for (let input = 0; input < inputs; input++) {
+    const row = weights.subarray(input * priors.length, (input + 1) * priors.length);
+    // What all classes share changes no likelihood, and would only coarsen the integers.
+    const shared = meanOf(row);
+    for (let at = 0; at < kept.length; at++) matrix[at * inputs + input] = row[kept[at]!]! - shared;
+  }
+  const bias = Float32Array.from(kept, (index) => biases[index]! + Math.log(priors[index]!));
+  replace(sum, [integerProduct(graph, { matrix, bias }, product.inputs[0]!, sum.outputs[0]!)]);
+}
+
+function meanOf(values: Float32Array): number {
+  let sum = 0;
+  for (let at = 0; at < values.length; at++) sum += values[at]!;
+  return sum / values.length;
 }
 
 /**

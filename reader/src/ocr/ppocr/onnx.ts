@@ -52,7 +52,7 @@ export function floatsOf({ data }: Weights): Float32Array {
   return new Float32Array(new Uint8Array(data).buffer);
 }
 
-export function weightsOf(name: string, dims: number[], values: Float32Array | Int8Array | BigInt64Array): Weights {
+function weightsOf(name: string, dims: number[], values: Float32Array | Int8Array | BigInt64Array): Weights {
   return { name, dims, type: ELEMENT[values[Symbol.toStringTag]], data: new Uint8Array(values.buffer) };
 }
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { load } from 'js-yaml';
+import { FAILSAFE_SCHEMA, load, type Schema } from 'js-yaml';
 import { InferenceSession } from 'onnxruntime-node';
 import { DETECTOR, type Model, RECOGNISER } from '../../models/catalogue';
 import type { Engine } from '../engine';
@@ -16,13 +16,15 @@ import { QUICK, readTwice } from './second-look';
 /** What is read of the two models' inference.yml. */
 interface Description {
   PreProcess: { transform_ops: { NormalizeImage?: { mean: number[]; std: number[] } }[] };
-  PostProcess: { thresh: number; box_thresh: number; unclip_ratio: number; character_dict: unknown[] };
+  PostProcess: { thresh: number; box_thresh: number; unclip_ratio: number; character_dict: string[] };
 }
 
 /** Left to itself, onnxruntime takes every core of the machine, and its threads spin while they wait. */
 const optionsFor = (threads: number): InferenceSession.SessionOptions => ({
   intraOpNumThreads: threads,
   logSeverityLevel: 3,
+  // Hardly two inputs have the same size, so a plan for each would seldom be used again.
+  enableMemPattern: false,
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 });
 
@@ -40,10 +42,11 @@ function detectorSettings({ PreProcess, PostProcess }: Description): DetectorSet
 /** PP-OCRv6, from checked files. Detection may use all `cores`, since it cannot be shared among processes as lines are. */
 export async function openPpocr(modelsDir: string, cores: number): Promise<Engine> {
   const fileOf = (model: Model, ending: string) => readFile(join(modelsDir, model.name, `inference.${ending}`));
-  const describe = async (model: Model) => load(String(await fileOf(model, 'yml'))) as Description;
+  const describe = async (model: Model, schema?: Schema) =>
+    load(String(await fileOf(model, 'yml')), { schema }) as Description;
   const settings = detectorSettings(await describe(DETECTOR));
   // Class 0 is CTC's blank, and the last is a space.
-  const classes = ['', ...(await describe(RECOGNISER)).PostProcess.character_dict.map(String), ' '];
+  const classes = ['', ...(await describe(RECOGNISER, FAILSAFE_SCHEMA)).PostProcess.character_dict, ' '];
   const priors = priorsOf(classes);
   const alphabet = classes.filter((_, index) => priors[index]! > 0);
   const open = async (model: Model, threads: number, ...edits: ((graph: Graph) => void)[]) =>

@@ -14,7 +14,7 @@ interface Layer {
 }
 
 /** The layer as a product of integer matrices, over values whose channels come last. */
-function integerProduct(graph: Graph, { matrix, bias }: Layer, input: string, output: string): Node {
+export function integerProduct(graph: Graph, { matrix, bias }: Layer, input: string, output: string): Node {
   const [outputs, inputs] = [bias.length, matrix.length / bias.length];
   const integers = new Int8Array(matrix.length);
   const scales = new Float32Array(outputs);
@@ -53,7 +53,7 @@ export function quantiseBlocks(graph: Graph): void {
     bias: floatsOf(weightsAt(endOf(convolution).inputs.at(-1))),
   });
 
-  // A GELU is spelt out as Div, Erf, Add, Mul, Mul.
+  // A GELU is spelt out as Div, Erf, Add, Mul, Mul. Its quicker form differs by less than the integers do.
   for (const erf of graph.nodes.filter(({ op }) => op === 'Erf')) {
     const before = makerOf(makerOf(erf.inputs[0]).inputs[0]);
     const widen = before.op === 'Conv' ? before : makerOf(before.inputs[0]);
@@ -67,7 +67,7 @@ export function quantiseBlocks(graph: Graph): void {
     replace(last, [
       nodeOf('Transpose', [input], step(1), CHANNELS_LAST),
       integerProduct(graph, layerOf(widen), step(1), step(2)),
-      nodeOf(`${RUNTIME_OPS}:Gelu`, [step(2)], step(3)),
+      nodeOf(`${RUNTIME_OPS}:FastGelu`, [step(2)], step(3)),
       integerProduct(graph, layerOf(narrow), step(3), step(4)),
       nodeOf('Add', [step(1), step(4)], step(5)),
       nodeOf('Transpose', [step(shortcut ? 5 : 4)], last.outputs[0]!, CHANNELS_FIRST),
