@@ -1,6 +1,7 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { access, constants, mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { Readable } from 'node:stream';
 import { wallClockAt } from '@otayori/core/clock';
 import { serverTimeZone } from '../jobs/jobs';
 import { OperatorError } from '../operator-error';
@@ -16,6 +17,8 @@ import { databaseEntries, filesToKeep, type Holdings } from './snapshot';
 
 export const FILE_LIST = 'files.json';
 const NIGHTS_KEPT = 7;
+/** Each is held in memory whole, and the server is serving meanwhile. */
+const COPIES_AT_ONCE = 4;
 const NIGHT = /^otayori-\d{4}-\d\d-\d\d\.tar$/;
 
 export type ListedFile = StoredFile & { sha256: string };
@@ -46,15 +49,15 @@ export async function backUpNightly(
 
   async function* entries(): AsyncIterable<Entry> {
     yield* databaseEntries(services);
-    const list: ListedFile[] = [];
-    for await (const file of filesToKeep(services)) {
-      signal?.throwIfAborted();
-      const before = known.get(file.key);
-      const unchanged = before?.bytes === file.bytes && before.modifiedAt === file.modifiedAt;
-      const hash = unchanged && existsSync(sharedPath(folder, before.sha256)) ? before.sha256 : await copy(file.key);
-      if (hash) list.push({ ...file, sha256: hash });
-    }
-    yield jsonEntry(FILE_LIST, list);
+    const listed = Readable.from(filesToKeep(services)).map(keep, { concurrency: COPIES_AT_ONCE });
+    yield jsonEntry(FILE_LIST, (await listed.toArray()).flat());
+  }
+  async function keep(file: StoredFile): Promise<ListedFile[]> {
+    signal?.throwIfAborted();
+    const before = known.get(file.key);
+    const unchanged = before?.bytes === file.bytes && before.modifiedAt === file.modifiedAt;
+    const hash = unchanged && existsSync(sharedPath(folder, before.sha256)) ? before.sha256 : await copy(file.key);
+    return hash ? [{ ...file, sha256: hash }] : [];
   }
   async function copy(key: string): Promise<string | null> {
     const bytes = await services.storage.get(key);

@@ -6,6 +6,7 @@ import { migrations, schemaVersion } from '../database/migrate';
 import { OperatorError } from '../operator-error';
 import { FAMILIES } from '../storage/keys';
 import { releaseStorage } from '../storage/owner';
+import { FILES_AT_ONCE } from '../storage/storage';
 import { type Entry, jsonOf, readArchive } from './archive';
 import { FILE_LIST, type ListedFile, readShared } from './nightly';
 import { FORMAT, type Holdings, MANIFEST, type Manifest } from './snapshot';
@@ -17,7 +18,6 @@ export interface Restored {
   files: number;
 }
 
-const FILES_AT_ONCE = 16;
 const TABLE_ENTRY = /^tables\/(\w+)\/\d+\.json\.gz$/;
 
 /** The rows change in one transaction, so a restore that fails leaves the database as it was. */

@@ -16,7 +16,7 @@ import { families } from '../schema/families';
 import { items, noticeFiles, notices } from '../schema/notices';
 import { originalKey } from '../storage/keys';
 import { owned } from '../sync/family-scope';
-import { noticeIdsInBatches } from '../sync/pull';
+import { noticesInBatches } from '../sync/pull';
 import { liveTags } from '../tags/tags';
 
 /** The ZIP may be passed on, and the invite code would let its reader in. */
@@ -48,12 +48,14 @@ async function* familyJson(
   };
   yield `${JSON.stringify(head, null, 2).slice(0, -2)},\n  "notices": [`;
   let separator = '\n';
-  for await (const ids of noticeIdsInBatches(member, 0)) {
-    const [rows, itemRows, fileRows] = await Promise.all([
+  const load = (ids: string[]) =>
+    Promise.all([
       selectNotices(member, inArray(notices.id, ids)),
       itemsOf(member, inArray(items.noticeId, ids)),
       member.db.select().from(noticeFiles).where(inArray(noticeFiles.noticeId, ids)).orderBy(noticeFiles.index),
     ]);
+  for await (const [rows, itemRows, fileRows] of noticesInBatches(member, 0, load)) {
+    let json = '';
     for (const notice of rows) {
       const folder = `${notice.deletedAt ? 'trash' : 'notices'}/${fileStem(notice)} ${notice.id}`;
       const files = fileRows
@@ -66,9 +68,10 @@ async function* familyJson(
         }));
       for (const { path, index } of files) addOriginal(path, originalKey(member.familyId, notice.id, index));
       const own = itemRows.filter(({ noticeId }) => noticeId === notice.id);
-      yield separator + JSON.stringify({ ...Notice.parse(notice), files, items: own });
+      json += separator + JSON.stringify({ ...Notice.parse(notice), files, items: own });
       separator = ',\n';
     }
+    yield json;
   }
   yield '\n]}\n';
 }

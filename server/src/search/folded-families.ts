@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { FamilyScope } from '../sync/family-scope';
-import { goneAfter, noticeIdsInBatches } from '../sync/pull';
+import { goneAfter, noticesInBatches } from '../sync/pull';
 import { type FoldedNotice, folded, textsOf } from './notice-texts';
 
 // No index serves two characters of Japanese, and a scan in memory is many times quicker than one in the database.
@@ -21,6 +21,9 @@ interface FoldedFamily {
 
 const bytesOf = (notice: FoldedNotice | undefined): number => (notice ? 2 * notice.folded.length + 200 : 0);
 
+const textsInBatches = (scope: FamilyScope, from: number) =>
+  noticesInBatches(scope, from, async (ids) => ({ ids, texts: await textsOf(scope, ids) }));
+
 async function catchUp(family: FoldedFamily, scope: FamilyScope, cursor: number, mostBytes: number): Promise<void> {
   const { notices } = family;
   if (!notices || family.cursor >= cursor) return;
@@ -28,8 +31,8 @@ async function catchUp(family: FoldedFamily, scope: FamilyScope, cursor: number,
     family.bytes -= bytesOf(notices.get(id));
     notices.delete(id);
   }
-  for await (const ids of noticeIdsInBatches(scope, family.cursor)) {
-    const fresh = new Map((await textsOf(scope, ids)).map((texts) => [texts.id, folded(texts)]));
+  for await (const { ids, texts } of textsInBatches(scope, family.cursor)) {
+    const fresh = new Map(texts.map((row) => [row.id, folded(row)]));
     for (const id of ids) {
       const notice = fresh.get(id);
       family.bytes += bytesOf(notice) - bytesOf(notices.get(id));
@@ -68,6 +71,6 @@ export function createFoldedFamilies(mostBytes = MEMORY_BYTES): FoldedFamilies {
     await updated;
     keep();
     if (family.notices) yield family.notices.values();
-    else for await (const ids of noticeIdsInBatches(scope, 0)) yield (await textsOf(scope, ids)).map(folded);
+    else for await (const { texts } of textsInBatches(scope, 0)) yield texts.map(folded);
   };
 }

@@ -6,6 +6,8 @@ import { checkedKey, DiskFull, isDiskFull, type Storage, type StoredFile } from 
 
 /** Files leave this much of the disk to the database, so that a full server can still be read and tidied. */
 const RESERVE_BYTES = 128 * 2 ** 20;
+/** Each chunk costs a trip through several streams, which for Node's 64 kB outweighs the reading. */
+const CHUNK_BYTES = 2 ** 20;
 
 export function diskStorage(root: string): Storage {
   const pathOf = (key: string): string => join(root, checkedKey(key));
@@ -37,7 +39,8 @@ export function diskStorage(root: string): Storage {
       const file = await open(pathOf(key)).catch(unlessMissing);
       if (!file) return null;
       const { size } = await file.stat();
-      return { bytes: size, body: Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array> };
+      const chunks = file.createReadStream({ highWaterMark: Math.min(size + 1, CHUNK_BYTES) });
+      return { bytes: size, body: Readable.toWeb(chunks) as ReadableStream<Uint8Array> };
     },
     remove: async (key) => rm(pathOf(key), { force: true }),
     removeUnder: async (prefix) => rm(pathOf(prefix), { recursive: true, force: true, maxRetries: 3 }),

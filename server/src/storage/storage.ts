@@ -36,3 +36,6 @@ export function checkedKey(key: string): string {
   if (key === '' || !SAFE_PATH.test(key)) throw new Error('Not a storage key');
   return key;
 }
+
+/** For work on many files. One at a time would mostly wait for the disk's flush or the store's answer. */
+export const FILES_AT_ONCE = 16;

@@ -9,6 +9,7 @@ import { cursorOf, type Sweep, sweepOf } from './cursor';
 import { type FamilyScope, owned } from './family-scope';
 
 const NOTICES_PER_PAGE = 200;
+const IDS_AT_ONCE = 10 * NOTICES_PER_PAGE;
 
 /** The next notices of a sweep: those that changed after `from`, or whose items did, newest first. */
 function sweptNotices(
@@ -36,14 +37,33 @@ function sweptNotices(
     .limit(limit);
 }
 
-/** A whole sweep, for work on the server that must not hold every notice at once. */
-export async function* noticeIdsInBatches(scope: FamilyScope, from: number): AsyncGenerator<string[]> {
-  let batch = await sweptNotices(scope, { from }, NOTICES_PER_PAGE);
-  while (batch.length) {
-    yield batch.map(({ id }) => id);
-    batch =
-      batch.length < NOTICES_PER_PAGE ? [] : await sweptNotices(scope, { from, after: batch.at(-1) }, NOTICES_PER_PAGE);
+async function* idsInBatches(scope: FamilyScope, from: number): AsyncGenerator<string[]> {
+  let after: Sweep['after'];
+  do {
+    const swept = await sweptNotices(scope, { from, after }, IDS_AT_ONCE);
+    after = swept[IDS_AT_ONCE - 1];
+    while (swept.length) yield swept.splice(0, NOTICES_PER_PAGE).map(({ id }) => id);
+  } while (after);
+}
+
+/**
+ * A whole sweep, for work on the server that must not hold every notice at once. The database loads the next batch
+ * while the caller works on this one.
+ */
+export async function* noticesInBatches<Batch>(
+  scope: FamilyScope,
+  from: number,
+  load: (ids: string[]) => Promise<Batch>,
+): AsyncGenerator<Batch> {
+  let loading: Promise<Batch> | undefined;
+  for await (const ids of idsInBatches(scope, from)) {
+    const next = load(ids);
+    // A caller that stops early never awaits it.
+    next.catch(() => {});
+    if (loading) yield loading;
+    loading = next;
   }
+  if (loading) yield loading;
 }
 
 /** Whoever starts from nothing holds no row that could be gone. */

@@ -8,6 +8,7 @@ import { addManyNotices } from '../../test/many-notices';
 import { newFamily } from '../../test/people';
 import { useServer } from '../../test/scripted-reader';
 import { families } from '../schema/families';
+import { noticesInBatches } from './pull';
 
 const server = useServer();
 const newItem = (fields = {}) => ({ id: randomUUID(), kind: 'bring', title: '水筒', ...fields });
@@ -51,6 +52,17 @@ describe('the pull', () => {
     expect(pages[0].notices.map(({ id }) => id)).toEqual(expect.arrayContaining(ids.slice(0, 198)));
     expect(replica.rows).toEqual((await catchUp(mother)).rows);
     expect(replica.rows.size).toBe(902);
+  });
+
+  test('gives the server’s own sweeps every notice once, in small batches', async () => {
+    const { services } = server;
+    const familyId = (await newFamily(server)).family.id;
+    const ids = await addManyNotices(services, familyId, { count: 2001 });
+    const batches = [];
+    for await (const batch of noticesInBatches({ db: services.db, familyId, userId: null }, 0, async (some) => some))
+      batches.push(batch);
+    expect(batches.map(({ length }) => length)).toEqual([...Array(10).fill(200), 1]);
+    expect(batches.flat().sort()).toEqual(ids.sort());
   });
 
   test('loses no row while many writes commit at once', async () => {
