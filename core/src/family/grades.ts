@@ -10,7 +10,7 @@ export function gradeIn(child: Child, schoolYear: number): number | null {
   return child.grade === null ? null : child.grade + schoolYear - child.schoolYear;
 }
 
-export function classIn(child: Child, schoolYear: number): string | null {
+function classIn(child: Child, schoolYear: number): string | null {
   return child.classNames[schoolYear - child.schoolYear] ?? null;
 }
 

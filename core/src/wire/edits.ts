@@ -17,7 +17,7 @@ function switches(key: z.ZodString | z.ZodUUID) {
   return z.record(key, z.boolean()).refine((record) => Object.keys(record).length <= MOST_SWITCHES, 'Too many entries');
 }
 
-export const NoticeFields = z.object({
+const NoticeFields = z.object({
   title: text(1, LIMITS.noticeTitle),
   issuer: text(0, LIMITS.issuer).nullable(),
   noticeDate: Day.nullable(),
@@ -42,7 +42,7 @@ export const NewNotice = z.object({
 });
 export type NewNotice = z.infer<typeof NewNotice>;
 
-export const ItemFields = z.object({
+const ItemFields = z.object({
   kind: ItemKind,
   title: text(1, LIMITS.itemTitle),
   date: Day.nullable(),

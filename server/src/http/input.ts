@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { Failure } from './failure';
 
 /** The largest legitimate body is an item with its note, at a few kilobytes. */
-export const JSON_BYTES = 64 * 1024;
+const JSON_BYTES = 64 * 1024;
 
 export function parsed(schema: z.ZodType, input: unknown): unknown {
   const result = schema.safeParse(input);

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { Failure } from './failure';
 
 /** The first three count an address, the rest a user. */
-export const RATES = {
+const RATES = {
   signIn: { most: 200, minutes: 1 },
   joinGuess: { most: 30, minutes: 10 },
   recoveryGuess: { most: 30, minutes: 10 },
