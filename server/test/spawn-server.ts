@@ -23,6 +23,8 @@ export interface SpawnedServer {
   /** Resolves when no job is waiting or under way. */
   settled(): Promise<void>;
   logs(): Promise<string[]>;
+  /** Runs SQL on its database, and gives the rows. */
+  query(statement: string): Promise<unknown[]>;
   stop(): Promise<void>;
 }
 
@@ -61,6 +63,7 @@ export async function spawnServer(options: SpawnOptions = {}): Promise<SpawnedSe
     runSchedules: remote('runSchedules'),
     settled: remote('settled'),
     logs: remote('logs'),
+    query: remote('query'),
     stop() {
       if (child.connected) child.disconnect();
       return ended;
