@@ -46,14 +46,12 @@
       }
       /* The elements of src/ui, as React Native has them. With :where, any style of the app overrides these. */
       :where(.box, .words) {
-        position: relative;
         box-sizing: border-box;
         margin: 0;
         padding: 0;
         border: 0 solid;
       }
       :where(.box) {
-        z-index: 0;
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
@@ -80,6 +78,7 @@
       }
       .strokes {
         flex-shrink: 0;
+        overflow: visible;
         fill: none;
         stroke: currentColor;
         stroke-linecap: round;
@@ -120,6 +119,10 @@
         flex: 1;
         overflow: hidden auto;
         will-change: scroll-position;
+      }
+      /* A layer of its own, so that the browser keeps its painting while other rows come and go. */
+      [data-row] {
+        contain: layout style;
       }
       .gap {
         overflow-anchor: none;

@@ -22,6 +22,7 @@ export interface Engine extends EngineParts {
   refresh(): Promise<void>;
   /** For the family's alerts that arrive while the app is open. */
   onAlert(listener: (message: PushMessage) => void): () => void;
+  /** A second call waits for the first. */
   start(): Promise<void>;
   /** For good. */
   stop(): void;
@@ -50,6 +51,15 @@ export function createEngine(platform: Platform): Engine {
     return { userId: user?.id ?? '', familyId: user?.familyId ?? '', at: new Date(platform.clock.now()).toISOString() };
   });
 
+  async function start(): Promise<void> {
+    await parts.open();
+    if (stopper.signal.aborted) return;
+    react(parts, (message) => {
+      for (const listener of alertListeners) listener(message);
+    });
+  }
+  let started: Promise<void> | undefined;
+
   return {
     ...parts,
     time: familyTime(platform, replica, stopper.signal),
@@ -62,12 +72,9 @@ export function createEngine(platform: Platform): Engine {
       alertListeners.add(listener);
       return () => alertListeners.delete(listener);
     },
-    async start() {
-      await parts.open();
-      if (stopper.signal.aborted) return;
-      react(parts, (message) => {
-        for (const listener of alertListeners) listener(message);
-      });
+    start() {
+      started ??= start();
+      return started;
     },
     stop: () => stopper.abort(),
   };

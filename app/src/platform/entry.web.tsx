@@ -2,7 +2,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { createEngine } from '../data/engine';
 import { leaveForLater } from '../data/problem';
+import { EngineContext } from '../data/react/DataProvider';
+import { devicePlatform } from './device';
 import { loadSharedCode } from './shared-code';
 
 // Expo Router's own lazy routes would fetch three layouts and Home one after another, and React holds each of them
@@ -55,4 +58,13 @@ const routes = Object.assign((key: string) => screens.get(key) ?? atOnce(key), {
 });
 
 // Libraries make errors as they load. With the bundle's top level on their stack, V8 may parse all of it again.
-queueMicrotask(() => registerRootComponent(() => <ExpoRoot context={routes} />));
+queueMicrotask(() => {
+  // The browser reads Home's rows while React and the router are being set up. `DataProvider` shows a failure.
+  const engine = createEngine(devicePlatform());
+  engine.start().catch(leaveForLater);
+  registerRootComponent(() => (
+    <EngineContext value={engine}>
+      <ExpoRoot context={routes} />
+    </EngineContext>
+  ));
+});

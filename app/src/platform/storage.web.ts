@@ -11,9 +11,6 @@ export function openStorage(): Storage {
     for (const table of TABLES) db.createObjectStore(table, { keyPath: 'key' }).createIndex('until', 'until');
   });
 
-  // Opening takes the browser a while, which passes while the first screen is being put together.
-  void database();
-
   async function write({ clear = [], remove = [], put = [], onlyIf }: Batch): Promise<boolean> {
     const tables = [...new Set([...clear, ...[...remove, ...put].map(({ table }) => table)])];
     if (tables.length === 0) return true;

@@ -1,4 +1,13 @@
-import { memo, type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ListProps, REVEAL_OFFSET, SCREENFUL } from './list-props';
 import { nextRange, type RowRange } from './list-window';
@@ -31,23 +40,30 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
   const measured = (index: number): number | undefined => heights.get(keyOf(items[index] as Item));
   const heightOf = (index: number): number => measured(index) ?? LIKELY_HEIGHT;
 
-  const follow = useEffectEvent(() => {
-    const view = scroller.current?.getBoundingClientRect();
+  const measure = useEffectEvent(() => {
     // A screen that is hidden has no height, and nor have its rows.
-    if (!view?.height || !rows.current) return;
-    for (const row of rows.current.children) {
+    if (!scroller.current?.offsetHeight) return;
+    for (const row of rows.current?.children ?? []) {
       const key = row.getAttribute('data-row');
       if (key !== null) heights.set(key, row.getBoundingClientRect().height);
     }
+  });
+  const follow = useEffectEvent(() => {
+    const view = scroller.current?.getBoundingClientRect();
+    if (!view?.height || !rows.current) return;
     const viewport = { top: view.top - rows.current.getBoundingClientRect().top, height: view.height };
     const next = nextRange(range, { count: items.length, heightOf }, viewport);
-    if (next.from !== range.from || next.to !== range.to) setRange(next);
+    if (next.from !== range.from || next.to !== range.to) startTransition(() => setRange(next));
   });
   useEffect(() => {
     const element = scroller.current;
-    if (!element) return;
-    const observer = new ResizeObserver(() => follow());
+    if (!element || !rows.current) return;
+    const observer = new ResizeObserver(() => {
+      measure();
+      follow();
+    });
     observer.observe(element);
+    observer.observe(rows.current);
     element.addEventListener('scroll', () => follow(), { passive: true });
     return () => observer.disconnect();
   }, []);

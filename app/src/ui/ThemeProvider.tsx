@@ -55,12 +55,26 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Gives a hook that picks between the light and the dark sheet. Each is made when it is first needed. */
+/** Each style is made when it is first used: on the web that means writing its CSS rules. */
+function lazySheet<T extends StyleSheet.NamedStyles<T>>(styles: T): T {
+  const sheet = {} as T;
+  for (const name in styles) {
+    const get = (): unknown => {
+      const { value } = StyleSheet.create({ value: styles[name] });
+      Object.defineProperty(sheet, name, { value });
+      return value;
+    };
+    Object.defineProperty(sheet, name, { get, configurable: true });
+  }
+  return sheet;
+}
+
+/** Gives a hook that picks between the light and the dark sheet. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(stylesOf: (colours: Colours) => T): () => T {
   const sheets = new Map<Colours, T>();
   return function useStyles() {
     const { colours } = useTheme();
-    const sheet = sheets.get(colours) ?? StyleSheet.create(stylesOf(colours));
+    const sheet = sheets.get(colours) ?? lazySheet(stylesOf(colours));
     sheets.set(colours, sheet);
     return sheet;
   };

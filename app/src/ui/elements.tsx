@@ -4,7 +4,10 @@ import type { BoxProps, StrokesProps, WordsProps } from './element-props';
 
 export { Circle, Defs, G, Path, Pattern, Rect, Svg } from 'react-native-svg';
 
-/** A view that only holds and places. One that is measured, or takes gestures, is React Native's `View`. */
+/**
+ * A view that only holds and places. One that is measured, or takes gestures, is React Native's `View`. Around anything
+ * absolute, a box or a `Touchable` must say `position: 'relative'`: a browser pays for each positioned element.
+ */
 export const Box: ComponentType<BoxProps> = View;
 
 /** Text without a type style of its own. */

@@ -15,8 +15,8 @@ export interface Viewport {
   height: number;
 }
 
-/** Rows are drawn this many screens above and below the one that shows. */
-const SCREENS_AHEAD = 1.5;
+/** Rows are drawn this many screens above and below the one that shows. The browser paints them all whenever one is added. */
+const SCREENS_AHEAD = 0.75;
 /** More rows than this in one frame would hold up a slow phone's scrolling. */
 const ROWS_PER_FRAME = 2;
 

@@ -97,7 +97,7 @@ export function tickPatch({ item, child, siblings, date }: Entry, done: boolean)
   return { done: false, ticks: Object.fromEntries(siblings.map(({ id }) => [id, id !== key])) };
 }
 
-export const lastDayOf = ({ item, date }: Entry): CalendarDate | null =>
+export const lastDayOf = ({ item, date }: Pick<Entry, 'item' | 'date'>): CalendarDate | null =>
   date && item.endDate && item.endDate > date ? item.endDate : date;
 
 const KIND_ORDER = { submit: 0, event: 1, bring: 2 } as const;

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '../dates';
+import type { ActionItem } from '../wire/rows';
 import { compareEntries, type Entry, lastDayOf } from './entries';
 
 export const GROUPS = ['overdue', 'today', 'thisWeek', 'later', 'noDate'] as const;
@@ -8,7 +9,7 @@ export type Group = (typeof GROUPS)[number];
 export const BRING_LINGERS_DAYS = 3;
 
 /** Says where on Home an entry stands, ticked or not; null once it has left. A deadline never leaves by itself. */
-function groupsOn(today: CalendarDate): (entry: Entry) => Group | null {
+function groupsOn(today: CalendarDate): (entry: Pick<Entry, 'item' | 'date'>) => Group | null {
   const [weekEnd, lingersFrom] = [addDays(today, 7), addDays(today, -BRING_LINGERS_DAYS)];
   return (entry) => {
     const lastDay = lastDayOf(entry);
@@ -18,6 +19,12 @@ function groupsOn(today: CalendarDate): (entry: Entry) => Group | null {
     if (entry.item.kind === 'submit') return 'overdue';
     return entry.item.kind === 'bring' && lastDay >= lingersFrom ? 'overdue' : null;
   };
+}
+
+/** Without those that have left Home, which spares making their entries. */
+export function itemsOnHome(items: ActionItem[], today: CalendarDate): ActionItem[] {
+  const groupOf = groupsOn(today);
+  return items.filter((item) => groupOf({ item, date: item.date }));
 }
 
 /** The groups that have entries, each in order. The caller chooses whether ticked entries are among them. */

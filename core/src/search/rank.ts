@@ -30,12 +30,11 @@ export function searchNotices<Notice extends SearchableNotice>(
   query: Query,
 ): { notice: Notice; hits: number }[] {
   const patterns = patternsOf(query);
-  const found: { notice: Notice; hits: number }[] = [];
+  // The date is copied, since a sort that reaches into thousands of notices waits on memory.
+  const found: { notice: Notice; hits: number; date: CalendarDate }[] = [];
   for (const notice of notices) {
     const hits = hitsIn(notice.folded, patterns);
-    if (hits) found.push({ notice, hits });
+    if (hits) found.push({ notice, hits, date: notice.date });
   }
-  return found.sort(
-    (a, b) => b.hits - a.hits || Number(a.notice.date < b.notice.date) - Number(a.notice.date > b.notice.date),
-  );
+  return found.sort((a, b) => b.hits - a.hits || (a.date === b.date ? 0 : a.date < b.date ? 1 : -1));
 }

@@ -6,11 +6,13 @@ import { devicePlatform } from '../../platform/device';
 import { keepRunning } from '../../platform/keep-running';
 import { createEngine, type Engine } from '../engine';
 import { backoffMs } from '../pacing';
+import { FIRST_FRAME_MS } from '../sync/reactions';
 
 const POLL_MS = 15_000;
 const ME_POLL_MS = 300_000;
 
-const EngineContext = createContext<Engine | null>(null);
+/** Above `DataProvider`, it gives it an engine that is already reading from storage. */
+export const EngineContext = createContext<Engine | null>(null);
 
 export function useEngine(): Engine {
   const engine = useContext(EngineContext);
@@ -47,13 +49,15 @@ function swrConfigOf({ platform: { visible, connected } }: Engine): Parameters<t
 }
 
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
-  const [engine, setEngine] = useState(() => createEngine(devicePlatform()));
+  const early = useContext(EngineContext);
+  const [engine, setEngine] = useState(() => early ?? createEngine(devicePlatform()));
+  const [polling, setPolling] = useState(false);
   const [failure, setFailure] = useState<unknown>();
   const config = useMemo(() => swrConfigOf(engine), [engine]);
   useEffect(() => {
     // Fast Refresh runs effects again, and a stopped engine stays stopped.
     if (engine.transport.stopped.aborted) return setEngine(createEngine(devicePlatform()));
-    engine.start().catch(setFailure);
+    engine.start().then(() => setTimeout(() => setPolling(true), FIRST_FRAME_MS), setFailure);
     return engine.stop;
   }, [engine]);
   const inFamily = useStore(engine.identity.store, (state) => state.status === 'inFamily');
@@ -64,7 +68,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <EngineContext value={engine}>
       <SWRConfig value={config}>
-        <Polling />
+        {polling && <Polling />}
         {children}
       </SWRConfig>
     </EngineContext>

@@ -104,6 +104,7 @@ export class Replica {
     for (let more = true; more; ) {
       const { position: last, generation } = this;
       const page = await (ahead ?? fetchPage(last?.cursor));
+      if (ahead) await this.platform.giveWay();
       ahead = undefined;
       const overtaken = (): boolean => generation !== this.generation || last !== this.position;
       if (overtaken()) continue;

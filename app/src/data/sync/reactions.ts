@@ -11,6 +11,8 @@ interface TabMessage {
 
 /** Home is drawn, and answers its first touches, before anything else is read from storage. */
 const QUIET_START_MS = 400;
+/** Requests take a slow phone a frame's time to make, so Home's first frame goes before them. */
+export const FIRST_FRAME_MS = 50;
 const REPLAN_MS = 250;
 const TEND_MS = 2_000;
 
@@ -127,5 +129,5 @@ export function react(parts: EngineParts, alert: (message: PushMessage) => void)
   }
 
   soon(() => Promise.all([replica.loadRest().then(search.update), queue.sweep()]), QUIET_START_MS, stopped)();
-  wake();
+  soon(async () => wake(), FIRST_FRAME_MS, stopped)();
 }

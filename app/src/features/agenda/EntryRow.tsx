@@ -65,7 +65,7 @@ function Row({ entry, things, onOpen, margin, endsDay, due = false, pointedAt, t
               {gathered ? <ThingsTitle item={item} /> : item.title}
             </Text>
             <EntryFacts entry={entry} />
-            <Box>
+            <Box style={styles.source}>
               {/* The source keeps its room under who ticked, so that a tick changes no row's height. */}
               <Text variant="caption" tone="pencil" aria-hidden={done} style={done && styles.covered}>
                 {entry.notice?.title ?? t('noPaper')}
@@ -104,13 +104,14 @@ const useStyles = themedStyles((colours) => ({
   marked: { alignSelf: 'flex-start', backgroundColor: colours.marker },
   body: { flex: 1 },
   line: { flexDirection: 'row' },
-  words: { flex: 1, gap: 3, paddingVertical: 10 },
+  words: { position: 'relative', flex: 1, gap: 3, paddingVertical: 10 },
   indented: { paddingLeft: SPACE.m },
   continued: { paddingBottom: 0 },
   tick: { paddingTop: SPACE.xs },
 
   struck: { textDecorationLine: 'line-through' },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  source: { position: 'relative' },
   covered: { opacity: 0 },
   cover: { position: 'absolute', left: 0, right: 0 },
 }));

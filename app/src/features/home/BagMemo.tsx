@@ -41,10 +41,12 @@ function ChildsBag({ bag }: { bag: Bag }): ReactNode {
   );
 }
 
+const ground = { zIndex: -1 };
+
 function SquaredPaper(): ReactNode {
   const { colours } = useTheme();
   return (
-    <Box aria-hidden style={StyleSheet.absoluteFill}>
+    <Box aria-hidden style={[StyleSheet.absoluteFill, ground]}>
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id="squares" width={14} height={14} patternUnits="userSpaceOnUse">
@@ -83,6 +85,8 @@ export function BagMemo({ day, today, bags }: { day: CalendarDate; today: Calend
 
 const useStyles = themedStyles((colours) => ({
   memo: {
+    position: 'relative',
+    zIndex: 0,
     gap: SPACE.m,
     marginTop: SPACE.m,
     padding: SPACE.l,

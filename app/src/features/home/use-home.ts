@@ -1,6 +1,6 @@
 import { type Bag, bagDay, bagsOn } from '@otayori/core/agenda/day';
 import { type Entry, entriesOf } from '@otayori/core/agenda/entries';
-import { type Group, groupEntries, nestThings } from '@otayori/core/agenda/groups';
+import { type Group, groupEntries, itemsOnHome, nestThings } from '@otayori/core/agenda/groups';
 import { type CalendarDate, wallTime } from '@otayori/core/dates';
 import { useMemo } from 'react';
 import { useAgenda } from '../../data/react/row-hooks';
@@ -28,7 +28,7 @@ export function useHome(passes: (row: Pick<Entry, 'child'>) => boolean): Home {
   const { items, notices } = useAgenda();
   const household = useHousehold(notices);
   const entries = useLingering(
-    useMemo(() => entriesOf(items, household), [items, household]),
+    useMemo(() => entriesOf(itemsOnHome(items, today), household), [items, household, today]),
     'open',
   );
   const lines = useMemo(

@@ -77,6 +77,7 @@ const FOLD = 14;
 
 const useStyles = themedStyles((colours) => ({
   card: {
+    position: 'relative',
     flexDirection: 'row',
     gap: SPACE.m,
     marginTop: SPACE.s,

@@ -25,6 +25,7 @@ export function Thumbnail({ page, width = 64 }: { page: Page | undefined; width?
 
 const useStyles = themedStyles((colours) => ({
   paper: {
+    position: 'relative',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

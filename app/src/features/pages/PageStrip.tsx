@@ -57,7 +57,7 @@ const useStyles = themedStyles((colours) => ({
   desk: { borderRadius: CORNER.slip, backgroundColor: colours.cover },
   pages: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.m, padding: SPACE.m },
   smallPages: { gap: SPACE.s, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
-  target: { minWidth: TARGET, alignItems: 'center' },
+  target: { position: 'relative', minWidth: TARGET, alignItems: 'center' },
   page: { borderWidth: 1, borderColor: colours.rule, backgroundColor: colours.sheet },
   lens: { position: 'absolute', right: -4, bottom: -4, padding: 4, borderRadius: 20, backgroundColor: colours.accent },
 }));

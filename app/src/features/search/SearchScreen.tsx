@@ -48,7 +48,7 @@ export function SearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center', paddingVertical: SPACE.xs },
+  field: { position: 'relative', justifyContent: 'center', paddingVertical: SPACE.xs },
   input: { paddingRight: TARGET },
   clear: { position: 'absolute', right: SPACE.l },
 });

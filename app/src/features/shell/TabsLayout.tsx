@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Box } from '../../ui/elements';
 import { frame } from '../../ui/Screen';
 import { useTheme } from '../../ui/ThemeProvider';
-import { Layered } from './Layered';
+import { Layered, Layers } from './Layered';
 import { TabBar } from './TabBar';
 
 /** A tab is drawn when it is first chosen, and then keeps its place. */
@@ -22,7 +22,7 @@ function TabPages({ id, children }: { id?: string; children: ReactNode }): React
     <NavigationContent>
       <Box style={[frame.fill, wide && styles.across]}>
         {wide && bar}
-        <Box style={styles.pages}>
+        <Layers>
           <SafeAreaInsetsContext value={wide ? { ...insets, left: 0 } : { ...insets, bottom: 0 }}>
             {state.routes
               .filter(({ key }) => opened.has(key))
@@ -32,7 +32,7 @@ function TabPages({ id, children }: { id?: string; children: ReactNode }): React
                 </Layered>
               ))}
           </SafeAreaInsetsContext>
-        </Box>
+        </Layers>
         {!wide && bar}
       </Box>
     </NavigationContent>
@@ -51,5 +51,4 @@ export function TabsLayout(): ReactNode {
 
 const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
-  pages: { flex: 1, overflow: 'hidden' },
 });

@@ -1,10 +1,10 @@
 import type { Stack } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { Layered } from './Layered';
+import { Layered, Layers } from './Layered';
 
 /** In place of the navigator's own view, which measures and animates headers that no screen here has. */
 export const stackLayout: ComponentProps<typeof Stack>['layout'] = ({ state: { routes, index }, descriptors }) => (
-  <>
+  <Layers>
     {routes.map(({ key }, at) => (
       <Layered
         key={key}
@@ -15,5 +15,5 @@ export const stackLayout: ComponentProps<typeof Stack>['layout'] = ({ state: { r
         {descriptors[key]?.render()}
       </Layered>
     ))}
-  </>
+  </Layers>
 );
