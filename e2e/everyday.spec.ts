@@ -257,3 +257,38 @@ test('Settings makes and revokes a child’s calendar feed, and exports everythi
   const original = await readFile(fixture('notices/excursion-two-pages.pdf'));
   expect(Object.values(files).some((bytes) => original.equals(bytes))).toBe(true);
 });
+
+test('a long Home draws the rows near the screen, in order, and answers the keyboard and a long press', async ({
+  mother,
+}) => {
+  const { page, context } = mother;
+  const { id: noticeId } = await mother.addNotice(SIBLINGS_NOTICE);
+  const titles = Array.from({ length: 60 }, (_, at) => `書類 ${at + 10}`);
+  const dayOf = (at) => new Date(Date.UTC(2026, 5, 1 + at)).toISOString().slice(0, 10);
+  await Promise.all(titles.map((title, at) => addItem(mother, { noticeId, kind: 'submit', title, date: dayOf(at) })));
+  const tick = (title) => page.getByRole('checkbox', { name: title });
+  const wheelTo = (title, pixels) =>
+    expect(async () => {
+      await page.mouse.wheel(0, pixels);
+      await expect(tick(title)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+
+  await page.mouse.move(200, 400);
+  await wheelTo('書類 69', 600);
+  await expect(tick('書類 25')).toHaveCount(0);
+  const drawn = (await rowsOf(page).allTextContents()).flatMap((row) => row.match(/書類 \d\d/) ?? []);
+  expect(drawn).toEqual(titles.filter((title) => drawn.includes(title)));
+  await wheelTo('書類 25', -500);
+
+  await tick('書類 25').press('Space');
+  await expect(tick('書類 25')).toBeChecked();
+
+  await test.step('the offline banner pushes Home down, and is not covered by it', async () => {
+    await context.setOffline(true);
+    await page.getByRole('banner').click({ trial: true });
+  });
+
+  await button(page, /書類 25/).click({ delay: 900 });
+  await expect(page.getByRole('dialog', { name: '書類 25' })).toBeVisible();
+  await expect(page).toHaveURL(/\/item\//);
+});
