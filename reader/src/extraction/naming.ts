@@ -23,7 +23,10 @@ export function sharedWord(
     const own = name.toLowerCase().match(/[a-z]{3,}/g) ?? [];
     return own.filter((word) => !ENGLISH_FILLER.test(word) && others.includes(word)).join('').length;
   }
-  for (let length = Math.min(name.length, 12); length >= 2; length--) {
+  // Most texts share no two letters with the name, and need no longer search.
+  let shared = 0;
+  for (let start = 0; start < name.length - 1; start++) shared += Number(text.includes(name.slice(start, start + 2)));
+  for (let length = Math.min(shared + 1, 12); length >= 2; length--) {
     for (let start = 0; start + length <= name.length; start++) {
       const word = name.slice(start, start + length);
       if (

@@ -50,6 +50,10 @@ export function respell(span: Span, found: RegExp, usual: (match: string) => str
 const DATE_BEFORE_HOUR = /\/\d\d(?=[012]\d:\d\d)/g;
 /** 10日切です: the recogniser does not know 〆. */
 const LOST_SHIME = /(?<=[日)] ?| )切(?=です|$|[ 。にはでと)>])/g;
+/** A flyer sets its day in large type, as 6.13, with the weekday in a circle that is seldom read. */
+const POSTER_DATE =
+  /(?<=(?<![\d.,/第]|No\.?|vol\.?)(?:1[0-2]|[1-9]))\.(?=(?:[12]\d|3[01]|[1-9])(?:$|[^\d.\p{L}%]|[月火水木金土日]))/giu;
+const POSTER_SIZE = 2;
 /** 振 替 日, at the start of a line. */
 const SPACED_LABEL = /^(?:\d{1,2}[ .]+)?(?:[\p{sc=Han}ぁ-ん] ){1,5}[\p{sc=Han}ぁ-ん](?= |:|$)/u;
 
@@ -67,7 +71,8 @@ export function spanOf(paragraph: Paragraph): Span {
     DATE_BEFORE_HOUR,
     (date) => `${date} `,
   );
-  return trim(respell(parted, OTHER_SPELLING, respelled));
+  const dated = paragraph.size > POSTER_SIZE ? respell(parted, POSTER_DATE, () => '/') : parted;
+  return trim(respell(dated, OTHER_SPELLING, respelled));
 }
 
 export function slice(span: Span, start: number, end?: number): Span {

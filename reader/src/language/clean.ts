@@ -1,3 +1,5 @@
+import { RADICALS } from '@otayori/core/search/fold';
+
 /** NFKC would turn these into digits or brackets that read as part of a date. */
 const KEPT = /[①-⑳㊊-㊐㊀-㊉…‥]/u;
 
@@ -6,7 +8,7 @@ const LOOK_ALIKES = [
   // Dashes and dots
   ['〜∼˜‐‑‒−–﹣･·∶', '~~~------・・:'],
   // Radicals that NFKC leaves alone, which some PDF writers put in place of kanji
-  ['⻑⻄⻘⻝⻤⻩⻫⻭⻲⺠⻨⻯⺟⻁', '長西青食鬼黄斉歯亀民麦竜母虎'],
+  RADICALS,
   // Chinese forms, which a recogniser trained on both scripts returns for Japanese ones
   [
     '时间动运园长级组业习练记资费纳缔场开关发书员务给认确请说谈诊检查',

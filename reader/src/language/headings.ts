@@ -11,7 +11,7 @@ export const ORNAMENT = /[●○◯◎◇◆■□▲△▼▽▶▷►★☆※
 export const TITLE_FRAME = pattern`^(?:【[^】]{1,6}】 ?|(?:令和|平成|R)? ?[\d元]{1,4} ?年度 ?|(?:re|fwd?|subject|件名): ?)+|(?: ?\((?:お願い|お知らせ|(?:最終|ご)?案内|ご?依頼|通知|重要|再)\)|(?:について|に関する|に向けて|にあたって|に伴う|のしおり|だより)の?|[のと]? ?(?:お知らせ|ご?案内|お願い|お誘い|ご?連絡|要項|詳細)|[のと]?(?:実施|開催(?:決定)?|日程変更|日程|延期|変更|持ち物|参加者?募集)|[がを](?:始まります|募集します|ひらきます|開きます|行います|開催します|実施します|あります)|[!。 ]|\b(?:information|reminders?|letter|notice|update))+$`;
 
 /** A rubber stamp beside a title. Its frame makes 回覧 read as 可覧 or 同覧. */
-export const STAMP = /^(?:(?:.?覧|至急|家庭数|全戸配布)!* )+(?=..)/;
+export const STAMP = /^(?:(?:.?覧|至急|家庭数|全戸配布)!* |回覧(?!板))+(?=..)/;
 
 /** Headings that could stand over anything. */
 export const EMPTY_HEADING = madeOf(

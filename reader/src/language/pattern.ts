@@ -47,7 +47,17 @@ export function madeOf(parts: RegExp): { test(text: string): boolean } {
   return { test: (text) => text.replace(part, '') === '' };
 }
 
-/** Every match of a pattern. Most texts have none, and `matchAll` would copy the pattern before finding that out. */
+/** `matchAll` copies its pattern, and a copy of a word table is compiled anew. So each pattern is copied once. */
+const GLOBAL_COPIES = new WeakMap<RegExp, RegExp>();
+
 export function matchesOf(text: string, found: RegExp): RegExpExecArray[] {
-  return text.search(found) < 0 ? [] : [...text.matchAll(everywhere(found))];
+  const global = GLOBAL_COPIES.get(found) ?? everywhere(found);
+  if (global !== found) GLOBAL_COPIES.set(found, global);
+  const matches: RegExpExecArray[] = [];
+  global.lastIndex = 0;
+  for (let match = global.exec(text); match; match = global.exec(text)) {
+    matches.push(match);
+    if (!match[0]) global.lastIndex += (text.codePointAt(global.lastIndex) ?? 0) > 0xffff ? 2 : 1;
+  }
+  return matches;
 }

@@ -56,7 +56,9 @@ const ENGLISH_GRAMMAR = pattern`^${words(`
 `)}$`;
 
 export function isEnglish(text: string): boolean {
-  return (text.match(/[a-z]/gi)?.length ?? 0) > 3 * (text.match(/[\p{sc=Han}ぁ-ヺ]/gu)?.length ?? 0);
+  return (
+    /[a-z]/i.test(text) && (text.match(/[a-z]/gi)?.length ?? 0) > 3 * (text.match(/[\p{sc=Han}ぁ-ヺ]/gu)?.length ?? 0)
+  );
 }
 
 /** In English a phrase is a run of words that are no grammar. */

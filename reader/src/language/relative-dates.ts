@@ -18,11 +18,11 @@ const WEEKS_AHEAD: [RegExp, number][] = [
 ];
 
 /** Weeks start on Monday. */
-function inWeek(today: CalendarDate, weeksAhead: number, weekday: number): CalendarDate {
+export function inWeek(today: CalendarDate, weeksAhead: number, weekday: number): CalendarDate {
   return addDays(today, weeksAhead * 7 + ((weekday + 6) % 7) - ((weekdayOf(today) + 6) % 7));
 }
 
-const nextWeekday = (after: CalendarDate, weekday: number): CalendarDate =>
+export const nextWeekday = (after: CalendarDate, weekday: number): CalendarDate =>
   addDays(after, (weekday - weekdayOf(after) + 7) % 7 || 7);
 
 const onWeekday: Reckon = (today, { week = '', weekday = '' }) => {
@@ -48,6 +48,9 @@ const nthWeekday: Reckon = (today, parts) => {
   return addDays(first, 7 * (numberOf(parts.nth ?? '1') - 1));
 };
 
+const lastWeekday: Reckon = (today, parts) =>
+  nextWeekday(addDays(endOfMonth(today, parts) ?? today, -7), weekdayIn(parts.weekday ?? '') ?? 0);
+
 const SOME_MONTH = `(?:(?<![\\d十])(?<month>1[0-2]|[1-9]|十[一二]?|[一二三四五六七八九])月|(?<next>来月)|今月)`;
 const WEEK =
   '(?<week>再来週|さらいしゅう|来週|らいしゅう|翌週|先週|せんしゅう|今週末?|こんしゅう|今度|こんど|次|週明け)';
@@ -56,8 +59,9 @@ const WEEK =
 const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`(?:(?<next>来月)|今月)の? ?(?<day>${SMALL_NUMBER})日(?:\(${WEEKDAY}\))?`, dayOfMonth], // 来月3日
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
+  [pattern`${SOME_MONTH}の?(?:最終|最後の)(?<weekday>${WEEKDAY})${YOUBI}`, lastWeekday], // 今月の最終金曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|中(?=に))|(?<![毎\d])月末)(?=まで|に[^。]{0,24}(?:提出|お願い|引落|振替|集金|納入|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|の?(?:おわり|終わり)|中(?=に|[でが]))|(?<![毎\d])月末)(?=まで|[にで][^。]{0,24}(?:提出|お願い|引落|振替|集金|納入|締切|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe (?:end|last day) of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],

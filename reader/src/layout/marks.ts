@@ -1,6 +1,6 @@
 import { EVENT_WORD, endsInEvent, isRoutine, LESSON } from '../language/events';
 import { labelOf } from '../language/fields';
-import { anyOf, everywhere, stretchOf } from '../language/pattern';
+import { anyOf, everywhere, matchesOf, stretchOf } from '../language/pattern';
 import { respelled } from '../language/spelling';
 import { endsInThing, THING_WORD } from '../language/things';
 
@@ -65,7 +65,7 @@ export function cutsWord(before: string, after: string): boolean {
   const [head, tail] = [end.slice(-3), after.slice(0, 2)];
   if (/^[ぁ-ん]{2}$/.test(tail) && respelled(head + tail).length < (respelled(head) + respelled(tail)).length)
     return true;
-  return [...(end + after.slice(0, 8)).matchAll(KNOWN_WORD)]
+  return matchesOf(end + after.slice(0, 8), KNOWN_WORD)
     .map(stretchOf)
     .some((word) => word.start < end.length && end.length < word.end);
 }
