@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT } from './freshness';
 
 /**
- * The `otayori` command, its reader process and its database thread, side by side. Libraries stay in node_modules.
- * An earlier build's chunks stay too, since a server that is still running loads them on demand.
+ * The `otayori` command, its reader process and its database thread, side by side, with the tagger's weights.
+ * Libraries stay in node_modules. An earlier build's chunks stay too, since a server that is still running loads them on demand.
  */
 export async function buildBundle(outdir: string): Promise<void> {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
@@ -26,4 +26,5 @@ export async function buildBundle(outdir: string): Promise<void> {
     external: Object.keys(dependencies),
     logLevel: 'warning',
   });
+  await cp(join(ROOT, 'reader/src/extraction/tagger/weights'), join(outdir, 'weights'), { recursive: true });
 }

@@ -1,20 +1,24 @@
 import { Reading } from '@otayori/core/wire/reading';
 import { expect, test } from 'vitest';
 import { extractNotice } from '../src/extraction/extract-notice';
+import { openTagger } from '../src/extraction/tagger/tagger';
 import { labelledNoticesIn } from './labels';
 import { REGRESSION_SET, recordedPages } from './regression-set';
 import { scoreReading } from './score';
 import { explain, summarise } from './summary';
 
+const tagger = await openTagger();
+
 // The rules were written with these notices in sight. The floors catch a step back, and say nothing of unseen notices.
 test.each([
   ['original', { notices: 50, f1: 0.955, submitRecall: 0.94, timeRight: 0.97, headerRight: 0.94 }],
   ['photo', { notices: 40, f1: 0.92, submitRecall: 0.9, timeRight: 0.96, headerRight: 0.92 }],
-])('the regression set is read no worse than before, as %ss', (form, floors) => {
-  const scores = labelledNoticesIn(REGRESSION_SET).flatMap(({ id, labels }) => {
+])('the regression set is read no worse than before, as %ss', async (form, floors) => {
+  const scores = [];
+  for (const { id, labels } of labelledNoticesIn(REGRESSION_SET)) {
     const pages = recordedPages(id, form);
-    return pages ? [scoreReading(labels, Reading.parse(extractNotice(pages, labels.capturedOn)))] : [];
-  });
+    if (pages) scores.push(scoreReading(labels, Reading.parse(await extractNotice(pages, labels.capturedOn, tagger))));
+  }
   const figures = summarise(scores);
   const mistakes = scores.flatMap(explain).join('\n');
   for (const [name, floor] of Object.entries(floors))

@@ -18,7 +18,7 @@ export interface Reader extends PageReader {
 }
 
 /** A process that passes its cap is ended, and the file that drove it there is refused. */
-const MEMORY_MB = { light: 600, ocr: 1024, heic: 2048 };
+const MEMORY_MB = { light: 800, ocr: 1024, heic: 2048 };
 /** Each OCR process holds its own copy of the model, so a large machine is not filled unasked. */
 const MOST_DEFAULT_CORES = 4;
 

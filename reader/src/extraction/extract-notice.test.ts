@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { printPage, table, type } from '../../test/print-page';
-import { inShort, readPrinted } from '../../test/read-printed';
-import { extractNotice } from './extract-notice';
+import { inShort, readByRules, readPrinted } from '../../test/read-printed';
 
 const itemOf = ({ items }, title) => items.find((item) => item.title.includes(title));
 
@@ -24,7 +23,7 @@ describe('a letter about one event', () => {
     '- - - - - キリトリ - - - - -',
     '参加票　10/9(金)締切',
   ]);
-  const reading = extractNotice([page], '2026-10-02');
+  const reading = readByRules([page], '2026-10-02');
   const trip = itemOf(reading, '秋の遠足');
 
   test('has its title, its school and not its head, its date and whom it addresses', () => {
@@ -151,5 +150,15 @@ test('a thing without a day stays undated, and is doubted', () => {
 
 test('an old notice keeps its items when it is captured after their days', () => {
   const page = printPage(['令和8年5月7日', '遠足のお知らせ', '日時：5月22日(金)']);
-  expect(inShort(extractNotice([page], '2027-01-06'))).toEqual(['event 05-22 遠足']);
+  expect(inShort(readByRules([page], '2027-01-06'))).toEqual(['event 05-22 遠足']);
+});
+
+test("a flyer's large 10.17 is its day, and a small one is a number", () => {
+  const flyer = (size) => readPrinted('秋まつり', type('10.17', { size }), '会場　中央公園', '入場は無料です。');
+  expect([3, 1].map((size) => flyer(size).items.map(({ date }) => date))).toEqual([['2026-10-17'], []]);
+});
+
+test("of a table's first and new days, only the new one counts", () => {
+  const reading = readPrinted('日程の変更', table(['行事|はじめの予定|新しい予定', '遠足|10月22日(木)|10月29日(木)']));
+  expect(reading.items).toMatchObject([{ date: '2026-10-29', movedFrom: '2026-10-22' }]);
 });

@@ -28,6 +28,8 @@ export interface Finding {
   /** What 対象 says beside it. */
   audience?: string;
   doubt?: DoubtReason;
+  /** The tagger is sure of it, however odd its name. */
+  isVouchedFor?: boolean;
   /** Where its date is a guess, the next likeliest. */
   otherDates?: CalendarDate[];
 }

@@ -72,6 +72,11 @@ export class Occasions {
     this.first = held.find(({ statement }) => statement.label?.field === 'when') ?? held[0];
   }
 
+  /** The event that the title names, or else a letter's first. */
+  get main(): Finding | undefined {
+    return this.titled ?? this.first;
+  }
+
   /** The event that a text names. */
   named(text: string): Finding | undefined {
     return bestOf(this.events, (event) => naming(event, text));

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { printPage } from '../../test/print-page';
-import { inShort } from '../../test/read-printed';
-import { extractNotice } from '../extraction/extract-notice';
+import { inShort, readByRules } from '../../test/read-printed';
 import { linesOfText } from '../typeset/typeset-text';
 import { partedLines } from './line-breaks';
 
@@ -23,7 +22,7 @@ test.each(['NFC', 'NFKC'])('a pasted letter whose line breaks became spaces gets
 });
 
 test('such a letter keeps its things and gains no event', () => {
-  expect(inShort(extractNotice([printPage(linesOfText(LETTER.join(' ')))], '2026-10-01'))).toEqual([
+  expect(inShort(readByRules([printPage(linesOfText(LETTER.join(' ')))], '2026-10-01'))).toEqual([
     'submit 10-09 いもほり遠足の参加確認書',
     'event 10-21 09:30 いもほり遠足',
     'bring 10-21 お弁当',

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { extractNotice } from '../extraction/extract-notice';
+import { readByRules } from '../../test/read-printed';
 import { loadPdfium } from '../pdf/pdfium';
 import { typesetText } from '../typeset/typeset-text';
 import { modelServerReader } from './model-server-reader';
@@ -14,7 +14,7 @@ const pdfium = await loadPdfium();
 const pages = [...typesetText(pdfium, LETTER)].map(({ text }) => ({ text, jpeg: async () => Buffer.from('page') }));
 const textReader = {
   read: async (given, { capturedOn }) =>
-    extractNotice(
+    readByRules(
       given.map(({ text }) => text),
       capturedOn,
     ),

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@otayori/core/dates';
 import type { Box } from '@otayori/core/wire/reading';
+import type { Tagger } from '../extraction/tagger/tagger';
 import type { Bitmap } from '../intake/bitmap';
 import type { EngineChoice } from '../models/engine-choice';
 import type { Engine } from '../ocr/engine';
@@ -17,8 +18,10 @@ async function openEngine({ engine, modelsDir, cores }: EngineChoice): Promise<E
 /** What a reader process can do. Each task loads only what it needs, so a process that never does OCR stays light. */
 export function createTasks(handOver: (survey: Survey) => Promise<void>) {
   let pdfium: Promise<Pdfium> | undefined;
+  let tagger: Promise<Tagger> | undefined;
   let open: { name: string; engine: Engine } | undefined;
   const pdf = () => (pdfium ??= import('../pdf/pdfium').then(({ loadPdfium }) => loadPdfium()));
+  const learnt = () => (tagger ??= import('../extraction/tagger/tagger').then(({ openTagger }) => openTagger()));
   const engineFor = async (choice: EngineChoice) => {
     if (open?.name !== choice.engine) {
       await open?.engine.close();
@@ -36,13 +39,15 @@ export function createTasks(handOver: (survey: Survey) => Promise<void>) {
     async warmUpLight() {
       await Promise.all([
         pdf(),
+        learnt(),
         import('../intake/admit'),
         import('../intake/decode'),
         import('../extraction/extract-notice'),
       ]);
     },
     async extractNotice(pages: PageText[], capturedOn: CalendarDate) {
-      return (await import('../extraction/extract-notice')).extractNotice(pages, capturedOn);
+      const [{ extractNotice }, opened] = await Promise.all([import('../extraction/extract-notice'), learnt()]);
+      return extractNotice(pages, capturedOn, opened);
     },
     async decodeHeic(file: Uint8Array) {
       return (await import('../intake/decode-heic')).decodeHeic(file);

@@ -115,8 +115,8 @@ function rainedOff(rainDate: Finding, findings: readonly Finding[], occasions: O
 }
 
 /** Ties rain dates, deadlines and the things of a row to their event. The reserve day of a deadline is a deadline too. */
-export function addParents(findings: readonly Finding[], occasions: Occasions): void {
-  for (const finding of findings) {
+export function addParents(orphans: readonly Finding[], findings: readonly Finding[], occasions: Occasions): void {
+  for (const finding of orphans) {
     const { kind, role, name, subject, statement, day } = finding;
     if (role === 'rainDate') {
       finding.parent = rainedOff(finding, findings, occasions) ?? undefined;

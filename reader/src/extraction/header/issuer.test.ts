@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { printPage, type } from '../../../test/print-page';
-import { extractNotice } from '../extract-notice';
+import { readByRules } from '../../../test/read-printed';
 
 const issuerOf = (...lines) =>
-  extractNotice([printPage([type('秋の写生大会', { size: 1.6 }), ...lines])], '2026-10-01').issuer;
+  readByRules([printPage([type('秋の写生大会', { size: 1.6 }), ...lines])], '2026-10-01').issuer;
 
 it('takes the name beside the date of issue, though no list knows its ending', () => {
   expect(issuerOf('めぐみ愛児園　9月30日')).toBe('めぐみ愛児園');

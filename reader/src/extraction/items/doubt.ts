@@ -11,7 +11,7 @@ const UNCLEAR_BELOW = { unknownWord: 0.9, date: 0.6 };
 
 const SCRAP = /ます|です|ください|について|[、。「」『』=]|[をがも]$|^[^\p{L}\d(]|\([^)]*$|^[ぁ-んァ-ヺ]$/u;
 
-function isKnown({ kind, name: { text } }: Finding): boolean {
+export function isKnown({ kind, name: { text } }: Pick<Finding, 'kind' | 'name'>): boolean {
   if (kind === 'bring') return isThing(text);
   return kind === 'submit'
     ? isPaperwork(text) || WORK.test(text) || BARE_NAME.test(text)
@@ -53,5 +53,5 @@ export function doubtOf(finding: Finding): Doubt | null {
   if (day.byWeekday) return { reason: 'weekdayMismatch', dates: day.byWeekday === day.date ? [] : [day.byWeekday] };
   if (isUnclear(finding)) return { reason: 'unclearText', dates: [] };
   if (doubt) return { reason: doubt, dates: otherDates };
-  return isScrap(finding) ? { reason: 'maybeNotAnItem', dates: [] } : null;
+  return !finding.isVouchedFor && isScrap(finding) ? { reason: 'maybeNotAnItem', dates: [] } : null;
 }

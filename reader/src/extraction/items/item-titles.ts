@@ -37,7 +37,9 @@ function plainTitle({ kind, name, subject, statement }: Finding): string {
     undecorated(printed(name)).replace(/申し込$/, '申し込み') ||
     (kind === 'submit' ? (inEnglish ? 'deadline' : '締切') : '');
   // A long subject loses its start, since a Japanese name ends in what it is.
-  const about = printed(subject ?? NO_SPAN).slice(-Math.max(SHORTEST_SUBJECT, LONGEST_TITLE - own.length - 1));
+  const whole = printed(subject ?? NO_SPAN);
+  const end = whole.slice(-Math.max(SHORTEST_SUBJECT, LONGEST_TITLE - own.length - 1));
+  const about = inEnglish && end !== whole ? end.replace(/^\S* /, '') : end;
   return [about, own].filter(Boolean).join(kind === 'submit' && !inEnglish ? 'の' : ' ');
 }
 

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { printPage, table, type } from '../../../test/print-page';
-import { extractNotice } from '../extract-notice';
+import { readByRules } from '../../../test/read-printed';
 
 const itemsOf = (title, rows) =>
-  extractNotice([printPage(['さくら小学校', type(title, { size: 1.6 }), table(rows)])], '2026-10-28').items;
+  readByRules([printPage(['さくら小学校', type(title, { size: 1.6 }), table(rows)])], '2026-10-28').items;
 const summary = (items) =>
   items.map(({ kind, date, time, title }) => [kind, date?.slice(5), time, title].filter(Boolean).join(' '));
 

@@ -1,0 +1,61 @@
+import { BARE_NAME } from '../../language/paperwork';
+import { isEnglish } from '../../language/phrases';
+import { deadlineNamed } from '../deadlines/paper-names';
+import type { Finding, Notice } from '../finding';
+import { isKnown } from '../items/doubt';
+import { sharedWord } from '../naming';
+import { join, NO_SPAN } from '../span';
+import { type Candidate, overlap, shareName } from './candidates';
+import type { Proposal } from './proposals';
+
+type Naming = Pick<Finding, 'name' | 'subject'>;
+
+/** Below this the network has only found the least unlikely words. */
+const SURE = 0.5;
+const LONGEST_PAIR = 26;
+
+function eventNaming(best: Proposal, ruled: Proposal | undefined): Naming {
+  const { name } = best;
+  const old = ruled?.finding;
+  if (old && ruled && shareName(best, ruled)) return { name, subject: old.subject };
+  if (old && !isKnown(best) && (isKnown(old) || old.borrowedName) && old.name.text) return old;
+  // What a heading calls the day comes first, and the words at the date say what happens: 保護者会 コース選び.
+  const topic = old?.borrowedName ? old.name : null;
+  const adds = topic && !sharedWord(name.text, topic.text) && topic.text.length + name.text.length < LONGEST_PAIR;
+  return { name, subject: adds ? topic : undefined };
+}
+
+function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
+  const { name, subject } = deadlineNamed(best.name, NO_SPAN, best.statement, notice);
+  const old = ruled?.finding;
+  if (!old?.name.text || !ruled || overlap(best, ruled) || `${subject?.text}${name.text}`.includes(old.name.text))
+    return { name, subject };
+  // The goods and their form, or a form and its fee, are one errand.
+  if (BARE_NAME.test(old.name.text) && !subject) return { name: old.name, subject: name };
+  if (BARE_NAME.test(name.text) && !old.subject) return { name, subject: old.name };
+  const separator = isEnglish(name.text) ? ', ' : '・';
+  return name.text.length + old.name.text.length < LONGEST_PAIR && isKnown(old)
+    ? { name: join([name, old.name], separator), subject }
+    : { name, subject };
+}
+
+/** Chooses between the network's words for an item and the rules', or puts the two together. */
+export function namingOf({ best, ruled }: Candidate, listed: Candidate[], notice: Notice): Naming {
+  const { kind, name } = best;
+  const old = ruled?.finding;
+  if (old && (ruled === best || old.role === 'rainDate')) return old;
+  // The rules took two things for one.
+  const isSplit =
+    ruled &&
+    kind === 'bring' &&
+    listed.some(
+      (other) =>
+        other.best !== best && other.best.kind === kind && overlap(other.best, ruled) && !overlap(other.best, best),
+    );
+  const isFuller =
+    old?.name.text.includes(name.text) &&
+    (kind === 'bring' ? !isKnown(best) : old.name.text.length < Math.max(LONGEST_PAIR, 2 * name.text.length));
+  if (old?.name.text && !isSplit && (best.chance < SURE || isFuller)) return old;
+  if (kind === 'bring') return { name, subject: undefined };
+  return kind === 'event' ? eventNaming(best, ruled) : deadlineNaming(best, ruled, notice);
+}
