@@ -1,7 +1,7 @@
 import type { ItemKind } from '@otayori/core/wire/reading';
 import { slice } from '../span';
 import type { Run } from './network';
-import type { Tokens } from './tokens';
+import type { Token, Tokens } from './tokens';
 
 /** Words that the tagger takes for an item's name. */
 export interface TaggedName {
@@ -14,8 +14,12 @@ const LEAST_CHANCE = 0.04;
 /** A name reaches as far as its tokens are this likely, beside its likeliest. */
 const EDGE = 0.35;
 const LONGEST_NOUN = 16;
-/** A particle, a mark or an article at a name's edge. */
-const STRAY = /^(?:[のをはがにでとやもへ、。・:,.…/~-]|the|an?|and|of|for|to)$/i;
+const LIKELY = 0.4;
+/** What a name neither starts nor ends with. */
+const STRAY = /^(?:[、。・:,.…/~-]|the|an?|and|of|for|to)$/i;
+const PARTICLE = /^[のをはがにでとやもへ]$/;
+/** A word that describes the next, and is no name itself: お昼寝用の, ベンチで着る, おおきな. */
+const DESCRIBES = /(?:[^も]の|[^ぁ-ん]る|[^は]な) ?$/;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 const shareOf = (tag: number[], kind: ItemKind): number => sum(tag.slice(1 + 2 * KINDS.indexOf(kind)).slice(0, 2));
@@ -31,7 +35,7 @@ export const tokensIn = ([first, last]: Run): number[] =>
   Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
 /** For each token, the compound noun that it is part of. In English a noun phrase is too long to go by. */
-export function nounsOf(tokens: Tokens): Map<number, number[]> {
+function nounsOf(tokens: Tokens): Map<number, number[]> {
   const nouns = tokens.statements.flatMap(({ span, phrases }) =>
     phrases.filter(({ start, end }) => end - start <= LONGEST_NOUN).map(({ start, end }) => slice(span, start, end)),
   );
@@ -43,45 +47,81 @@ export function nounsOf(tokens: Tokens): Map<number, number[]> {
   );
 }
 
-/** Reads the tags as names, likeliest first. A name ends with its paragraph or where another begins, and never inside a noun. */
-export function namesIn(tags: number[][], tokens: Tokens): TaggedName[] {
-  const { list } = tokens;
-  const inside = tags.map(([outside = 1]) => 1 - outside);
-  const nouns = nounsOf(tokens);
-  const joins = (at: number): boolean => nouns.has(at) && nouns.get(at) === nouns.get(at - 1);
-  const begins = tags.map((tag, at) => {
-    const beginning = sum(tag.filter((_, nth) => nth % 2 === 1));
-    // Two names seldom touch: かかとのある and サンダル are one.
-    const touches = list[at - 1]?.end === list[at]?.start && (inside[at - 1] ?? 0) > 0.4;
-    return !joins(at) && !touches && 2 * beginning > (inside[at] ?? 0);
-  });
-  const taken = new Set<number>();
-  const peaks = [...inside.keys()].filter((at) => (inside[at] ?? 0) >= LEAST_CHANCE);
-  const names: TaggedName[] = [];
-  for (const peak of peaks.sort((a, b) => (inside[b] ?? 0) - (inside[a] ?? 0))) {
-    if (taken.has(peak)) continue;
-    const least = EDGE * (inside[peak] ?? 0);
-    const isFree = (at: number): boolean => !taken.has(at) && list[at]?.passage === list[peak]?.passage;
-    // A quantity after a thing is no part of its name: タオル2枚.
-    const goesOn = (at: number, link: number): boolean =>
-      isFree(at) &&
-      !begins[link] &&
-      ((inside[at] ?? 0) >= least || (joins(link) && !(at === link && /\d/.test(list[at]?.text ?? ''))));
-    let [first, last] = [peak, peak];
-    while (goesOn(first - 1, first)) first--;
-    while (goesOn(last + 1, last + 1)) last++;
-    // What is left beside a name is a doubt about its edge, and no name of its own.
-    const isRemnant =
-      (inside[peak] ?? 0) < 0.5 &&
-      [first - 1, last + 1].some((at) => taken.has(at) && list[at]?.passage === list[peak]?.passage);
-    for (const at of tokensIn([first, last])) taken.add(at);
-    const isStray = (at: number): boolean => first < last && !nouns.has(at) && STRAY.test(list[at]?.text ?? '');
-    while (isStray(last) && (!/[ぁ-ん]/.test(list[last - 1]?.text ?? '') || !/[ぁ-ん]/.test(list[last]?.text ?? '')))
-      last--;
-    while (isStray(first) && !/[ぁ-ん]/.test(list[first]?.text ?? '')) first++;
-    const own = tokensIn([first, last]);
-    for (const kind of KINDS)
-      if (!isRemnant && chanceOf(tags, kind, own) >= LEAST_CHANCE) names.push({ kind, run: [first, last] });
+/** Follows the tags outwards from a likely token, and remembers which tokens have been given to a name. */
+class Edges {
+  readonly inside: number[];
+  readonly taken = new Set<number>();
+  private readonly tags: number[][];
+  private readonly list: Token[];
+  private readonly nouns: Map<number, number[]>;
+
+  constructor(tags: number[][], tokens: Tokens) {
+    [this.tags, this.list, this.nouns] = [tags, tokens.list, nounsOf(tokens)];
+    this.inside = tags.map(([outside = 1]) => 1 - outside);
   }
-  return names;
+
+  private readonly chanceAt = (at: number): number => this.inside[at] ?? 0;
+  private readonly textAt = (at: number): string => this.list[at]?.text ?? '';
+  private readonly sharePassage = (a: number, b: number): boolean => this.list[a]?.passage === this.list[b]?.passage;
+
+  /** Whether a token goes with the one before it, whatever the tags say: within a noun, or after a word that describes it. */
+  private isBound(at: number): boolean {
+    const { passage, start } = this.list[at] as Token;
+    const isInNoun = this.nouns.has(at) && this.nouns.get(at) === this.nouns.get(at - 1);
+    const isDescribed = DESCRIBES.test(passage.span.text.slice(Math.max(0, start - 3), start));
+    return isInNoun || (isDescribed && Math.max(this.chanceAt(at - 1), this.chanceAt(at - 2)) > LIKELY);
+  }
+
+  /** Whether another name more likely begins at a token than one goes on. Two names seldom touch. */
+  private begins(at: number): boolean {
+    const touches = this.list[at - 1]?.end === this.list[at]?.start && this.chanceAt(at - 1) > LIKELY;
+    const beginning = sum(this.tags[at]?.filter((_, nth) => nth % 2 === 1) ?? []);
+    return !touches && !this.isBound(at) && 2 * beginning > this.chanceAt(at);
+  }
+
+  runAround(peak: number): Run {
+    const least = EDGE * this.chanceAt(peak);
+    const isOpen = (at: number): boolean => !this.taken.has(at) && this.sharePassage(at, peak);
+    let [first, last] = [peak, peak];
+    while (isOpen(first - 1) && !this.begins(first) && (this.chanceAt(first - 1) >= least || this.isBound(first)))
+      first--;
+    // A quantity after a thing is no part of its name: タオル2枚.
+    const goesOn = (at: number): boolean =>
+      this.chanceAt(at) >= least || (this.nouns.has(at) && this.isBound(at) && !/\d/.test(this.textAt(at)));
+    while (isOpen(last + 1) && !this.begins(last + 1) && goesOn(last + 1)) last++;
+    return [first, last];
+  }
+
+  /** What is left beside a name is a doubt about its edge, and no name of its own. */
+  isRemnant([first, last]: Run, peak: number): boolean {
+    return (
+      this.chanceAt(peak) < 0.5 && [first - 1, last + 1].some((at) => this.taken.has(at) && this.sharePassage(at, peak))
+    );
+  }
+
+  trimmed([first, last]: Run): Run {
+    // The の of おはなしの is a particle, but that of きもの is not; only one beside other script is sure to be.
+    const isStray = (at: number, inner: number): boolean =>
+      STRAY.test(this.textAt(at)) ||
+      (!this.nouns.has(at) && PARTICLE.test(this.textAt(at)) && !/[ぁ-ん]/.test(this.textAt(inner)));
+    if (first < last && isStray(last, last - 1)) return this.trimmed([first, last - 1]);
+    return first < last && isStray(first, first + 1) ? this.trimmed([first + 1, last]) : [first, last];
+  }
+}
+
+/** Reads the tags as names, likeliest first. Words that may be of two kinds are a name of each. */
+export function namesIn(tags: number[][], tokens: Tokens): TaggedName[] {
+  const edges = new Edges(tags, tokens);
+  const { inside, taken } = edges;
+  const peaks = [...inside.keys()].filter((at) => (inside[at] ?? 0) >= LEAST_CHANCE);
+  return peaks
+    .sort((a, b) => (inside[b] ?? 0) - (inside[a] ?? 0))
+    .flatMap((peak) => {
+      if (taken.has(peak)) return [];
+      const whole = edges.runAround(peak);
+      const kinds = edges.isRemnant(whole, peak) ? [] : KINDS;
+      for (const at of tokensIn(whole)) taken.add(at);
+      const run = edges.trimmed(whole);
+      return kinds.filter((kind) => chanceOf(tags, kind, tokensIn(run)) >= LEAST_CHANCE).map((kind) => ({ kind, run }));
+    });
 }

@@ -21,7 +21,7 @@ import { Tokens } from './tokens';
 /** Items are compared in pairs, so a booklet past these is left to the rules. */
 const MOST = { characters: 24_000, findings: LIMITS.itemsPerNotice };
 /** An item that the judge gives less than this carries a doubt. */
-const SURE = () => Number(process.env.D ?? 0.7);
+const SURE = 0.8;
 
 /** A finding for what only the network found. Where the rules had the same words on another day, their notes hold. */
 function findingOf({ kind, name, day, statement, datedBy, tokens }: Proposal, proposals: Proposal[]): Finding {
@@ -53,7 +53,7 @@ function covers(entry: Finding, part: Finding): boolean {
 }
 
 function doubtOf({ best: { chance, dayChance, rival }, chance: judged }: Judged): Partial<Finding> {
-  if (judged >= SURE()) return { doubt: undefined, isVouchedFor: true };
+  if (judged >= SURE) return { doubt: undefined, isVouchedFor: true };
   return dayChance < chance
     ? { doubt: 'guessedDate', otherDates: rival ? [rival.date] : [] }
     : { doubt: 'maybeNotAnItem' };
