@@ -1,9 +1,9 @@
 import { type Bitmap, columnsOf } from '../../intake/bitmap';
 import { isNarrow, type Mark } from '../engine';
 import { inkedMarks } from '../ink-extents';
+import { sharpened } from '../sharpen';
 import { INK_HEIGHT } from '../strip';
 import type { Look, Recognise } from './recognise';
-import { sharpened } from './sharpen';
 
 /** Full-width characters survive a hard squeeze. Latin letters are narrow to begin with, as are a cell's digits and a column's brackets. */
 export const QUICK: Look = { height: 32, squeeze: 0.46 };

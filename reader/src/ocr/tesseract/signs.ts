@@ -1,33 +1,32 @@
 import type { Bitmap } from '../../intake/bitmap';
 import type { Mark } from '../engine';
 import { INK_HEIGHT, inkStretches, STRIP_HEIGHT } from '../strip';
+import { bulletIn, type Column, INK } from './bullets';
 
 /** What Tesseract writes for other signs, known by where it stands. No length changes. */
 const STAND_INS: [RegExp, string][] = [
   [/(?<=[\d日月時分半)] ?)[へヘ](?= ?(?:\d|午[前後]))|(?<=\d:\d\d ?)[へヘー一]/g, '～'], // 7月21日へ8月26日
   [/^[口ロ](?=[ぁ-ゖ])/g, '□'], // 口うわばき
+  [/^[:i!|]{2}(?=[\dぁ-鿿])/g, '  '], // :iれいにします, beside a dotted frame
+  [/^[:i!|](?=[ぁ-鿿])|^[i!](?=\d)/g, ' '], // !持たせてください
+  [/(?<=^| )\[[J\]](?= [a-z])/gi, '□ '], // [J wash bag
+  [/^[0O](?= [a-z])|(?<=□.* )[0O](?= [a-z])/g, '□'], // 0 sleeping bag
+  [/(?<=[十月])入(?=日)/g, '八'], // 十月十入日
   [/^⑥(?=\P{N})/gu, '◎'],
   [/^く(?=.*>$)/g, '<'], // く11月の予定>
   [/^ー(?=、)/g, '一'], // ー、日時
   [/(?<=\d)\.(?=\d{3}円)/g, ','], // 6.600円
   [/(?<!\[.*)\](?= ?\d?[月日時])/g, '1'], // ]月
 ];
-/** A filled sign by the share of its box that is ink, most first. */
-const FILLED: [number, string][] = [
-  [0.88, '■'],
-  [0.68, '●'],
-  [0.5, '◆'],
-  [0, '★'],
-];
 
-/** Around the middle of a filled sign, in shares of its size, all is black; even a blurred kanji has grey there. */
-const CORE = [-0.18, -0.12, -0.06, 0, 0.06, 0.12, 0.18];
-
-/** The first and last row of ink in each column of a stretch, and how many between them are ink. */
-function profileOf({ data, width }: Bitmap, from: number, to: number): { top: number; bottom: number; ink: number }[] {
+/** The first and last row of ink in each column of a stretch. */
+function profileOf({ data, width }: Bitmap, from: number, to: number): Column[] {
   return Array.from({ length: to - from }, (_, x) => {
-    const rows = Array.from({ length: STRIP_HEIGHT }, (_, y) => y).filter((y) => data[y * width + from + x]! < 140);
-    return { top: rows[0] ?? STRIP_HEIGHT / 2, bottom: (rows.at(-1) ?? STRIP_HEIGHT / 2) + 1, ink: rows.length };
+    let [top, bottom] = [0, STRIP_HEIGHT];
+    while (top < bottom && data[top * width + from + x]! >= INK) top++;
+    if (top === bottom) return { top: STRIP_HEIGHT / 2, bottom: STRIP_HEIGHT / 2 + 1 };
+    while (data[(bottom - 1) * width + from + x]! >= INK) bottom--;
+    return { top, bottom };
   });
 }
 
@@ -44,13 +43,7 @@ function signIn(strip: Bitmap, from: number, to: number): string | undefined {
     const straight = Math.abs(level(0.5) - (level(0.1) + level(0.9)) / 2) < 1.6;
     return straight && level(0.1) - level(0.9) > INK_HEIGHT * 0.55 ? '／' : undefined;
   }
-  const isBlack = (across: number, down: number) =>
-    strip.data[
-      Math.round(level(0.5) + down * height) * strip.width + Math.round(from + (0.5 + across) * (to - from))
-    ]! < 45;
-  const solid = CORE.every((across) => CORE.every((down) => isBlack(across, down)));
-  const filled = columns.reduce((sum, { ink }) => sum + ink, 0) / (columns.length * height);
-  return solid && height > INK_HEIGHT * 0.6 ? FILLED.find(([least]) => filled >= least)![1] : undefined;
+  return bulletIn(strip, from, columns);
 }
 
 /** The range marks, slashes and bullets of a strip, and the strip without them, since they would lead Tesseract astray. */

@@ -4,6 +4,7 @@ import Tesseract from 'tesseract.js';
 import type { Bitmap } from '../../intake/bitmap';
 import { bitmapOf, pipelineOf } from '../../intake/resample';
 import type { Engine, Mark } from '../engine';
+import { sharpened } from '../sharpen';
 import { alignToInk } from './align';
 import { betterOfBoth } from './better-of-both';
 import { findLines } from './find-lines';
@@ -94,7 +95,7 @@ export async function openTesseract(): Promise<Engine> {
     glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]),
     async readStrip(strip, vertical) {
       const { signs, rest } = takeOutSigns(strip);
-      return withoutStandIns([...(await readWords(rest, vertical)), ...signs].sort((a, b) => a.x - b.x));
+      return withoutStandIns([...(await readWords(sharpened(rest), vertical)), ...signs].sort((a, b) => a.x - b.x));
     },
     async close() {
       await Promise.all([...workers.values()].map((worker) => worker.terminate()));

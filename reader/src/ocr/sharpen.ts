@@ -1,4 +1,4 @@
-import type { Bitmap } from '../../intake/bitmap';
+import type { Bitmap } from '../intake/bitmap';
 
 /** In 1024ths of the difference between a pixel and the sum of its 25 neighbours: 1.2 times that from their mean. */
 const AMOUNT = 49;
