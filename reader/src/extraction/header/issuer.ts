@@ -19,6 +19,8 @@ const AS_PLACE = /^の|^保護者|^ ?(?:校庭|園庭|体育館|ホール|グラ
 const ANY_BODY = /[^\s\d]{2,16}[園校室所館会部団](?![^ ])/;
 /** アトリエくじら 代表 鯨岡 */
 const BEFORE_ITS_HEAD = /^[^\s\d]{4,20}(?= (?:代表|主宰|[会館園校所塾]長) )/;
+/** The schools on a flyer's map are set smaller than any imprint. */
+const MAP_LABEL_SIZE = 0.55;
 const SCHOOL = /学校|[稚育も]園|保育所|school|academy/i;
 
 function namesIn(
@@ -29,6 +31,7 @@ function namesIn(
   const { text } = span;
   if (
     text.length > 80 ||
+    paragraph.size < MAP_LABEL_SIZE ||
     isSentence(text) ||
     NAMES_ANOTHER.test(text) ||
     (previous && labelIn(previous.span)?.field === 'place')

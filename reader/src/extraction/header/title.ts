@@ -27,7 +27,12 @@ const CHAT_GROUP = /^[<く‹←]? ?(?:\d{1,3}\+? )?(?!受信|メール|inbox)([
 
 function couldBeTitle({ paragraph, span }: Candidate): boolean {
   const text = span.text.replace(ORNAMENT, '').trim();
-  if (paragraph.page > 1 || text.length > 60 || !/\p{L}.*\p{L}/u.test(text) || /。|@|https?:|\.jp/.test(text))
+  if (
+    paragraph.page > 1 ||
+    text.length > 60 ||
+    !/\p{L}.*\p{L}/u.test(text) ||
+    /。|@|https?:|\.jp|^No\.? ?\d+$/.test(text)
+  )
     return false;
   const isDate = findDates(text).some(({ start, end }) => end - start > text.length / 2);
   return !isDate && !BANNER.test(text) && !ADDRESSEE.test(text) && (!OFFICE_HOLDER.test(text) || TITLE_WORD.test(text));

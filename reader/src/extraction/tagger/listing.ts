@@ -10,9 +10,12 @@ const LEAST = {
   usual: 0.47,
   /** The rules found it too, and had no doubt. They know kinds of notice that training lacked. */
   ruled: 0.2,
-  /** A deadline, or a dated entry of a list, without which its day would have nothing. */
-  aloneOnItsDay: 0.1,
-  /** Other words for a date that has its item already are seldom a second item. */
+  /** Without it, its day would have nothing. */
+  alone: 0.1,
+  /** The same, where the rules found it as a dated entry of a list, or as a deadline. */
+  ruledEntry: 0.04,
+  ruledDeadline: 0.02,
+  /** Other words for a date that has its item, or the same words as another kind, are seldom a second item. */
   secondName: 0.8,
 };
 
@@ -20,17 +23,29 @@ function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
   const { kind, day, statement, datedBy } = best;
   const usual = ruled && !ruled.finding?.doubt ? LEAST.ruled : LEAST.usual;
   // Rain dates are seldom marked on words that could be a name, so the day alone decides.
-  if (ruled?.finding?.role === 'rainDate' && best.dayHolds > LEAST.aloneOnItsDay) return 0;
+  if (ruled?.finding?.role === 'rainDate' && best.dayHolds > LEAST.alone) return 0;
+  if (
+    listed.some(
+      (other) => other.best.kind !== kind && shareDay(other.best, best) && other.best.name.text === best.name.text,
+    )
+  )
+    return LEAST.secondName;
   if (kind === 'bring' || !day) return usual;
-  const onItsDay = listed.map((other) => other.best).filter((other) => shareDay(other, best));
-  const atItsDate = onItsDay.filter((other) => other.datedBy === datedBy);
-  const isListedBeside = datedBy === statement && atItsDate.every((other) => other.statement === statement);
-  if (!ruled && !isListedBeside && atItsDate.some((other) => other.kind === kind)) return LEAST.secondName;
+  const onItsDay = listed.filter((other) => shareDay(other.best, best));
+  const atItsDate = onItsDay.filter(
+    (other) => other.best.datedBy === datedBy || (ruled && other.best.datedBy === ruled.statement),
+  );
+  const isListedBeside = datedBy === statement && atItsDate.every((other) => other.best.statement === statement);
+  const isRenaming = atItsDate.some((other) => other.best.kind === kind && !(ruled && other.ruled));
+  if (isRenaming && !isListedBeside) return LEAST.secondName;
   const isAlone =
     !atItsDate.length &&
-    !onItsDay.some((other) => other.kind === kind) &&
+    !onItsDay.some((other) => other.best.kind === kind) &&
     !listed.some((other) => overlap(other.best, best) && (other.best.kind !== kind || !ruled));
-  return isAlone && (kind === 'submit' || ruled?.statement.row) ? LEAST.aloneOnItsDay : usual;
+  if (!isAlone) return usual;
+  if (kind === 'submit') return usual === LEAST.ruled ? LEAST.ruledDeadline : LEAST.alone;
+  if (ruled?.statement.row) return LEAST.ruledEntry;
+  return usual === LEAST.ruled || (ruled && !listed.length) ? LEAST.alone : usual;
 }
 
 /** The candidates that become items, likeliest first. */

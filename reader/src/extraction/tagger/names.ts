@@ -17,6 +17,7 @@ const LONGEST_NOUN = 16;
 const LIKELY = 0.4;
 /** What a name neither starts nor ends with. */
 const STRAY = /^(?:[、。・:,.…/~-]|the|an?|and|of|for|to)$/i;
+const GRAMMAR = /^(?:または|および|など|まで|です|として)/;
 const PARTICLE = /^[のをはがにでとやもへ]$/;
 /** A word that describes the next, and is no name itself: お昼寝用の, ベンチで着る, おおきな. */
 const DESCRIBES = /(?:[^も]の|[^ぁ-ん]る|[^は]な) ?$/;
@@ -99,10 +100,19 @@ class Edges {
     );
   }
 
+  private startsGrammar(at: number): boolean {
+    const { passage, start } = this.list[at] as Token;
+    return [0, 1].some(
+      (back) =>
+        !this.nouns.has(at - back) && GRAMMAR.test(passage.span.text.slice(Math.max(0, start - back), start + 4)),
+    );
+  }
+
   trimmed([first, last]: Run): Run {
     // The の of おはなしの is a particle, but that of きもの is not; only one beside other script is sure to be.
     const isStray = (at: number, inner: number): boolean =>
       STRAY.test(this.textAt(at)) ||
+      (at === last && this.startsGrammar(at)) ||
       (!this.nouns.has(at) && PARTICLE.test(this.textAt(at)) && !/[ぁ-ん]/.test(this.textAt(inner)));
     if (first < last && isStray(last, last - 1)) return this.trimmed([first, last - 1]);
     return first < last && isStray(first, first + 1) ? this.trimmed([first + 1, last]) : [first, last];

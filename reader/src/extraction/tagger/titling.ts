@@ -28,6 +28,7 @@ function eventNaming(best: Proposal, ruled: Proposal | undefined): Naming {
 function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
   const { name, subject } = deadlineNamed(best.name, NO_SPAN, best.statement, notice);
   const old = ruled?.finding;
+  if (old && !subject && BARE_NAME.test(name.text) && old.name.text.includes(name.text)) return old;
   if (!old?.name.text || !ruled || overlap(best, ruled) || `${subject?.text}${name.text}`.includes(old.name.text))
     return { name, subject };
   // The goods and their form, or a form and its fee, are one errand.
