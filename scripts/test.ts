@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 import { chromiumPath } from '../e2e/support/chromium';
 import { LACKS_MODEL } from '../reader/test/models';
+import { onPath } from '../server/test/needs';
 import { ROOT } from './freshness';
 
 // `npm test [-- --all]`: every quick suite, and with `--all` the rest of what CI checks.
@@ -49,6 +50,12 @@ const PARALLEL_SUITES: Suite[] = [
 /** One after another, beside those. */
 const SMALL_SUITES: Suite[] = [
   { name: 'lint', command: 'npm run lint', onlyWithAll: true },
+  {
+    name: 'lint of the Python',
+    command: 'ruff check --no-cache . && ruff format --no-cache --check reader/training/*.py',
+    lacks: !onPath('ruff') && 'ruff',
+    onlyWithAll: true,
+  },
   { name: 'push and reader against mocks', command: 'npm run test:mocks' },
   { name: 'types', command: 'npm run types', onlyWithAll: true },
   { name: 'phone projects and bundles', command: 'npm run check:phones --workspace app', onlyWithAll: true },
