@@ -30,7 +30,10 @@ export function newAlbum() {
   return {
     async shoot(name, page) {
       await page.mouse.move(0, 0);
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      // An image on a hidden screen may wait to be shown before it loads.
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+      );
       phones.set(name, await framed(await page.screenshot()));
     },
     async print(file, names) {
