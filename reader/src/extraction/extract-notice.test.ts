@@ -158,7 +158,10 @@ test("a flyer's large 10.17 is its day, and a small one is a number", () => {
   expect([3, 1].map((size) => flyer(size).items.map(({ date }) => date))).toEqual([['2026-10-17'], []]);
 });
 
-test("of a table's first and new days, only the new one counts", () => {
-  const reading = readPrinted('日程の変更', table(['行事|はじめの予定|新しい予定', '遠足|10月22日(木)|10月29日(木)']));
-  expect(reading.items).toMatchObject([{ date: '2026-10-29', movedFrom: '2026-10-22' }]);
-});
+test.each(['はじめの予定|新しい予定', '年間予定表では|変更後'])(
+  'of the days under %s, only the new one counts',
+  (headings) => {
+    const reading = readPrinted('日程の変更', table([`行事|${headings}`, '遠足|10月22日(木)|10月29日(木)']));
+    expect(reading.items).toMatchObject([{ date: '2026-10-29', movedFrom: '2026-10-22' }]);
+  },
+);

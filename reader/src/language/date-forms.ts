@@ -31,7 +31,7 @@ const NO_DATE_AFTER =
   '(?!間|かん| ?目|日(?!曜)|め[^あ-ん]|分|ぶん|前|後|以[内上]|程|ほど|おき|ごと|あたり|当たり|連続|本|頃まで待|\\d{1,2}(?:[回食杯個本分]|時間)|に\\d{1,2}[回度])';
 /** What makes 1/2 a fraction. */
 const NO_FRACTION =
-  '(?![\\d/]| ?(?:程度|量|カップ|本|切|個|枚|丁|尾|成人|サイズ|ページ|頁|ほど|くらい|の大きさ|以[上下]|に[切折]|cup|of\\b|inch))';
+  '(?![\\d/]| ?(?:程度|量|合(?![同唱奏宿格])|ずつ|カップ|本|切|個|枚|丁|尾|成人|サイズ|ページ|頁|ほど|くらい|の大きさ|以[上下]|に[切折]|cup|of\\b|inch))';
 
 /** Ways to write a day that can stand alone, most exact first. */
 export const DATE_FORMS: RegExp[] = [

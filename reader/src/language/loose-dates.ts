@@ -25,7 +25,7 @@ function nextDayOfMonth(from: CalendarDate, day: number): CalendarDate | null {
 const LENGTH = `(?<count>${SMALL_NUMBER}) ?(?:日|(?<weeks>週間))`;
 const FORMS: Form[] = [
   [
-    pattern`(?<weekday>${WEEKDAY}(?=${YOUBI})|^${WEEKDAY}$|\b${ENGLISH_WEEKDAY}|^(?:mon|tue|wed|thu|fri|sat|sun)\b)`,
+    pattern`(?<weekday>${WEEKDAY}(?=${YOUBI})|^[月火水木金](?= ?[.…:・]{1,3} ?\D)|^${WEEKDAY}$|\b${ENGLISH_WEEKDAY}|^(?:mon|tue|wed|thu|fri|sat|sun)\b)`,
     true,
     ({ weekday = '' }) => {
       const wanted = weekdayIn(weekday) ?? 0;

@@ -5,6 +5,7 @@ import { BARE_NAME, DEBIT, PAYMENT } from '../../language/paperwork';
 import { ASIDE } from '../../language/phrases';
 import type { Finding } from '../finding';
 import { sharedWord } from '../naming';
+import { join } from '../span';
 
 const fullName = ({ subject, name }: Finding): string => `${subject?.text ?? ''}${name.text}`;
 const plainName = ({ name }: Finding): string => name.text.replace(ASIDE, '').replace(/[①-⑳ ]|\d日目|^[おご]/g, '');
@@ -102,6 +103,14 @@ function absorb(kept: Finding, later: Finding): void {
       statement: isListed ? later.statement : kept.statement,
     });
   }
+  // 願書と受験料 are one errand, whose title names both.
+  const isSecondPaper =
+    kept.kind === 'submit' &&
+    later.isVouchedFor &&
+    later.statement === kept.statement &&
+    !BARE_NAME.test(later.name.text);
+  if (isSecondPaper && !fullName(kept).includes(later.name.text) && !later.name.text.includes(kept.name.text))
+    kept.name = join([kept.name, later.name], '・');
   if (!kept.day || !later.day) return;
   const lastDay =
     [kept.day.endDate, later.day.endDate, later.day.date]

@@ -1,4 +1,4 @@
-import { type Candidate, overlap, shareDay } from './candidates';
+import { type Candidate, overlap, shareDay, shareName } from './candidates';
 
 export interface Judged extends Candidate {
   /** The judge's chance that it is an item. */
@@ -15,9 +15,12 @@ const LEAST = {
   /** The same, where the rules found it as a dated entry of a list, or as a deadline. */
   ruledEntry: 0.04,
   ruledDeadline: 0.02,
+  unplaced: 0.3,
   /** Other words for a date that has its item, or the same words as another kind, are seldom a second item. */
   secondName: 0.8,
 };
+
+const SURE_NAME = 0.9;
 
 function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
   const { kind, day, statement, datedBy } = best;
@@ -30,6 +33,10 @@ function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
     )
   )
     return LEAST.secondName;
+  // A thing that is surely asked for is listed on its likeliest day, with a doubt, sooner than lost.
+  const isUnplaced =
+    best.chance > SURE_NAME && !listed.some((other) => overlap(other.best, best) || shareName(other.best, best));
+  if (kind === 'bring' && isUnplaced) return Math.min(usual, LEAST.unplaced);
   if (kind === 'bring' || !day) return usual;
   const onItsDay = listed.filter((other) => shareDay(other.best, best));
   const atItsDate = onItsDay.filter(
@@ -39,7 +46,7 @@ function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
   const isRenaming = atItsDate.some((other) => other.best.kind === kind && !(ruled && other.ruled));
   if (isRenaming && !isListedBeside) return LEAST.secondName;
   const isAlone =
-    !atItsDate.length &&
+    !atItsDate.some((other) => other.best.kind !== 'bring' || best.dayHolds < LEAST.usual) &&
     !onItsDay.some((other) => other.best.kind === kind) &&
     !listed.some((other) => overlap(other.best, best) && (other.best.kind !== kind || !ruled));
   if (!isAlone) return usual;

@@ -8,6 +8,7 @@ import type { Statement } from '../outline/statement';
 import { NO_SPAN, type Span, slice } from '../span';
 import type { Anchor } from './anchor';
 import { anchorsOf } from './anchors';
+import { eveIn, kindOf } from './corrections';
 import { inputsOf } from './inputs';
 import { namesIn, type TaggedName, tokensIn } from './names';
 import type { Linking, Network, Run, Tagging } from './network';
@@ -102,6 +103,8 @@ export async function proposalsOf(
   ]);
   const opinions = new Opinions(tagging, withListsAgreed(linking, names, tokens, anchors), anchors, inputs);
 
+  const isEventDay = ({ date }: Day): boolean =>
+    draft.findings.some((each) => each.kind === 'event' && each.day?.date === date);
   const tagged = names.flatMap(({ kind, run }, row) => {
     const [{ passage, start }, statement, own] = [
       tokens.list[run[0]] as Token,
@@ -110,9 +113,18 @@ export async function proposalsOf(
     ];
     const name = slice(passage.span, start, tokens.list[run[1]]?.end);
     return opinions.likelyDays(row).map((index): Proposal => {
-      const { day, source } = opinions.anchorFor(row, index);
+      const { day, source, kind: place } = opinions.anchorFor(row, index);
       const datedBy = day ? tokens.statementOf(source) : statement;
-      return { ...opinions.of(kind, own, row, index), kind, name, tokens: own, statement, day, datedBy };
+      const meant = day && kind !== 'event' && isEventDay(day) && place !== 'loose' ? eveIn(statement, name, day) : day;
+      return {
+        ...opinions.of(kind, own, row, index),
+        kind: kindOf(kind, name, statement),
+        name,
+        tokens: own,
+        statement,
+        day: meant,
+        datedBy,
+      };
     });
   });
   const ruled = draft.findings.map((finding, at): Proposal => {

@@ -62,7 +62,7 @@ function doubtOf({ best: { chance, dayChance, rival }, chance: judged }: Judged)
 export function findingsOf({ notice, calendar, findings }: Draft, judged: Judged[], proposals: Proposal[]): Finding[] {
   const listed = listedOf(judged);
   const items = listed.map((each): Finding => {
-    const { name, subject } = namingOf(each, listed, notice);
+    const { name, subject } = namingOf(each, listed, judged, notice);
     // The rules' findings point at one another, so they are changed in place.
     return Object.assign(each.ruled?.finding ?? findingOf(each.best, proposals), { name, subject }, doubtOf(each));
   });

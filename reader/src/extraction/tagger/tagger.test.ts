@@ -62,3 +62,19 @@ test('the judge adds up its trees', () => {
     1 / (1 + Math.exp(-3)),
   ]);
 });
+
+test('an event whose weekday is misprinted stays, with its things', async () => {
+  const { items } = await read('遠足のお知らせ', '日時 10月22日(金) 9:00', '持ち物 水筒、お弁当');
+  expect(items).toMatchObject([{ title: '遠足', doubt: { reason: 'weekdayMismatch' } }, { parent: 0 }, { parent: 0 }]);
+});
+
+test.each([
+  ['申込期間：10月5日(月)10:00〜10月16日(金)17:00', 'submit 10-16'],
+  ['21日(水)にみそ作りをします。\nエプロンは、前日までに担任へお渡しください。', 'bring 10-20'],
+  ['顔写真を1枚、22日(木)までに持たせてください。', 'bring 10-22'],
+])('%s gives one %s', async (text, wanted) => {
+  const items = inShort(await read('学年だより', ...text.split('\n')));
+  expect(items.filter((item) => !item.startsWith('event')).map((item) => item.split(' ', 2).join(' '))).toEqual([
+    wanted,
+  ]);
+});

@@ -1,17 +1,19 @@
+import { isClosure, isEventName } from '../../language/events';
 import { BARE_NAME } from '../../language/paperwork';
 import { isEnglish } from '../../language/phrases';
 import { deadlineNamed } from '../deadlines/paper-names';
 import type { Finding, Notice } from '../finding';
 import { isKnown } from '../items/doubt';
-import { sharedWord } from '../naming';
-import { join, NO_SPAN } from '../span';
-import { type Candidate, overlap, shareName } from './candidates';
+import { sharedWord, subjectOf } from '../naming';
+import { join, NO_SPAN, type Span } from '../span';
+import { type Candidate, overlap, shareDay, shareName } from './candidates';
 import type { Proposal } from './proposals';
 
 type Naming = Pick<Finding, 'name' | 'subject'>;
 
 /** Below this the network has only found the least unlikely words. */
 const SURE = 0.5;
+const LIKELY_TOPIC = 0.25;
 const LONGEST_PAIR = 26;
 
 function eventNaming(best: Proposal, ruled: Proposal | undefined): Naming {
@@ -40,8 +42,7 @@ function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Not
     : { name, subject };
 }
 
-/** Chooses between the network's words for an item and the rules', or puts the two together. */
-export function namingOf({ best, ruled }: Candidate, listed: Candidate[], notice: Notice): Naming {
+function wordsOf({ best, ruled }: Candidate, listed: Candidate[], notice: Notice): Naming {
   const { kind, name } = best;
   const old = ruled?.finding;
   if (old && (ruled === best || old.role === 'rainDate')) return old;
@@ -56,7 +57,53 @@ export function namingOf({ best, ruled }: Candidate, listed: Candidate[], notice
   const isFuller =
     old?.name.text.includes(name.text) &&
     (kind === 'bring' ? !isKnown(best) : old.name.text.length < Math.max(LONGEST_PAIR, 2 * name.text.length));
-  if (old?.name.text && !isSplit && (best.chance < SURE || isFuller)) return old;
+  if (
+    old?.name.text &&
+    !isSplit &&
+    ((best.chance < SURE && !(kind === 'submit' && BARE_NAME.test(old.name.text))) || isFuller)
+  )
+    return old;
   if (kind === 'bring') return { name, subject: undefined };
   return kind === 'event' ? eventNaming(best, ruled) : deadlineNaming(best, ruled, notice);
+}
+
+/** What a deadline's own sentence says that it is about: 預かり保育は、11日で申込みを締め切ります. */
+function topicBeside({ best }: Candidate, all: Candidate[]): Span | undefined {
+  return all
+    .map((other) => other.best)
+    .find(
+      (other) =>
+        other.kind === 'submit' &&
+        other.statement.line === best.statement.line &&
+        other.chance > LIKELY_TOPIC &&
+        shareDay(other, best) &&
+        !overlap(other, best) &&
+        !BARE_NAME.test(other.name.text),
+    )?.name;
+}
+
+/** The heading over an event that is alone under it, and whose own words do not say what it is: 延期, first session. */
+function headingOver({ best }: Candidate, name: Span, listed: Candidate[]): Span | undefined {
+  const { section, row, isSentence } = best.datedBy;
+  const heading = subjectOf(section.heading);
+  const isAlone = !listed.some(
+    ({ best: other }) => other !== best && other.kind === 'event' && other.datedBy.section === section,
+  );
+  const isVague = isEnglish(name.text)
+    ? isSentence && !row
+    : !isEventName(name.text) || /^(?:延期|順延|変更)$/.test(name.text);
+  const fits = heading && heading.text.length + name.text.length < (isEnglish(name.text) ? 38 : LONGEST_PAIR);
+  return fits && isAlone && isVague && !sharedWord(name.text, heading.text) ? heading : undefined;
+}
+
+/** Chooses between the network's words for an item and the rules', or puts the two together. */
+export function namingOf(candidate: Candidate, listed: Candidate[], all: Candidate[], notice: Notice): Naming {
+  const { name, subject } = wordsOf(candidate, listed, notice);
+  const { best, ruled } = candidate;
+  if (best.kind === 'submit' && BARE_NAME.test(name.text)) {
+    const unlisted = all.filter((other) => !listed.includes(other));
+    return { name, subject: topicBeside(candidate, unlisted) ?? subject };
+  }
+  const needsHeading = best.kind === 'event' && !subject && !ruled?.finding?.role && !isClosure(name.text);
+  return { name, subject: needsHeading ? headingOver(candidate, name, listed) : subject };
 }

@@ -70,12 +70,23 @@ function columnOf(headings: Slot[], slots: Slot[]): Column {
   return column;
 }
 
+/** The days just before a column headed 変更後 are the old ones, whatever their own heading. */
+function withFormerDays(columns: Column[]): Column[] {
+  return columns.map((column, at) =>
+    column.content === 'day' && /変更後|延期後|訂正後|新しい|^正$/.test(columns[at + 1]?.heading.text ?? '')
+      ? { ...column, label: unworded('formerly') }
+      : column,
+  );
+}
+
 /** Rows of headings come first: one, or two where a heading of the first spans several of the second. */
 export function recordsOf(grid: Grid, isHeaded: boolean): Records {
   const [top = [], second = []] = grid;
   const isSplit = new Set(top).size < new Set(second).size && top.some((slot, at) => slot === second[at]);
   const depth = isHeaded ? (isSplit && headsRows(second, grid.slice(2)) ? 2 : 1) : 0;
-  const columns = turned(grid).map((slots) => columnOf(filled(slots.slice(0, depth)), slots.slice(depth)));
+  const columns = withFormerDays(
+    turned(grid).map((slots) => columnOf(filled(slots.slice(0, depth)), slots.slice(depth))),
+  );
   const gradesOver = (row: Slot[], slot: Slot): string =>
     columns
       .flatMap(({ heading }, at) => (row[at] === slot && findAudience(heading.text) ? heading.text : []))
