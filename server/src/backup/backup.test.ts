@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { newFamily, Person } from '../../test/people';
-import { scratchFolder } from '../../test/scratch';
 import { useServer } from '../../test/scripted-reader';
 import { writeDurably } from '../storage/durable-file';
 import { jsonEntry, jsonOf, readArchive, writeArchive } from './archive';
@@ -15,7 +15,7 @@ const server = useServer();
 const DAY = 86_400_000;
 
 async function takeArchive() {
-  const path = join(await scratchFolder(), 'otayori.tar');
+  const path = join(scratchFolder(), 'otayori.tar');
   await writeDurably(path, writeArchive(allEntries(server.services)));
   return path;
 }
@@ -70,7 +70,7 @@ test('a restore that is refused or fails changes no row', async () => {
 });
 
 test('nightly backups keep a week, store no file twice, and each can be restored', async () => {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   const contents = async () => {
     const paths = (await readdir(join(folder, 'contents'), { recursive: true })).filter((path) => path.length > 2);
     return Promise.all(paths.map((path) => readFile(join(folder, 'contents', path), 'latin1')));

@@ -4,8 +4,8 @@ import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { needs, onPath } from '../../test/needs';
-import { scratchFolder } from '../../test/scratch';
 import { openLog } from '../observability/log';
 import { databaseOn } from './database';
 import { openEmbedded, pgliteEngine } from './embedded';
@@ -27,7 +27,7 @@ beforeAll(async () => {
 afterAll(() => rm(made, { recursive: true }));
 
 async function dataFolder() {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   await cp(made, folder, { recursive: true });
   return folder;
 }

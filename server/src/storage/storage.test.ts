@@ -2,9 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { needs, onPath } from '../../test/needs';
 import { startS3Server } from '../../test/s3-server';
-import { scratchFolder } from '../../test/scratch';
 import { readSettings } from '../settings/settings';
 import { diskStorage } from './disk-storage';
 import { writeDurably } from './durable-file';
@@ -27,7 +27,7 @@ async function listed(storage, prefix) {
 }
 
 describe.for([
-  ['on disk', async () => diskStorage(await scratchFolder())],
+  ['on disk', async () => diskStorage(scratchFolder())],
   ['in S3', async (context) => s3Storage(await s3Settings(context))],
 ])('files %s', ([, open]) => {
   const setUp = async (context) => ({ storage: await open(context), family: `families/${randomUUID()}/` });
@@ -96,7 +96,7 @@ describe.for([
 });
 
 test('a write that breaks off leaves the old file and no piece of the new one', async () => {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   await writeDurably(join(folder, 'page'), Buffer.from('old'));
   async function* breaking() {
     yield Buffer.from('half of the n');

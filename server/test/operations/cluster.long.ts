@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { drawSampleNotice } from '@otayori/reader/typeset/sample-notice';
 import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { call, newCredential, newFamily, Person } from '../people';
-import { scratchFolder } from '../scratch';
 import { buildCommand, residentMb } from './command';
 import { Evenings } from './evenings';
 import { newBucket, newDatabase, newServer } from './servers';
@@ -67,7 +67,7 @@ test('two API processes count one rate limit', async () => {
 });
 
 test("a dead worker's page is begun again within 30 seconds", async ({ annotate }) => {
-  const [api, worker] = await startAll(['api', 'worker'], { OTAYORI_DATA_DIR: await scratchFolder() });
+  const [api, worker] = await startAll(['api', 'worker'], { OTAYORI_DATA_DIR: scratchFolder() });
   const database = new pg.Pool({ connectionString: api.settings.DATABASE_URL });
   onTestFinished(() => database.end());
   const begun = async () =>

@@ -5,8 +5,8 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { drawSampleNotice } from '@otayori/reader/typeset/sample-notice';
 import { expect, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { newFamily } from '../people';
-import { scratchFolder } from '../scratch';
 import { otayori, ROOT } from './command';
 import { newServer } from './servers';
 
@@ -22,7 +22,7 @@ async function npm(cwd: string, ...args: string[]): Promise<string> {
 
 async function expectWorking(program: string): Promise<void> {
   const photo = await drawSampleNotice({ language: 'ja', today: '2026-05-11' });
-  const file = join(await scratchFolder(), 'notice.jpg');
+  const file = join(scratchFolder(), 'notice.jpg');
   await writeFile(file, photo);
   for (const node of NODES) {
     const settings = { PATH: `${dirname(node)}${delimiter}${process.env.PATH}` };
@@ -45,7 +45,7 @@ test('a signal to npm alone stops the server that "npm start" began', async () =
 });
 
 test('installed from a tarball, the command reads and serves', async () => {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   const tarball = (await npm(ROOT, 'pack', '--silent', '--pack-destination', folder)).trim();
   await npm(folder, 'install', '--global', '--prefix', folder, '--no-audit', `./${tarball}`);
 
@@ -53,7 +53,7 @@ test('installed from a tarball, the command reads and serves', async () => {
 });
 
 test('installed from a git address, the last commit reads and serves', async () => {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   await npm(folder, 'install', '--prefix', folder, '--no-audit', `git+${pathToFileURL(ROOT)}`);
 
   await expectWorking(join(folder, 'node_modules/.bin/otayori'));

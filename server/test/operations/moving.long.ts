@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
-import { scratchFolder } from '../scratch';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { buildCommand, otayori, residentMb } from './command';
 import { Evenings } from './evenings';
 import { newBucket, newDatabase, newServer } from './servers';
@@ -8,7 +8,7 @@ import { newBucket, newDatabase, newServer } from './servers';
 beforeAll(buildCommand);
 
 test('an archive taken from a busy family server moves it to PostgreSQL and S3, and another moves it back', async (context) => {
-  const folder = await scratchFolder();
+  const folder = scratchFolder();
   const home = await (await newServer()).start();
   const current = { url: home.url };
   const settled = new Evenings(current, 3).begin(3);

@@ -3,10 +3,10 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { needs } from '../needs';
 import { call, newFamily } from '../people';
 import { postgresPrograms, startPostgres } from '../postgres-server';
-import { scratchFolder } from '../scratch';
 import { buildCommand } from './command';
 import { Evenings } from './evenings';
 import { newServer } from './servers';
@@ -42,7 +42,7 @@ test('PostgreSQL can be restarted or crash under a running server, and open scre
 });
 
 test('a disk that fills up refuses uploads by name, still shows what it has, and loses nothing', async (context) => {
-  const disk = await scratchFolder();
+  const disk = scratchFolder();
   const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=400m', 'tmpfs', disk]).status === 0;
   needs(context, mounted, 'the right to mount a small tmpfs');
   onTestFinished(() => void execFileSync('umount', ['--lazy', disk]));

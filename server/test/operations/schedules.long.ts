@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import pg from 'pg';
 import { beforeAll, expect, test } from 'vitest';
-import { scratchFolder } from '../scratch';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { buildCommand } from './command';
 import { newDatabase, newServer } from './servers';
 
@@ -10,7 +10,7 @@ beforeAll(buildCommand);
 const withinTwoMinutes = { timeout: 120_000, interval: 1000 };
 
 test('a server that was off in the night backs itself up when it next runs', async () => {
-  const [DATABASE_URL, OTAYORI_BACKUP_DIR] = [await newDatabase(), await scratchFolder()];
+  const [DATABASE_URL, OTAYORI_BACKUP_DIR] = [await newDatabase(), scratchFolder()];
   const server = await (await newServer({ DATABASE_URL, OTAYORI_BACKUP_DIR })).start();
   await server.end('SIGTERM');
   const database = new pg.Pool({ connectionString: DATABASE_URL });

@@ -1,15 +1,15 @@
 import { onTestFinished, type TestContext } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import type { Environment } from '../../src/settings/settings';
 import { freePort } from '../free-port';
 import { needs, onPath } from '../needs';
 import { startS3Server } from '../s3-server';
-import { scratchFolder } from '../scratch';
 import { createPostgresDatabase } from '../test-database';
 import { ServerProcess } from './command';
 
 /** A server with a port and, unless given one, a data folder of its own. It is killed when the test ends. */
 export async function newServer(settings: Environment = {}, command?: string[]): Promise<ServerProcess> {
-  const dataDir = settings.OTAYORI_DATA_DIR ?? (await scratchFolder());
+  const dataDir = settings.OTAYORI_DATA_DIR ?? scratchFolder();
   const server = new ServerProcess({ ...settings, PORT: String(await freePort()), OTAYORI_DATA_DIR: dataDir }, command);
   onTestFinished(async () => void (await server.end()));
   return server;

@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { scratchFolder } from '../../../reader/test/scratch';
 import { call, newCredential, Person } from '../people';
-import { scratchFolder } from '../scratch';
 import { buildCommand, otayori, ROOT } from './command';
 import { newServer } from './servers';
 
@@ -35,7 +35,7 @@ describe.for(readdirSync(STORED))('what version %s stored', (version) => {
 
       await expectFamily(await server.start());
 
-      const archive = join(await scratchFolder(), 'new.tar');
+      const archive = join(scratchFolder(), 'new.tar');
       await otayori(['backup', archive], server.settings);
       expect(String(execFileSync('tar', ['-tf', archive]))).toContain(`/notices/${rows.notices[0].id}/0\n`);
       const [member] = rows.members;
