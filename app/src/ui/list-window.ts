@@ -16,9 +16,9 @@ export interface Viewport {
 }
 
 /** Rows are drawn this many screens above and below the one that shows. The browser paints them all whenever one is added. */
-const SCREENS_AHEAD = 0.75;
+const SCREENS_AHEAD = 0.5;
 /** More rows than this in one frame would hold up a slow phone's scrolling. */
-const ROWS_PER_FRAME = 2;
+const ROWS_PER_FRAME = 1;
 
 function rowsBetween(rows: Rows, top: number, bottom: number): RowRange {
   let from = 0;

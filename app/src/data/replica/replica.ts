@@ -29,7 +29,7 @@ export interface PulledPage {
 }
 
 /** Small enough for a slow phone to parse within a frame or two. */
-const SLICE = { notices: 250, items: 500, texts: 150 };
+const SLICE = { notices: 120, items: 250, texts: 100 };
 
 /** The family's rows as the server last gave them. Only pulls write here, so no late answer can undo a newer row. */
 export class Replica {
