@@ -165,3 +165,11 @@ test.each(['はじめの予定|新しい予定', '年間予定表では|変更�
     expect(reading.items).toMatchObject([{ date: '2026-10-29', movedFrom: '2026-10-22' }]);
   },
 );
+
+test.each([
+  ['4.16日(金)に歯科検診を行います。', ['10-16']],
+  ['2.9日(金) 体操教室', ['10-02', '10-09']],
+  ['10/2 3 金 愛校作業', ['10-23']],
+])('%s is on %s', (line, days) => {
+  expect(readPrinted('10月の予定', line).items.map(({ date }) => date.slice(5))).toEqual(days);
+});

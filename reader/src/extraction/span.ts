@@ -54,6 +54,14 @@ const LOST_SHIME = /(?<=[日)] ?| )切(?=です|$|[ 。にはでと)>])/g;
 const POSTER_DATE =
   /(?<=(?<![\d.,/第]|No\.?|vol\.?)(?:1[0-2]|[1-9]))\.(?=(?:[12]\d|3[01]|[1-9])(?:$|[^\d.\p{L}%]|[月火水木金土日]))/giu;
 const POSTER_SIZE = 2;
+/** 4.19日(金) is the fourth point of a list, unless both days fall on that weekday, as in 4.11日(土). */
+const POINT_BEFORE_DAY = /^[1-9]\.\d{1,2}(?=日 ?\([月火水木金土日]\))/g;
+
+function withPointApart(written: string): string {
+  const [point = 0, day = 0] = written.split('.').map(Number);
+  return day > point && (day - point) % 7 === 0 ? written : `${point}. ${day}`;
+}
+
 /** 振 替 日, at the start of a line. */
 const SPACED_LABEL = /^(?:\d{1,2}[ .]+)?(?:[\p{sc=Han}ぁ-ん] ){1,5}[\p{sc=Han}ぁ-ん](?= |:|$)/u;
 
@@ -64,10 +72,10 @@ export function spanOf(paragraph: Paragraph): Span {
   const closed = join([without(slice(whole, 0, labelEnd), /(?<=[^\d .]) /), slice(whole, labelEnd)], '');
   const single = without(
     closed,
-    /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=(?:^|[^\d ])[12]) (?=\d日 ?\()|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
+    /(?<= ) +|(?<=[月/] ?\d) (?=\d ?[日(])|(?<=^\d{1,2}\/[1-3]) (?=\d(?:$| [月火水木金土日](?: |$)))|(?<=(?<!\d)20\d) (?=\d ?年)|(?<=(?:^|[^\d ])[12]) (?=\d日 ?\()|(?<=令和 ?\d+ ?年 ?1) (?=[0-2] ?月)/,
   );
   const parted = respell(
-    respell(single, LOST_SHIME, () => '締切'),
+    respell(respell(single, POINT_BEFORE_DAY, withPointApart), LOST_SHIME, () => '締切'),
     DATE_BEFORE_HOUR,
     (date) => `${date} `,
   );

@@ -61,7 +61,7 @@ const RELATIVE_FORMS: [RegExp, Reckon][] = [
   [pattern`${SOME_MONTH}の?第(?<nth>[1-4一二三四])(?<weekday>${WEEKDAY})${YOUBI}`, nthWeekday], // 10月の第2土曜日
   [pattern`${SOME_MONTH}の?(?:最終|最後の)(?<weekday>${WEEKDAY})${YOUBI}`, lastWeekday], // 今月の最終金曜日
   [
-    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|の?(?:おわり|終わり)|中(?=に|[でが]))|(?<![毎\d])月末)(?=まで|[にで][^。]{0,24}(?:提出|お願い|引落|振替|集金|納入|締切|ください)|締切|必着|[をが](?:締切|期限)|です| |$)`,
+    pattern`(?:${SOME_MONTH}(?:末日?|いっぱい|の?(?:おわり|終わり)|中(?=に|[でが]))|(?<![毎\d])月末)(?=まで|[にで][^。]{0,24}(?:提出|お願い|引落|振替|集金|納入|締切|ください)|締切|必着|[をが](?:締切|期限|限り)|です| |$)`,
     endOfMonth,
   ], // 今月末までに
   [pattern`\bthe (?:end|last day) of (?:(?:the|this) month|(?<month>${MONTH_NAME}))`, endOfMonth],

@@ -1,6 +1,8 @@
 import { addDays } from '@otayori/core/dates';
 import type { ItemKind } from '@otayori/core/wire/reading';
+import { RULED_OUT } from '../../language/cues';
 import { HANDING_IN } from '../../language/paperwork';
+import { isThing } from '../../language/things';
 import type { Day } from '../days';
 import { isPaperwork } from '../deadlines/paper-names';
 import type { Statement } from '../outline/statement';
@@ -24,4 +26,12 @@ export function kindOf(kind: ItemKind, name: Span, { span: { text } }: Statement
   return kind === 'submit' && isCarried && !isPaperwork(name.text) && !/袋|封筒|カード/.test(name.text)
     ? 'bring'
     : kind;
+}
+
+/** 〃 names nothing, 弁当不要 no thing, and 体をふく only describes the thing after it. */
+export function isNoName(kind: ItemKind, { text }: Span, { span }: Statement): boolean {
+  if (!/\p{L}/u.test(text)) return true;
+  const after = span.text.slice(span.text.indexOf(text) + text.length);
+  const describes = /(?:ても|を[^を]{1,4}[うくすつぶむるた])$/.test(text) && /^[^、。 とやをはが]/.test(after);
+  return kind === 'bring' && (RULED_OUT.test(text.slice(-2)) || (describes && !isThing(text)));
 }

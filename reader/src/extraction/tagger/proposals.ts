@@ -8,7 +8,7 @@ import type { Statement } from '../outline/statement';
 import { NO_SPAN, type Span, slice } from '../span';
 import type { Anchor } from './anchor';
 import { anchorsOf } from './anchors';
-import { eveIn, kindOf } from './corrections';
+import { eveIn, isNoName, kindOf } from './corrections';
 import { inputsOf } from './inputs';
 import { namesIn, type TaggedName, tokensIn } from './names';
 import type { Linking, Network, Run, Tagging } from './network';
@@ -112,6 +112,7 @@ export async function proposalsOf(
       tokensIn(run),
     ];
     const name = slice(passage.span, start, tokens.list[run[1]]?.end);
+    if (isNoName(kind, name, statement)) return [];
     return opinions.likelyDays(row).map((index): Proposal => {
       const { day, source, kind: place } = opinions.anchorFor(row, index);
       const datedBy = day ? tokens.statementOf(source) : statement;

@@ -14,17 +14,26 @@ type Naming = Pick<Finding, 'name' | 'subject'>;
 /** Below this the network has only found the least unlikely words. */
 const SURE = 0.5;
 const LIKELY_TOPIC = 0.25;
+const CONVINCING = 0.7;
 const LONGEST_PAIR = 26;
+const LONGEST_ENGLISH_PAIR = 38;
 
-function eventNaming(best: Proposal, ruled: Proposal | undefined): Naming {
-  const { name } = best;
+function eventNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
+  const { name, datedBy, chance } = best;
   const old = ruled?.finding;
-  if (old && ruled && shareName(best, ruled)) return { name, subject: old.subject };
-  if (old && !isKnown(best) && (isKnown(old) || old.borrowedName) && old.name.text) return old;
-  // What a heading calls the day comes first, and the words at the date say what happens: 保護者会 コース選び.
-  const topic = old?.borrowedName ? old.name : null;
-  const adds = topic && !sharedWord(name.text, topic.text) && topic.text.length + name.text.length < LONGEST_PAIR;
-  return { name, subject: adds ? topic : undefined };
+  if (!old?.name.text || !ruled) return { name, subject: undefined };
+  if (shareName(best, ruled)) return { name, subject: old.subject };
+  // What a heading or the title calls the day comes first, and the words at the date follow: 保護者会 コース選び.
+  const topics = [subjectOf(datedBy.section.heading), notice.subject];
+  const isTopic = topics.some(
+    (topic) => topic?.text.includes(old.name.text) || (topic && old.name.text.includes(topic.text)),
+  );
+  const fits = old.name.text.length + name.text.length < (isEnglish(name.text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR);
+  const isOwn = isKnown(best) || chance > CONVINCING;
+  if (isTopic && isOwn && fits && !sharedWord(name.text, old.name.text)) return { name, subject: old.name };
+  return isKnown(best) || (isOwn && !(isTopic && datedBy.isSentence)) || !(isKnown(old) || old.borrowedName)
+    ? { name, subject: undefined }
+    : old;
 }
 
 function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
@@ -34,7 +43,7 @@ function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Not
   if (!old?.name.text || !ruled || overlap(best, ruled) || `${subject?.text}${name.text}`.includes(old.name.text))
     return { name, subject };
   // The goods and their form, or a form and its fee, are one errand.
-  if (BARE_NAME.test(old.name.text) && !subject) return { name: old.name, subject: name };
+  if (BARE_NAME.test(old.name.text) && !subject && !BARE_NAME.test(name.text)) return { name: old.name, subject: name };
   if (BARE_NAME.test(name.text) && !old.subject) return { name, subject: old.name };
   const separator = isEnglish(name.text) ? ', ' : '・';
   return name.text.length + old.name.text.length < LONGEST_PAIR && isKnown(old)
@@ -64,7 +73,7 @@ function wordsOf({ best, ruled }: Candidate, listed: Candidate[], notice: Notice
   )
     return old;
   if (kind === 'bring') return { name, subject: undefined };
-  return kind === 'event' ? eventNaming(best, ruled) : deadlineNaming(best, ruled, notice);
+  return kind === 'event' ? eventNaming(best, ruled, notice) : deadlineNaming(best, ruled, notice);
 }
 
 /** What a deadline's own sentence says that it is about: 預かり保育は、11日で申込みを締め切ります. */
@@ -92,7 +101,8 @@ function headingOver({ best }: Candidate, name: Span, listed: Candidate[]): Span
   const isVague = isEnglish(name.text)
     ? isSentence && !row
     : !isEventName(name.text) || /^(?:延期|順延|変更)$/.test(name.text);
-  const fits = heading && heading.text.length + name.text.length < (isEnglish(name.text) ? 38 : LONGEST_PAIR);
+  const fits =
+    heading && heading.text.length + name.text.length < (isEnglish(name.text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR);
   return fits && isAlone && isVague && !sharedWord(name.text, heading.text) ? heading : undefined;
 }
 
