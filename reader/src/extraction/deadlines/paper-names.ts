@@ -24,7 +24,8 @@ const ALSO_A_VERB = /^[おご]?(?:申込|提出|回答|集金|入金|返事|登�
 const WISHED_FOR = /^〼*[をにへの]ご?(?:希望|利用|購入|参加|注文)(?:を?ご?希望)?(?:され|する|の方|者)/;
 
 /** A heading over one side of the notice's subject, which is no subject itself: ゲーム方法, 競技ルール. */
-const HOW_IT_GOES = /(?:方法|ルール|規則|内容|注意|事項|資格|条件|流れ|予定|日程|スケジュール|手続き?|には)$/;
+const HOW_IT_GOES =
+  /(?:方法|ルール|規則|内容|注意|事項|資格|条件|流れ|ながれ|こと|予定|日程|スケジュール|手続き?|には)$/;
 
 /** How sure a phrase must be to count as what is due. */
 export const SURELY_PAPER = 4;

@@ -1,4 +1,4 @@
-import { isClosure, isEventName } from '../../language/events';
+import { endsInEvent, isClosure, isEventName } from '../../language/events';
 import { BARE_NAME } from '../../language/paperwork';
 import { isEnglish } from '../../language/phrases';
 import { deadlineNamed } from '../deadlines/paper-names';
@@ -30,7 +30,14 @@ function eventNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice
   );
   const fits = old.name.text.length + name.text.length < (isEnglish(name.text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR);
   const isOwn = isKnown(best) || chance > CONVINCING;
-  if (isTopic && isOwn && fits && !sharedWord(name.text, old.name.text)) return { name, subject: old.name };
+  if (
+    isTopic &&
+    isOwn &&
+    fits &&
+    (endsInEvent(old.name.text) || !isKnown(best)) &&
+    !sharedWord(name.text, old.name.text)
+  )
+    return { name, subject: old.name };
   return isKnown(best) || (isOwn && !(isTopic && datedBy.isSentence)) || !(isKnown(old) || old.borrowedName)
     ? { name, subject: undefined }
     : old;
