@@ -15,6 +15,7 @@ const LEAST = {
   /** The same, where the rules found it as a dated entry of a list, or as a deadline. */
   ruledEntry: 0.04,
   ruledDeadline: 0.02,
+  /** A thing that is surely asked for is listed on its likeliest day, with a doubt, sooner than lost. */
   unplaced: 0.3,
   /** Other words for a date that has its item, or the same words as another kind, are seldom a second item. */
   secondName: 0.8,
@@ -22,26 +23,21 @@ const LEAST = {
 
 const SURE_NAME = 0.9;
 
-function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
-  const { kind, day, statement, datedBy } = best;
-  const usual = ruled && !ruled.finding?.doubt ? LEAST.ruled : LEAST.usual;
-  // Rain dates are seldom marked on words that could be a name, so the day alone decides.
-  if (ruled?.finding?.role === 'rainDate' && best.dayHolds > LEAST.alone) return 0;
-  if (
-    listed.some(
-      (other) => other.best.kind !== kind && shareDay(other.best, best) && other.best.name.text === best.name.text,
-    )
-  )
-    return LEAST.secondName;
-  // A thing that is surely asked for is listed on its likeliest day, with a doubt, sooner than lost.
-  const isUnplaced =
-    best.chance > SURE_NAME && !listed.some((other) => overlap(other.best, best) || shareName(other.best, best));
-  if (kind === 'bring' && isUnplaced) return Math.min(usual, LEAST.unplaced);
-  if (kind === 'bring' || !day) return usual;
+const isUndoubted = ({ ruled }: Candidate): boolean => ruled !== undefined && !ruled.finding?.doubt;
+const usualFor = (candidate: Candidate): number => (isUndoubted(candidate) ? LEAST.ruled : LEAST.usual);
+
+function leastForThing(candidate: Candidate, listed: Candidate[]): number {
+  const { best } = candidate;
+  const isPlaced = listed.some((other) => overlap(other.best, best) || shareName(other.best, best));
+  return Math.min(usualFor(candidate), best.chance > SURE_NAME && !isPlaced ? LEAST.unplaced : 1);
+}
+
+/** An event or a deadline, by what its day has already. */
+function leastOnItsDay(candidate: Candidate, listed: Candidate[]): number {
+  const { best, ruled } = candidate;
+  const { kind, statement, datedBy } = best;
   const onItsDay = listed.filter((other) => shareDay(other.best, best));
-  const atItsDate = onItsDay.filter(
-    (other) => other.best.datedBy === datedBy || (ruled && other.best.datedBy === ruled.statement),
-  );
+  const atItsDate = onItsDay.filter((other) => [datedBy, ruled?.statement].includes(other.best.datedBy));
   const isListedBeside = datedBy === statement && atItsDate.every((other) => other.best.statement === statement);
   const isRenaming = atItsDate.some((other) => other.best.kind === kind && !(ruled && other.ruled));
   if (isRenaming && !isListedBeside) return LEAST.secondName;
@@ -49,10 +45,21 @@ function leastFor({ best, ruled }: Candidate, listed: Candidate[]): number {
     !atItsDate.some((other) => other.best.kind !== 'bring' || best.dayHolds < LEAST.usual) &&
     !onItsDay.some((other) => other.best.kind === kind) &&
     !listed.some((other) => overlap(other.best, best) && (other.best.kind !== kind || !ruled));
-  if (!isAlone) return usual;
-  if (kind === 'submit') return usual === LEAST.ruled ? LEAST.ruledDeadline : LEAST.alone;
+  if (!isAlone) return usualFor(candidate);
+  if (kind === 'submit') return isUndoubted(candidate) ? LEAST.ruledDeadline : LEAST.alone;
   if (ruled?.statement.row) return LEAST.ruledEntry;
-  return usual === LEAST.ruled || (ruled && !listed.length) ? LEAST.alone : usual;
+  return isUndoubted(candidate) || (ruled && !listed.length) ? LEAST.alone : LEAST.usual;
+}
+
+function leastFor(candidate: Candidate, listed: Candidate[]): number {
+  const { best, ruled } = candidate;
+  // Rain dates seldom have words that could be a name, so the day alone decides.
+  if (ruled?.finding?.role === 'rainDate' && best.dayHolds > LEAST.alone) return 0;
+  const isOtherKind = ({ best: other }: Candidate): boolean =>
+    other.kind !== best.kind && shareDay(other, best) && other.name.text === best.name.text;
+  if (listed.some(isOtherKind)) return LEAST.secondName;
+  if (best.kind === 'bring') return leastForThing(candidate, listed);
+  return best.day ? leastOnItsDay(candidate, listed) : usualFor(candidate);
 }
 
 /** The candidates that become items, likeliest first. */

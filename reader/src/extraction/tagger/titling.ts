@@ -14,9 +14,16 @@ type Naming = Pick<Finding, 'name' | 'subject'>;
 /** Below this the network has only found the least unlikely words. */
 const SURE = 0.5;
 const LIKELY_TOPIC = 0.25;
+/** Above this its words stand even where no word table knows them. */
 const CONVINCING = 0.7;
 const LONGEST_PAIR = 26;
 const LONGEST_ENGLISH_PAIR = 38;
+
+/** Whether a topic adds something to a name, and the two still fit a row. */
+function goesBefore(topic: Span, { text }: Span): boolean {
+  const longest = isEnglish(text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR;
+  return topic.text.length + text.length < longest && !sharedWord(text, topic.text);
+}
 
 function eventNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
   const { name, datedBy, chance } = best;
@@ -28,19 +35,12 @@ function eventNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice
   const isTopic = topics.some(
     (topic) => topic?.text.includes(old.name.text) || (topic && old.name.text.includes(topic.text)),
   );
-  const fits = old.name.text.length + name.text.length < (isEnglish(name.text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR);
   const isOwn = isKnown(best) || chance > CONVINCING;
-  if (
-    isTopic &&
-    isOwn &&
-    fits &&
-    (endsInEvent(old.name.text) || !isKnown(best)) &&
-    !sharedWord(name.text, old.name.text)
-  )
-    return { name, subject: old.name };
-  return isKnown(best) || (isOwn && !(isTopic && datedBy.isSentence)) || !(isKnown(old) || old.borrowedName)
-    ? { name, subject: undefined }
-    : old;
+  const needsTopic = isTopic && isOwn && (endsInEvent(old.name.text) || !isKnown(best));
+  if (needsTopic && goesBefore(old.name, name)) return { name, subject: old.name };
+  const isOldGood = isKnown(old) || old.borrowedName;
+  const isConvincing = isKnown(best) || (isOwn && !(isTopic && datedBy.isSentence));
+  return isOldGood && !isConvincing ? old : { name, subject: undefined };
 }
 
 function deadlineNaming(best: Proposal, ruled: Proposal | undefined, notice: Notice): Naming {
@@ -73,12 +73,8 @@ function wordsOf({ best, ruled }: Candidate, listed: Candidate[], notice: Notice
   const isFuller =
     old?.name.text.includes(name.text) &&
     (kind === 'bring' ? !isKnown(best) : old.name.text.length < Math.max(LONGEST_PAIR, 2 * name.text.length));
-  if (
-    old?.name.text &&
-    !isSplit &&
-    ((best.chance < SURE && !(kind === 'submit' && BARE_NAME.test(old.name.text))) || isFuller)
-  )
-    return old;
+  const isSafer = best.chance < SURE && !(kind === 'submit' && BARE_NAME.test(old?.name.text ?? ''));
+  if (old?.name.text && !isSplit && (isSafer || isFuller)) return old;
   if (kind === 'bring') return { name, subject: undefined };
   return kind === 'event' ? eventNaming(best, ruled, notice) : deadlineNaming(best, ruled, notice);
 }
@@ -108,9 +104,7 @@ function headingOver({ best }: Candidate, name: Span, listed: Candidate[]): Span
   const isVague = isEnglish(name.text)
     ? isSentence && !row
     : !isEventName(name.text) || /^(?:延期|順延|変更)$/.test(name.text);
-  const fits =
-    heading && heading.text.length + name.text.length < (isEnglish(name.text) ? LONGEST_ENGLISH_PAIR : LONGEST_PAIR);
-  return fits && isAlone && isVague && !sharedWord(name.text, heading.text) ? heading : undefined;
+  return heading && isAlone && isVague && goesBefore(heading, name) ? heading : undefined;
 }
 
 /** Chooses between the network's words for an item and the rules', or puts the two together. */
