@@ -17,13 +17,15 @@ interface Framing {
   side: number;
   top: number;
   stretch: number;
+  /** Sharpening parts ゛ from ゜, but can break a dense kanji in two. */
+  sharp: boolean;
 }
 
 /** A line is read in each of these in turn, until every character has been read with this confidence. */
 const FRAMINGS: [Framing, ...Framing[]] = [
-  { side: 0, top: 2, stretch: 0.92 },
-  { side: 2, top: 5, stretch: 1 },
-  { side: 0, top: 0, stretch: 0.85 },
+  { side: 0, top: 2, stretch: 0.92, sharp: false },
+  { side: 2, top: 5, stretch: 1, sharp: true },
+  { side: 0, top: 0, stretch: 0.85, sharp: true },
 ];
 const SURE = 0.75;
 
@@ -74,7 +76,8 @@ export async function openTesseract(): Promise<Engine> {
   const workers = new Map<Language, Tesseract.Worker>([['jpn', await startWorker('jpn')]]);
   const look = async (language: Language, strip: Bitmap, framing: Framing) => {
     if (!workers.has(language)) workers.set(language, await startWorker(language));
-    return alignToInk(strip, await marksIn(workers.get(language)!, strip, framing), language === 'jpn_vert');
+    const shown = framing.sharp ? sharpened(strip) : strip;
+    return alignToInk(shown, await marksIn(workers.get(language)!, shown, framing), language === 'jpn_vert');
   };
   const readWords = async (strip: Bitmap, vertical: boolean) => {
     let language: Language = vertical ? 'jpn_vert' : 'jpn';
@@ -95,7 +98,7 @@ export async function openTesseract(): Promise<Engine> {
     glance: (strip) => marksIn(workers.get('jpn')!, strip, FRAMINGS[0]),
     async readStrip(strip, vertical) {
       const { signs, rest } = takeOutSigns(strip);
-      return withoutStandIns([...(await readWords(sharpened(rest), vertical)), ...signs].sort((a, b) => a.x - b.x));
+      return withoutStandIns([...(await readWords(rest, vertical)), ...signs].sort((a, b) => a.x - b.x));
     },
     async close() {
       await Promise.all([...workers.values()].map((worker) => worker.terminate()));
