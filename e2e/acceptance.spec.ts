@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { networkTo } from './support/network';
 import { allowPush } from './support/push';
 import { button, expectReview, photograph, pick, topDialog } from './support/steps';
@@ -68,10 +68,13 @@ test('4. PDF import @each-engine', async ({ mother }) => {
   expect(await noticesOf(mother)).toMatchObject([{ sourceType: 'pdf', pageCount: 3 }]);
 });
 
-test('5. Oversized PDF @each-engine', async ({ mother }) => {
+test('5. Oversized PDF @each-engine', async ({ mother }, { outputDir }) => {
   const buffer = Buffer.alloc(25 * 2 ** 20, ' ');
   (await readFile(EXCURSION)).copy(buffer);
-  await pick(mother.page, 'Import PDF', { name: 'large.pdf', mimeType: 'application/pdf', buffer });
+  // From a file, since Playwright takes many seconds to hand the page a buffer this large.
+  await mkdir(outputDir, { recursive: true });
+  await writeFile(`${outputDir}/large.pdf`, buffer);
+  await pick(mother.page, 'Import PDF', `${outputDir}/large.pdf`);
   await expect(topDialog(mother.page)).toContainText('20 MB');
   expect(await noticesOf(mother)).toEqual([]);
 });
