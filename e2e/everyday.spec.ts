@@ -267,18 +267,21 @@ test('a long Home draws the rows near the screen, in order, and answers the keyb
   const dayOf = (at) => new Date(Date.UTC(2026, 5, 1 + at)).toISOString().slice(0, 10);
   await Promise.all(titles.map((title, at) => addItem(mother, { noticeId, kind: 'submit', title, date: dayOf(at) })));
   const tick = (title) => page.getByRole('checkbox', { name: title });
-  const wheelTo = (title, pixels) =>
+  const drawnTitles = async () => (await rowsOf(page).allTextContents()).flatMap((row) => row.match(/書類 \d\d/) ?? []);
+  // A busy machine may scroll past the row before it is looked for, so each turn goes towards it.
+  const wheelTo = (title) =>
     expect(async () => {
-      await page.mouse.wheel(0, pixels);
+      if (await tick(title).count()) await tick(title).scrollIntoViewIfNeeded({ timeout: 1000 });
+      else await page.mouse.wheel(0, ((await drawnTitles()).at(-1) ?? '') < title ? 600 : -500);
       await expect(tick(title)).toBeInViewport({ timeout: 100 });
     }).toPass({ intervals: [0] });
 
   await page.mouse.move(200, 400);
-  await wheelTo('書類 69', 600);
+  await wheelTo('書類 69');
   await expect(tick('書類 25')).toHaveCount(0);
-  const drawn = (await rowsOf(page).allTextContents()).flatMap((row) => row.match(/書類 \d\d/) ?? []);
+  const drawn = await drawnTitles();
   expect(drawn).toEqual(titles.filter((title) => drawn.includes(title)));
-  await wheelTo('書類 25', -500);
+  await wheelTo('書類 25');
 
   await tick('書類 25').press('Space');
   await expect(tick('書類 25')).toBeChecked();

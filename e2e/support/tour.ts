@@ -22,8 +22,11 @@ function guideOf(page, visit) {
       await press(opener);
       await at(name, layers.nth(open).getByRole('heading'));
       if (stay) return;
-      await page.keyboard.press('Escape');
-      await expect(layers).toHaveCount(open);
+      // React Native's modal ignores Escape until an effect has run, a moment after it shows.
+      await expect(async () => {
+        if ((await layers.count()) > open) await page.keyboard.press('Escape');
+        await expect(layers).toHaveCount(open, { timeout: 3000 });
+      }).toPass({ timeout: 15_000 });
     },
   };
 }
