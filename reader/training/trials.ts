@@ -1,3 +1,4 @@
+import { fold } from '../accuracy/score';
 import { sharedWord } from '../src/extraction/naming';
 import { NO_SPAN, printed } from '../src/extraction/span';
 import type { Candidate } from '../src/extraction/tagger/candidates';
@@ -11,11 +12,9 @@ export interface Trial {
   isOptional: boolean;
 }
 
-const folded = (text: string): string => text.normalize('NFKC').toLowerCase().replaceAll(' ', '');
-
 function names({ best, ruled }: Candidate, { kind, words }: Mark): boolean {
   return [best.name, kind === 'bring' ? NO_SPAN : (ruled?.name ?? NO_SPAN)].some((name) => {
-    const [found, marked] = [folded(printed(name)), folded(words)];
+    const [found, marked] = [fold(printed(name)), fold(words)];
     const isPart =
       marked.includes(found) && (2 * found.length >= marked.length || (found.length > 1 && marked.endsWith(found)));
     return (

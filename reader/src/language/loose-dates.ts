@@ -1,7 +1,7 @@
 import { addDays, addMonths, type CalendarDate, calendarDate, partsOf } from '@otayori/core/dates';
 import { numberOf, SMALL_NUMBER } from './numerals';
 import { everywhere, matchesOf, pattern, type Stretch, stretchOf } from './pattern';
-import { inWeek, nextWeekday } from './relative-dates';
+import { inWeek, lastOfMonth, nextWeekday } from './relative-dates';
 import { ENGLISH_WEEKDAY, WEEKDAY, weekdayIn, YOUBI } from './weekdays';
 
 /** Words that may be a day, or may not. Each reading gives the day from that which the words count from. */
@@ -15,7 +15,6 @@ type Parts = Record<string, string | undefined>;
 type Form = [form: RegExp, fromToday: boolean, readings: (parts: Parts) => LooseDate['readings']];
 
 const daysIn = ({ count, weeks }: Parts): number => (count ? numberOf(count) : 1) * (weeks ? 7 : 1);
-const endOfMonth = (from: CalendarDate): CalendarDate => addDays(addMonths(`${from.slice(0, 8)}01`, 1), -1);
 
 function nextDayOfMonth(from: CalendarDate, day: number): CalendarDate | null {
   const { year, month } = partsOf(addMonths(`${from.slice(0, 8)}01`, Number(day < partsOf(from).day)));
@@ -42,7 +41,11 @@ const FORMS: Form[] = [
     true,
     ({ day, cell }) => ({ [day ? 'day' : 'number']: (from) => nextDayOfMonth(from, Number(day ?? cell)) }),
   ],
-  [/今月(?:中|いっぱい|末|の?(?:おわり|終わり))|月末|月内|end of the month/, true, () => ({ 'month end': endOfMonth })],
+  [
+    /今月(?:中|いっぱい|末|の?(?:おわり|終わり))|月末|月内|end of the month/,
+    true,
+    () => ({ 'month end': lastOfMonth }),
+  ],
   [
     /今週(?:中|末|いっぱい|のうち)|週末|end of (?:the|this|next) week|来週(?:中|いっぱい)/,
     true,

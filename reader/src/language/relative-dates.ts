@@ -36,7 +36,9 @@ function firstOfMonth(today: CalendarDate, { month, next }: Parts): CalendarDate
   return addMonths(`${today.slice(0, 8)}01`, ahead);
 }
 
-const endOfMonth: Reckon = (today, parts) => addDays(addMonths(firstOfMonth(today, parts), 1), -1);
+export const lastOfMonth = (day: CalendarDate): CalendarDate => addDays(addMonths(`${day.slice(0, 8)}01`, 1), -1);
+
+const endOfMonth: Reckon = (today, parts) => lastOfMonth(firstOfMonth(today, parts));
 
 const dayOfMonth: Reckon = (today, parts) => {
   const { year, month } = partsOf(firstOfMonth(today, parts));
@@ -49,7 +51,7 @@ const nthWeekday: Reckon = (today, parts) => {
 };
 
 const lastWeekday: Reckon = (today, parts) =>
-  nextWeekday(addDays(endOfMonth(today, parts) ?? today, -7), weekdayIn(parts.weekday ?? '') ?? 0);
+  nextWeekday(addDays(lastOfMonth(firstOfMonth(today, parts)), -7), weekdayIn(parts.weekday ?? '') ?? 0);
 
 const SOME_MONTH = `(?:(?<![\\d十])(?<month>1[0-2]|[1-9]|十[一二]?|[一二三四五六七八九])月|(?<next>来月)|今月)`;
 const WEEK =

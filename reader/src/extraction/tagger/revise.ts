@@ -59,7 +59,7 @@ function doubtOf({ best: { chance, dayChance, rival }, chance: judged }: Judged)
     : { doubt: 'maybeNotAnItem' };
 }
 
-export function findingsOf({ notice, calendar, findings }: Draft, judged: Judged[], proposals: Proposal[]): Finding[] {
+function findingsOf({ notice, calendar, findings }: Draft, judged: Judged[], proposals: Proposal[]): Finding[] {
   const listed = listedOf(judged);
   const items = listed.map((each): Finding => {
     const { name, subject } = namingOf(each, listed, judged, notice);
